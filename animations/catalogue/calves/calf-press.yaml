@@ -18,3 +18,8 @@
       name: Machine Calf Extension
       aliases: [Calf Extension, Rotary Calf Machine]
       setup: Sit with your legs out in front and the balls of your feet on the pivoting footplate.
+    band-calf-press:
+      name: Band Calf Press
+      aliases: [Band Plantar Flexion]
+      equipment: band
+      setup: Sit on the floor with your legs out and hold a band looped around the balls of your feet.

@@ -15,3 +15,22 @@
       aliases: [Ab Crunch Machine, Seated Crunch Machine]
       equipment: machine
       setup: Sit with your feet behind the rollers and hold the handles beside your head.
+    standing-cable-crunch:
+      name: Standing Cable Crunch
+      setup: Stand with your back to a high pulley and hold the rope beside your neck.
+    seated-cable-crunch:
+      name: Seated Cable Crunch
+      setup: Sit on a bench with your back to a high pulley and hold the rope beside your neck.
+    kneeling-band-crunch:
+      name: Kneeling Band Crunch
+      aliases: [Band Crunch]
+      equipment: band
+      setup: Kneel facing a high anchor and hold the band beside your head.
+    ab-coaster:
+      name: Ab Coaster
+      secondary: [obliques, hip_flexors]
+      equipment: machine
+      setup: Kneel on the carriage with your forearms on the pads and hold the handles.
+      steps:
+        - Pull your knees up the track by curling your hips.
+        - Let the carriage down slowly.
