@@ -43,14 +43,6 @@
       setup: Face the sled in a half squat, holding the far end of its rope.
       steps:
         - Pull the rope in hand over hand until the sled reaches you.
-    sled-row:
-      name: Sled Row
-      primary: [lats, upper_back]
-      secondary: [biceps, rear_delts, forearms]
-      setup: Face the sled in a half squat and hold its straps taut.
-      steps:
-        - Pull your hands hard to your ribs.
-        - Step back until the straps are taut again.
     tire-flip:
       name: Tire Flip
       aliases: [Tyre Flip]

@@ -26,3 +26,16 @@
       steps:
         - Roll your head slowly around a comfortable circle.
         - Go both ways.
+
+- primary: [neck]
+  secondary: []
+  logging: time
+  equipment: body_weight
+  steps:
+    - Glide your head straight back to make a double chin.
+    - Hold for a moment, then release.
+  exercises:
+    chin-tuck:
+      name: Chin Tuck
+      aliases: [Neck Retraction]
+      setup: Stand tall and look straight ahead.

@@ -62,15 +62,6 @@
       steps:
         - Dip and drive, then punch yourself down under the bar.
         - Catch it on locked arms in a full squat and stand.
-    snatch-grip-sots-press:
-      name: Snatch-Grip Sots Press
-      aliases: [Press in Snatch]
-      primary: [front_delts, side_delts]
-      secondary: [triceps, traps, quads, upper_back]
-      setup: Sit in a deep squat with a light bar on your upper back in a very wide grip.
-      steps:
-        - Press the bar overhead without rising.
-        - Lower it to your upper back.
 
 - primary: [glutes, hamstrings, traps]
   secondary: [quads, lower_back, front_delts, side_delts, calves]
