@@ -14,3 +14,7 @@
       name: Pec Deck
       aliases: [Butterfly Pec Deck, Butterfly Machine]
       setup: Sit with your forearms upright against the pads and your elbows at chest height.
+    incline-machine-fly:
+      name: Incline Machine Fly
+      aliases: [Incline Machine Chest Fly]
+      setup: Lie back on the machine's inclined pad and hold the handles with your arms open.

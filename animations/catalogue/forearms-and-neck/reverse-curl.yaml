@@ -10,3 +10,21 @@
       name: Barbell Reverse Curl
       aliases: [Reverse Curl, Reverse-Grip Barbell Curl]
       setup: Stand with the bar at your thighs in a shoulder-width overhand grip.
+    ez-bar-reverse-curl:
+      name: EZ-Bar Reverse Curl
+      setup: Stand with the bar at your thighs, held overhand on its bends.
+      equipment: ez_bar
+    dumbbell-reverse-curl:
+      name: Dumbbell Reverse Curl
+      aliases: [Reverse-Grip Dumbbell Curl]
+      setup: Stand with the dumbbells in front of your thighs, palms toward you.
+      equipment: dumbbell
+    cable-reverse-curl:
+      name: Cable Reverse Curl
+      aliases: [Reverse-Grip Cable Curl]
+      setup: Stand facing a low pulley and hold a bar overhand at your thighs.
+      equipment: cable
+    reverse-preacher-curl:
+      name: Reverse Preacher Curl
+      setup: Sit at a preacher bench with your arms over the pad and hold an EZ bar overhand.
+      equipment: ez_bar
