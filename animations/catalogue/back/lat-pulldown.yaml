@@ -109,6 +109,7 @@
   exercises:
     machine-lat-pulldown:
       name: Machine Lat Pulldown
+      aliases: [Vertical Traction]
       setup: Sit with your thighs under the pads and take the lever handles overhand.
     iso-lateral-front-lat-pulldown:
       name: Iso-Lateral Front Lat Pulldown

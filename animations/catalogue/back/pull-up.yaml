@@ -23,7 +23,7 @@
       secondary: [upper_back, rear_delts, forearms]
     neutral-grip-pull-up:
       name: Neutral-Grip Pull-Up
-      aliases: [Hammer-Grip Pull-Up, Parallel-Grip Pull-Up, Neutral-Grip Chin-Up]
+      aliases: [Hammer-Grip Pull-Up, Parallel-Grip Pull-Up, Neutral-Grip Chin-Up, Neutral Chin-Up]
       setup: Hang from parallel handles with your palms facing each other.
     close-grip-pull-up:
       name: Close-Grip Pull-Up

@@ -37,6 +37,7 @@
   exercises:
     meadows-row:
       name: Meadows Row
+      aliases: [Barbell Meadows Row]
       setup: Stand side-on to the bar's end in a split stance, hinge and grip the sleeve overhand.
     single-arm-landmine-row:
       name: Single-Arm Landmine Row

@@ -16,7 +16,7 @@
       setup: Lie on an incline bench with two dumbbells pushed together on your chest.
     svend-press:
       name: Svend Press
-      aliases: [Plate Squeeze, Standing Plate Pinch Press]
+      aliases: [Plate Squeeze Svend Press, Standing Plate Pinch Press]
       setup: Stand with two small plates pressed between your palms at your chest.
       equipment: plate
     lying-plate-press:

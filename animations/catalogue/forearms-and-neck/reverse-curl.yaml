@@ -28,3 +28,14 @@
       name: Reverse Preacher Curl
       setup: Sit at a preacher bench with your arms over the pad and hold an EZ bar overhand.
       equipment: ez_bar
+    band-reverse-curl:
+      name: Band Reverse Curl
+      setup: Stand on a band and hold its ends in front of your thighs, palms toward you.
+      equipment: band
+    reverse-grip-concentration-curl:
+      name: Reverse-Grip Concentration Curl
+      setup: Sit with one elbow against your inner thigh and hold a dumbbell overhand.
+      equipment: dumbbell
+      steps:
+        - Curl toward your shoulder with your knuckles on top and your wrist straight.
+        - Lower the weight until your arm is straight.

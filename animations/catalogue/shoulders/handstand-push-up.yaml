@@ -9,6 +9,7 @@
   exercises:
     pike-push-up:
       name: Pike Push-Up
+      aliases: [Pike Pushup]
       setup: Start on your hands and feet with your hips high, so your body forms an upside-down V.
     feet-elevated-pike-push-up:
       name: Feet-Elevated Pike Push-Up

@@ -8,7 +8,8 @@
   exercises:
     landmine-press:
       name: Landmine Press
-      aliases: [Single-Arm Landmine Press, Landmine Shoulder Press]
+      aliases:
+        [Single-Arm Landmine Press, Single-Arm Barbell Landmine Press, Landmine Shoulder Press]
       setup: Stand facing the landmine with the bar's end in one hand at your shoulder.
     half-kneeling-landmine-press:
       name: Half-Kneeling Landmine Press

@@ -114,7 +114,7 @@
         - Pull your elbows forward and straighten your arms in one move.
     tate-press:
       name: Tate Press
-      aliases: [Elbows-Out Triceps Extension]
+      aliases: [Wide-Elbow Triceps Press, Elbows-Out Triceps Extension]
       setup: Lie on a flat bench with the dumbbells together over your chest, palms toward your feet.
       steps:
         - Bend your elbows outward to lower the inner ends of the weights to your chest.
