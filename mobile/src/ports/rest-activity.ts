@@ -1,0 +1,12 @@
+export interface RestCountdown {
+  startedAtMs: number;
+  endsAtMs: number;
+  nextUp: string;
+}
+
+/** The rest timer on the Lock Screen. There is at most one. */
+export interface RestActivity {
+  /** Starts it, or moves the one that is showing. */
+  show(countdown: RestCountdown): Promise<void>;
+  end(): Promise<void>;
+}
