@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+
+import { once } from 'es-toolkit';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+
+import { Root } from '../src/root';
+import { SystemColors } from '../src/ui/system-colors';
+import { openPreviewServices } from './preview/preview-services';
+import { DialogOverlay } from './stand-ins/dialog-overlay';
+import { createStandInDialogs } from './stand-ins/dialogs';
+
+const dialogs = createStandInDialogs();
+const getServices = once(() => openPreviewServices(dialogs));
+
+function AppWithStandIns(): ReactNode {
+  return (
+    <>
+      <Root getServices={getServices} />
+      <SystemColors>
+        <DialogOverlay dialogs={dialogs} />
+      </SystemColors>
+    </>
+  );
+}
+
+registerRootComponent(AppWithStandIns);

@@ -1,0 +1,44 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { PALETTES, type Colors } from '../../ui/tokens';
+import { useSettings } from './use-settings';
+
+function navigationTheme(
+  base: Theme,
+  { accent, background, text, separator, negative }: Colors,
+): Theme {
+  return {
+    ...base,
+    colors: {
+      primary: accent,
+      background,
+      card: background,
+      text,
+      border: separator,
+      notification: negative,
+    },
+  };
+}
+
+const LIGHT_THEME = navigationTheme(DefaultTheme, PALETTES.light);
+const DARK_THEME = navigationTheme(DarkTheme, PALETTES.dark);
+
+export function RootLayout(): ReactNode {
+  const isOnboarded = useSettings().disclaimerAcceptedAtMs !== null;
+  return (
+    <ThemeProvider value={useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

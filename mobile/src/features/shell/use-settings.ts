@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import type { Settings } from '../../domain/settings';
+import { useServices } from './services-context';
+
+export function useSettings(): Settings {
+  return useStore(useServices().settings);
+}

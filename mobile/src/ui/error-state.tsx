@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+
+interface ErrorStateProps {
+  title: string;
+  message: string;
+  onRetry(): void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactNode {
+  return (
+    <EmptyState icon="alert-circle-outline" title={title} message={message}>
+      <Button label="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
+}
