@@ -1,1 +1,6 @@
-export type BodyTables = object;
+import type { BodyEntry, BodyGoal } from '../../../domain/body/body-metric';
+
+export interface BodyTables {
+  bodyEntries: BodyEntry;
+  bodyGoals: BodyGoal;
+}
