@@ -1,0 +1,28 @@
+import closeWithGrace from 'close-with-grace';
+import { runCommand } from '../src/commands/run-command';
+import { listenSettingsSchema, readSettings } from '../src/settings';
+import type { DemoCoach } from './demo-coach';
+import { startDevServer } from './dev-server';
+import { loggingMailer } from './mailers';
+
+async function printNewInviteCode(coach: DemoCoach): Promise<void> {
+  console.log(`Demo Coach's invite code (works once): ${await coach.newInviteCode()}`);
+}
+
+await runCommand(async () => {
+  const settings = readSettings(listenSettingsSchema);
+  const server = await startDevServer({
+    databaseUrl: settings.DATABASE_URL,
+    mailer: loggingMailer,
+    host: settings.HOST,
+    port: settings.PORT,
+    onJoin: printNewInviteCode,
+  });
+  closeWithGrace(async ({ err: error }) => {
+    if (error) console.error(error);
+    await server.close();
+  });
+  console.log(`Coaching API: ${server.url}`);
+  console.log(`Demo Coach's key: ${server.coach.key}`);
+  await printNewInviteCode(server.coach);
+});
