@@ -1,15 +1,10 @@
 // Zone look-ups are slow on Hermes. Call these at a night's or a day's edges, never per reading.
-import { tzOffset } from '@date-fns/tz';
-
 import { fromDayNumber, toDayNumber, type LocalDate } from './calendar';
 import { MS_PER_DAY, MS_PER_MINUTE } from './durations';
+import { offsetMsAt } from './zone-offset';
 
 /** An IANA name such as `Europe/London`, or an offset such as `-05:00`. */
 export type Zone = string;
-
-function offsetMsAt(instantMs: number, zone: Zone): number {
-  return tzOffset(zone, new Date(instantMs)) * MS_PER_MINUTE;
-}
 
 /** What a clock in that zone shows, counted as if it were UTC. */
 function wallClockMsAt(instantMs: number, zone: Zone): number {
@@ -17,7 +12,12 @@ function wallClockMsAt(instantMs: number, zone: Zone): number {
 }
 
 export function isKnownZone(zone: Zone): boolean {
-  return !Number.isNaN(offsetMsAt(0, zone));
+  try {
+    offsetMsAt(0, zone);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 export function localDateAt(instantMs: number, zone: Zone): LocalDate {

@@ -1,0 +1,31 @@
+// @date-fns/tz reads Intl's `longOffset` text, which Hermes gets wrong without large polyfills.
+// Numeric fields are right on every engine, so the offset is worked out from those.
+import { memoize } from 'es-toolkit';
+
+import { MS_PER_MINUTE } from './durations';
+
+const FIXED_OFFSET = /^[+-]\d\d:\d\d$/;
+
+const wallClockFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    }),
+);
+
+/** How far that zone's clocks are ahead of UTC. Throws for a name that the phone does not know. */
+export function offsetMsAt(instantMs: number, zone: string): number {
+  if (FIXED_OFFSET.test(zone)) return -Date.parse(`1970-01-01T00:00:00${zone}`);
+
+  const fields = wallClockFormat(zone).format(instantMs).split(/\D+/).map(Number);
+  const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = fields;
+  // Some engines write midnight as hour 24.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClockMs - Math.floor(instantMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
