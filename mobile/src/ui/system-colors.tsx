@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, type ColorSchemeName } from 'react-native';
 
-import { PALETTES } from './tokens';
+import { PALETTES, type Colors } from './tokens';
 import { ColorsContext } from './use-colors';
+
+export function paletteFor(scheme: ColorSchemeName | null | undefined): Colors {
+  return scheme === 'dark' ? PALETTES.dark : PALETTES.light;
+}
 
 /** Has everything inside it follow the phone's light or dark setting. */
 export function SystemColors({ children }: { children: ReactNode }): ReactNode {
-  const colors = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
-  return <ColorsContext value={colors}>{children}</ColorsContext>;
+  return <ColorsContext value={paletteFor(useColorScheme())}>{children}</ColorsContext>;
 }
