@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { findInCatalogue } from './catalogue';
+import { EQUIPMENT, LOGGING_KINDS, MUSCLES, type Exercise } from './exercise';
+
+const MAX_NAME_LENGTH = 100;
+
+export const exerciseDraftSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Enter a name.')
+    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+  primaryMuscles: z.array(z.enum(MUSCLES)).min(1, 'Choose at least one muscle.'),
+  secondaryMuscles: z.array(z.enum(MUSCLES)),
+  equipment: z.enum(EQUIPMENT),
+  logging: z.enum(LOGGING_KINDS),
+  /** The loop that it borrows from a built-in exercise. */
+  animationKey: z.string().nullable(),
+});
+
+export type ExerciseDraft = z.infer<typeof exerciseDraftSchema>;
+
+/** The whole body is lifted, unless the exercise whose loop is borrowed says otherwise. */
+function bodyWeightShareOf({ logging, animationKey }: ExerciseDraft): number {
+  if (logging !== 'body_weight' && logging !== 'assisted') return 0;
+  const lender = animationKey === null ? undefined : findInCatalogue(animationKey);
+  return lender?.bodyWeightShare || 1;
+}
+
+export function toCustomExercise(id: string, draft: ExerciseDraft): Exercise {
+  return {
+    ...draft,
+    id,
+    secondaryMuscles: draft.secondaryMuscles.filter(
+      (muscle) => !draft.primaryMuscles.includes(muscle),
+    ),
+    bodyWeightShare: bodyWeightShareOf(draft),
+    aliases: [],
+    steps: [],
+    commonRank: null,
+    isCustom: true,
+  };
+}
