@@ -38,6 +38,7 @@ module.exports = {
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
       setupFiles: ['<rootDir>/test/support/seed-properties.js'],
+      transform: { '\\.m?[jt]s$': 'babel-jest' },
       transformIgnorePatterns,
     },
     phoneProject('ios', ios),
