@@ -7,14 +7,17 @@ import { openCache } from '../storage/cache/open-cache';
 import type { Log } from '../storage/log/log';
 import { openLog } from '../storage/log/open-log';
 import { readSettings } from '../storage/log/settings/settings';
+import { readActiveWorkout } from '../storage/log/workouts/active-workout';
 import { createChanges, type Changes } from './changes';
 import { createTurns, type InTurn } from './turns';
+import { savedState, type ActiveWorkoutState } from './workouts/active-workout-state';
 
 /** The running app. Screens and background work share one. */
 export interface Services extends Device {
   log: Log;
   cache: Cache;
   settings: StoreApi<Settings>;
+  activeWorkout: StoreApi<ActiveWorkoutState>;
   changes: Changes;
   inTurn: InTurn;
 }
@@ -23,11 +26,13 @@ export async function openServices(device: Device): Promise<Services> {
   const log = await openLog(device.databases);
   const cache = await openCache(device.databases);
   const settings = await readSettings(log);
+  const activeWorkout = await readActiveWorkout(log);
   return {
     ...device,
     log,
     cache,
     settings: createStore(() => settings),
+    activeWorkout: createStore(() => savedState(activeWorkout)),
     changes: createChanges(),
     inTurn: createTurns(),
   };
