@@ -1,0 +1,20 @@
+import { compact } from 'es-toolkit';
+
+import type { DaysToRead } from '../../domain/health/sync-plan';
+import { spanOfDays } from '../../domain/health/utc-days';
+import type { HealthReader } from '../../ports/health-store';
+import type { DaysRead } from '../../storage/cache/samples';
+
+async function readDays(store: HealthReader, days: DaysToRead): Promise<DaysRead | null> {
+  const samples = await store.readSamples(days.type, spanOfDays(days));
+  const looksRefused = samples.length === 0 && (await store.readEarliestMs(days.type)) === null;
+  return looksRefused ? null : { ...days, samples };
+}
+
+/**
+ * Refused access looks like an empty store. So a type with no sample at any date is left out of
+ * the result, and then deletes nothing and saves no progress.
+ */
+export async function readStep(store: HealthReader, step: DaysToRead[]): Promise<DaysRead[]> {
+  return compact(await Promise.all(step.map((days) => readDays(store, days))));
+}
