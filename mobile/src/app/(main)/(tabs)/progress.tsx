@@ -1,1 +1,1 @@
-export { LoadingState as default } from '../../../ui/loading-state';
+export { ProgressScreen as default } from '../../../features/progress/progress-screen';
