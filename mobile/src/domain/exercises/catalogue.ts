@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 
 import type { Exercise } from './exercise';
+import { plainName } from './words';
 
 /** The built-in exercises. The file is large, so it is first loaded when something needs it. */
 export function loadCatalogue(): Exercise[] {
@@ -14,3 +15,14 @@ const catalogueById = once(
 export function findInCatalogue(id: string): Exercise | undefined {
   return catalogueById().get(id);
 }
+
+/** Each built-in exercise's name and aliases, in plain words. */
+export const catalogueNames = once(
+  () =>
+    new Map(
+      loadCatalogue().map((exercise) => [
+        exercise,
+        [exercise.name, ...exercise.aliases].map(plainName),
+      ]),
+    ),
+);

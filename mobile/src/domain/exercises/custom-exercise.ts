@@ -21,6 +21,15 @@ export const exerciseDraftSchema = z.object({
 
 export type ExerciseDraft = z.infer<typeof exerciseDraftSchema>;
 
+export const BLANK_EXERCISE: ExerciseDraft = {
+  name: '',
+  primaryMuscles: [],
+  secondaryMuscles: [],
+  equipment: 'other',
+  logging: 'weight_reps',
+  animationKey: null,
+};
+
 /** The whole body is lifted, unless the exercise whose loop is borrowed says otherwise. */
 function bodyWeightShareOf({ logging, animationKey }: ExerciseDraft): number {
   if (logging !== 'body_weight' && logging !== 'assisted') return 0;

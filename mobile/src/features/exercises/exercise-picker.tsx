@@ -1,13 +1,17 @@
-import { sortBy } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { xorBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { FlashList } from '@shopify/flash-list';
 import type { Exercise } from '../../domain/exercises/exercise';
-import { readAllExercises } from '../../storage/log/library/exercises';
-import { ListRow } from '../../ui/list-row';
+import { Button } from '../../ui/button';
+import { formatCount } from '../../ui/format-number';
+import { Icon } from '../../ui/icon';
 import { Sheet } from '../../ui/sheet';
-import { Loaded } from '../shell/loaded';
-import { useStored } from '../shell/use-stored';
+import { SPACE } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { ExerciseEditor } from './exercise-editor';
+import { ExerciseList } from './exercise-list';
 
 interface ExercisePickerProps {
   title: string;
@@ -17,28 +21,77 @@ interface ExercisePickerProps {
   onClose(): void;
 }
 
-export function ExercisePicker({ title, onPick, onClose }: ExercisePickerProps): ReactNode {
-  const query = useStored({
-    key: ['exercises'],
-    topics: ['exercises'],
-    read: ({ log }) => readAllExercises(log),
-  });
+export function ExercisePicker({
+  title,
+  canPickSeveral,
+  onPick,
+  onClose,
+}: ExercisePickerProps): ReactNode {
+  const [ticked, setTicked] = useState<Exercise[]>([]);
+  const [nameToCreate, setNameToCreate] = useState<string | null>(null);
+  const [created, setCreated] = useState<Exercise>();
+  const [firstTicked, ...otherTicked] = ticked;
 
-  function pick(exercise: Exercise): void {
+  function pick(...exercises: [Exercise, ...Exercise[]]): void {
     onClose();
-    onPick([exercise]);
+    onPick(exercises);
+  }
+
+  function toggle(exercise: Exercise): void {
+    setTicked(xorBy(ticked, [exercise], ({ id }) => id));
+  }
+
+  // It is offered rather than picked, because iOS cannot close two stacked sheets at once.
+  function offerCreated(exercise: Exercise): void {
+    setCreated(exercise);
+    if (canPickSeveral) toggle(exercise);
+  }
+
+  function renderCheckbox(exercise: Exercise): ReactNode {
+    const isTicked = ticked.some(({ id }) => id === exercise.id);
+    return (
+      <Touchable
+        role="checkbox"
+        aria-label={`Select ${exercise.name}`}
+        aria-checked={isTicked}
+        onPress={() => toggle(exercise)}
+        style={{ alignItems: 'center' }}
+      >
+        <Icon
+          name={isTicked ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          color={isTicked ? 'accent' : 'textMuted'}
+        />
+      </Touchable>
+    );
   }
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Loaded query={query}>
-        {(exercises) => (
-          <FlashList
-            data={sortBy(exercises, [(exercise) => exercise.commonRank ?? Infinity])}
-            renderItem={({ item }) => <ListRow title={item.name} onPress={() => pick(item)} />}
-          />
-        )}
-      </Loaded>
+      <ExerciseList
+        key={created?.id}
+        initialText={created?.name}
+        onPress={firstTicked ? toggle : pick}
+        onCreate={setNameToCreate}
+        renderControl={canPickSeveral ? renderCheckbox : undefined}
+      />
+      {firstTicked && (
+        <KeyboardStickyView>
+          <SafeAreaView edges={['bottom']} style={{ padding: SPACE.large }}>
+            <Button
+              label={`Add ${formatCount(ticked.length, 'exercise')}`}
+              onPress={() => pick(firstTicked, ...otherTicked)}
+            />
+          </SafeAreaView>
+        </KeyboardStickyView>
+      )}
+      {nameToCreate !== null && (
+        <ExerciseEditor
+          exercise={{ name: nameToCreate }}
+          onSaved={offerCreated}
+          onClose={() => setNameToCreate(null)}
+        />
+      )}
     </Sheet>
   );
 }

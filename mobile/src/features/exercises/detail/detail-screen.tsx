@@ -1,0 +1,64 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import {
+  readExerciseDetail,
+  type ExerciseDetail,
+} from '../../../storage/log/library/exercise-detail';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { Header } from '../../../ui/header';
+import { Column } from '../../../ui/layout';
+import { Screen } from '../../../ui/screen';
+import { SegmentedControl } from '../../../ui/segmented-control';
+import { SPACE } from '../../../ui/tokens';
+import { Loaded } from '../../shell/loaded';
+import { useStored } from '../../shell/use-stored';
+import { HowTo } from '../how-to';
+import { CustomExerciseActions } from './custom-exercise-actions';
+import { PastWorkouts } from './past-workouts';
+import { Records } from './records';
+
+const PAGES = [
+  { value: 'howTo', label: 'How to' },
+  { value: 'records', label: 'Records' },
+  { value: 'history', label: 'History' },
+] as const;
+
+function Detail({ detail }: { detail: ExerciseDetail }): ReactNode {
+  const [page, setPage] = useState<(typeof PAGES)[number]['value']>('howTo');
+  const { exercise } = detail;
+  return (
+    <Column grow gap="tiny">
+      <Header title={exercise.name} />
+      <Column style={{ paddingHorizontal: SPACE.large }}>
+        <SegmentedControl label="Page" options={PAGES} value={page} onChange={setPage} />
+      </Column>
+      {page === 'howTo' && (
+        <Screen>
+          <HowTo exercise={exercise} />
+          {exercise.isCustom && <CustomExerciseActions detail={detail} />}
+        </Screen>
+      )}
+      {page === 'records' && <Records detail={detail} />}
+      {page === 'history' && <PastWorkouts exerciseId={exercise.id} />}
+    </Column>
+  );
+}
+
+export function ExerciseDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useStored({
+    key: ['exerciseDetail', id],
+    topics: ['exercises', 'workouts'],
+    read: ({ log }) => readExerciseDetail(log, id),
+  });
+  const notFound = (
+    <EmptyState icon="search" title="Exercise not found" message="It is not in your library.">
+      <Button label="Browse exercises" onPress={() => router.dismissTo('/exercises')} />
+    </EmptyState>
+  );
+  return (
+    <Loaded query={query}>{(detail) => (detail ? <Detail detail={detail} /> : notFound)}</Loaded>
+  );
+}

@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  readPastExercises,
+  type PastExercise,
+} from '../../../storage/log/workouts/exercise-history';
+import { Card } from '../../../ui/card';
+import { EmptyState } from '../../../ui/empty-state';
+import { formatDate } from '../../../ui/format-time';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { SPACE } from '../../../ui/tokens';
+import { Loaded } from '../../shell/loaded';
+import { useServices } from '../../shell/services-context';
+import { following } from '../../shell/use-stored';
+import { SetLines } from './set-lines';
+
+const PAGE_SIZE = 20;
+
+function PastWorkoutCard({ past }: { past: PastExercise }): ReactNode {
+  return (
+    <Column style={{ paddingTop: SPACE.small }}>
+      <Card onPress={() => router.push(`/workout/${past.workoutId}`)}>
+        <Row wrap justify="space-between">
+          <Text variant="strong">{past.title}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatDate(past.date, 'full')}
+          </Text>
+        </Row>
+        <SetLines exercise={past} />
+      </Card>
+    </Column>
+  );
+}
+
+export function PastWorkouts({ exerciseId }: { exerciseId: string }): ReactNode {
+  const { log } = useServices();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE.huge;
+  const query = useInfiniteQuery({
+    queryKey: ['pastExercises', exerciseId],
+    queryFn: ({ pageParam }) =>
+      readPastExercises(log, exerciseId, { offset: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: 0,
+    getNextPageParam: (page, pages) => (page.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE),
+    meta: following(['workouts']),
+  });
+  return (
+    <Loaded query={query}>
+      {({ pages }) => (
+        <FlashList
+          data={pages.flat()}
+          keyExtractor={({ workoutId, position }) => `${workoutId} ${position}`}
+          renderItem={({ item }) => <PastWorkoutCard past={item} />}
+          onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
+          contentContainerStyle={{ paddingHorizontal: SPACE.large, paddingBottom }}
+          ListEmptyComponent={
+            <EmptyState
+              icon="time-outline"
+              title="No history"
+              message="Add this exercise to a workout, and its sets will show here."
+            />
+          }
+        />
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { RECORD_KINDS, type PersonalRecord } from '../../../domain/workouts/records';
+import type { ExerciseDetail } from '../../../storage/log/library/exercise-detail';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { formatRecord, RECORD_NAMES } from '../../../ui/format-set';
+import { formatDate } from '../../../ui/format-time';
+import { ListGroup } from '../../../ui/list-group';
+import { ListRow } from '../../../ui/list-row';
+import { Screen } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
+import { useSettings } from '../../shell/use-settings';
+import { TrendCard } from './trend-card';
+
+const RECORDS_PER_PAGE = 15;
+
+function RecordList({ records }: { records: PersonalRecord[] }): ReactNode {
+  const { unit } = useSettings();
+  return (
+    <ListGroup>
+      {records.map(({ kind, value, date, workoutId }) => (
+        <ListRow
+          key={`${workoutId} ${kind}`}
+          title={RECORD_NAMES[kind]}
+          subtitle={formatDate(date, 'full')}
+          value={formatRecord(kind, value, unit)}
+          onPress={() => router.push(`/workout/${workoutId}`)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+export function Records({ detail }: { detail: ExerciseDetail }): ReactNode {
+  const { exercise, records, trend } = detail;
+  const [shownCount, setShownCount] = useState(RECORDS_PER_PAGE);
+  if (records.length === 0) {
+    const message =
+      exercise.logging === 'distance'
+        ? 'Distance exercises keep no records. Your sets are under History.'
+        : 'Finish a workout with this exercise to set your first ones.';
+    return <EmptyState icon="trophy-outline" title="No records" message={message} />;
+  }
+
+  const standing = RECORD_KINDS.flatMap(
+    (kind) => records.find((record) => record.kind === kind) ?? [],
+  );
+  const beaten = records.filter((record) => !standing.includes(record));
+  const countsBodyWeight =
+    exercise.bodyWeightShare > 0 && standing.some((record) => record.kind === 'heaviestKg');
+  return (
+    <Screen>
+      {trend && <TrendCard trend={trend} />}
+      <Section
+        title="Personal records"
+        footnote={countsBodyWeight ? 'Weights include the body weight you lifted.' : undefined}
+      >
+        <RecordList records={standing} />
+      </Section>
+      {beaten.length > 0 && (
+        <Section title="Earlier records">
+          <RecordList records={beaten.slice(0, shownCount)} />
+        </Section>
+      )}
+      {beaten.length > shownCount && (
+        <Button
+          label="Show more"
+          variant="secondary"
+          onPress={() => setShownCount(shownCount + RECORDS_PER_PAGE)}
+        />
+      )}
+    </Screen>
+  );
+}
