@@ -5,9 +5,9 @@ export interface ActiveWorkoutState {
   workout: ActiveWorkout | null;
   /** What the log holds. It is behind `workout` while a save is under way or has failed. */
   saved: ActiveWorkout | null;
-  saveError: Error | null;
+  hasSaveFailed: boolean;
 }
 
 export function savedState(workout: ActiveWorkout | null): ActiveWorkoutState {
-  return { workout, saved: workout, saveError: null };
+  return { workout, saved: workout, hasSaveFailed: false };
 }

@@ -3,10 +3,11 @@ import type { ActiveWorkout } from '../../domain/workouts/draft';
 import { defaultTitleAt } from '../../domain/workouts/new-draft';
 import type { WorkoutOutline } from '../../domain/workouts/outline';
 import { localDateAt, minuteOfDayAt } from '../../domain/zoned-time';
-import { insertActiveWorkout, readActiveWorkout } from '../../storage/log/workouts/active-workout';
+import { insertActiveWorkout } from '../../storage/log/workouts/active-workout';
 import { readBodyWeightKgOn } from '../body/read-body-weight';
 import type { Services } from '../services';
 import { draftExercises } from './draft-exercises';
+import { setSavedWorkout } from './edit-active-workout';
 
 async function draftWorkout(services: Services, outline: WorkoutOutline): Promise<ActiveWorkout> {
   const startedAtMs = services.clock.nowMs();
@@ -30,11 +31,11 @@ async function draftWorkout(services: Services, outline: WorkoutOutline): Promis
 
 export function startWorkout(services: Services, outline: WorkoutOutline): Promise<void> {
   return services.inTurn('activeWorkout', async () => {
-    if (await readActiveWorkout(services.log)) {
+    if (services.activeWorkout.getState().workout) {
       throw new UserError('A workout is already running. Finish or discard it first.');
     }
     const workout = await draftWorkout(services, outline);
     await services.log.transaction().execute((log) => insertActiveWorkout(log, workout));
-    services.changes.announce('activeWorkout');
+    setSavedWorkout(services, workout);
   });
 }

@@ -1,17 +1,16 @@
-import type { Equipment } from '../exercises/exercise';
-import type { LoggedExercise, LoggedSet, SetValues, Workout } from './workout';
+import type { LoggedSet, NamedExercise, SetValues, Workout } from './workout';
 
 export interface DraftSet extends LoggedSet {
   id: string;
   isDone: boolean;
   /** What a template, a plan or the repeated workout asks for. */
   planned: SetValues;
+  /** What stands in each field that breaks its rule. Such a field has no value. */
+  invalidTexts: Partial<Record<keyof SetValues, string>>;
 }
 
-export interface DraftExercise extends LoggedExercise {
+export interface DraftExercise extends NamedExercise {
   id: string;
-  name: string;
-  equipment: Equipment;
   sets: DraftSet[];
 }
 

@@ -16,7 +16,14 @@ export function newDraftSet(
   id: string,
   { kind = 'working', ...planned }: PlannedSet = {},
 ): DraftSet {
-  return { id, kind, ...NO_VALUES, isDone: false, planned: { ...NO_VALUES, ...planned } };
+  return {
+    id,
+    kind,
+    ...NO_VALUES,
+    isDone: false,
+    planned: { ...NO_VALUES, ...planned },
+    invalidTexts: {},
+  };
 }
 
 export function newDraftExercise(

@@ -28,6 +28,12 @@ export interface WorkoutBests extends Bests {
   date: LocalDate;
 }
 
+export interface Improvement {
+  kind: RecordKind;
+  value: number;
+  previousValue: number;
+}
+
 export interface PersonalRecord {
   kind: RecordKind;
   value: number;
@@ -40,8 +46,8 @@ export interface PersonalRecord {
 /** A share of the value. 225 lb shows as 102.06 kg, and typing that is no heavier. */
 const TOLERANCE = 0.0005;
 
-function beats(value: number | null, best: number | null): boolean {
-  return value !== null && best !== null && value > best * (1 + TOLERANCE);
+function beats(value: number, best: number): boolean {
+  return value > best * (1 + TOLERANCE);
 }
 
 function higher(first: number | null, second: number | null): number | null {
@@ -80,8 +86,13 @@ export function bestsOfExercise(exercise: LoggedExercise, bodyWeightKg: number |
 }
 
 /** A tie is no record, and neither is a value with nothing before it. */
-export function kindsBeaten(bests: Bests, earlier: Bests): RecordKind[] {
-  return RECORD_KINDS.filter((kind) => beats(bests[kind], earlier[kind]));
+export function improvementsOn(earlier: Bests, bests: Bests): Improvement[] {
+  return RECORD_KINDS.flatMap((kind) => {
+    const value = bests[kind];
+    const previousValue = earlier[kind];
+    const isRecord = value !== null && previousValue !== null && beats(value, previousValue);
+    return isRecord ? [{ kind, value, previousValue }] : [];
+  });
 }
 
 /** Takes an exercise's workouts oldest first, and gives every record that they set, newest first. */

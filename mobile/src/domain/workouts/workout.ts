@@ -1,11 +1,14 @@
 import type { LocalDate } from '../calendar';
-import type { LoggingKind } from '../exercises/exercise';
+import { MS_PER_MINUTE } from '../durations';
+import type { Equipment, LoggingKind } from '../exercises/exercise';
 import type { Zone } from '../zoned-time';
 
 export const SET_KINDS = ['warmup', 'working', 'drop', 'failure'] as const;
 export type SetKind = (typeof SET_KINDS)[number];
 
 export const DEFAULT_REST_SECONDS = 90;
+export const MAX_TITLE_LENGTH = 100;
+export const MAX_NOTES_LENGTH = 2000;
 
 export interface SetValues {
   /** The total lifted, or what was added to the body's weight, or the assistance. Never negative. */
@@ -40,6 +43,11 @@ export interface LoggedExercise {
   sets: LoggedSet[];
 }
 
+export interface NamedExercise extends LoggedExercise {
+  name: string;
+  equipment: Equipment;
+}
+
 /** A finished workout. It holds only the sets that were done. */
 export interface Workout {
   id: string;
@@ -66,4 +74,8 @@ export interface Workout {
 /** Warm-ups count for Strain, and not for volume, records or weekly sets. */
 export function withoutWarmUps<Set extends LoggedSet>(sets: Set[]): Set[] {
   return sets.filter((set) => set.kind !== 'warmup');
+}
+
+export function durationMinOf({ startedAtMs, endedAtMs }: Workout): number {
+  return Math.max(1, Math.round((endedAtMs - startedAtMs) / MS_PER_MINUTE));
 }

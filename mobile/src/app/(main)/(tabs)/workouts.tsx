@@ -1,1 +1,1 @@
-export { LoadingState as default } from '../../../ui/loading-state';
+export { WorkoutsScreen as default } from '../../../features/workouts/workouts-screen';

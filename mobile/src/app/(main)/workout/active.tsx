@@ -1,0 +1,1 @@
+export { ActiveWorkoutScreen as default } from '../../../features/workout/active-workout-screen';

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+
+import { draftExercises } from '../../../actions/workouts/draft-exercises';
+import type { Exercise } from '../../../domain/exercises/exercise';
+import { supersetLetter } from '../../../domain/workouts/arrangement';
+import type { DraftExercise } from '../../../domain/workouts/draft';
+import { NO_PAST } from '../../../domain/workouts/set-lines';
+import { readExerciseFacts } from '../../../storage/log/workouts/exercise-facts';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { ExercisePicker } from '../../exercises/exercise-picker';
+import { Loaded } from '../../shell/loaded';
+import { useAction } from '../../shell/use-action';
+import { useStored } from '../../shell/use-stored';
+import type { Editor } from './editor';
+import { ExerciseBlock } from './exercise-block';
+
+interface ExerciseListProps {
+  exercises: DraftExercise[];
+  startedAtMs: number;
+  bodyWeightKg: number | null;
+  editor: Editor;
+}
+
+/** A workout's exercises with their set tables, for logging it and for correcting it. */
+export function ExerciseList({
+  exercises,
+  startedAtMs,
+  bodyWeightKg,
+  editor,
+}: ExerciseListProps): ReactNode {
+  const [isPicking, setIsPicking] = useState(false);
+  const slots = exercises.map(({ id, exerciseId }) => ({ id, exerciseId }));
+  const query = useStored({
+    key: ['exercise-facts', slots, startedAtMs],
+    topics: ['workouts', 'exercises'],
+    read: ({ log }) => readExerciseFacts(log, slots, startedAtMs),
+  });
+  const add = useAction('Couldn’t add the exercise', async (services, picked: Exercise[]) => {
+    const outlines = picked.map(({ id }) => ({ exerciseId: id }));
+    const added = await draftExercises(services, outlines);
+    editor.changeExercises((current) => [...current, ...added]);
+  });
+
+  const addButton = (
+    <Button
+      label="Add exercise"
+      icon="add"
+      variant="secondary"
+      onPress={() => setIsPicking(true)}
+    />
+  );
+  return (
+    <>
+      <Loaded query={query}>
+        {(facts) =>
+          exercises.map((exercise, index) => (
+            <ExerciseBlock
+              key={exercise.id}
+              exercise={exercise}
+              entry={facts[exercise.id]?.entry}
+              past={facts[exercise.id]?.past ?? NO_PAST}
+              bodyWeightKg={bodyWeightKg}
+              supersetLetter={supersetLetter(exercises, exercise)}
+              index={index}
+              isLast={index === exercises.length - 1}
+              editor={editor}
+            />
+          ))
+        }
+      </Loaded>
+      {exercises.length > 0 ? (
+        addButton
+      ) : (
+        <EmptyState
+          icon="barbell-outline"
+          title="Ready when you are"
+          message="Add an exercise to log your first set."
+        >
+          {addButton}
+        </EmptyState>
+      )}
+      {isPicking && (
+        <ExercisePicker
+          title="Add exercise"
+          canPickSeveral
+          onPick={add.run}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

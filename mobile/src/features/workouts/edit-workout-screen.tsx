@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { reviseWorkout } from '../../actions/workouts/revise-workout';
+import {
+  reopenExercise,
+  startMinuteOf,
+  workoutDetailsSchema,
+  type WorkoutDetails,
+} from '../../domain/workouts/revision';
+import { durationMinOf, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/workouts/workout';
+import type { NamedWorkout } from '../../storage/log/workouts/workout-reports';
+import { Button } from '../../ui/button';
+import { FormField } from '../../ui/form-field';
+import { Header } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { useServices } from '../shell/services-context';
+import { useAction } from '../shell/use-action';
+import { useDiscardGuard } from '../shell/use-discard-guard';
+import { createEditor } from '../workout/table/editor';
+import { ExerciseList } from '../workout/table/exercise-list';
+import { LoadedWorkout } from './loaded-workout';
+import { StartFields } from './start-fields';
+
+function WorkoutForm({ workout }: { workout: NamedWorkout }): ReactNode {
+  const { newId } = useServices();
+  const [original] = useState(() =>
+    workout.exercises.map((exercise) => reopenExercise(exercise, newId)),
+  );
+  const [exercises, setExercises] = useState(original);
+  const [editor] = useState(() => createEditor(setExercises));
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(workoutDetailsSchema),
+    mode: 'onTouched',
+    defaultValues: {
+      title: workout.title,
+      notes: workout.notes,
+      date: workout.date,
+      startMinuteOfDay: startMinuteOf(workout),
+      durationMin: String(durationMinOf(workout)),
+    },
+  });
+
+  const [isSaved, setIsSaved] = useState(false);
+  const save = useAction('Couldn’t save the workout', (services, details: WorkoutDetails) =>
+    reviseWorkout(services, workout.id, { ...details, exercises }, () => setIsSaved(true)),
+  );
+  useDiscardGuard((formState.isDirty || exercises !== original) && !isSaved);
+  // Leaving has to wait for the render that lifts the guard.
+  useEffect(() => {
+    if (isSaved) router.back();
+  }, [isSaved]);
+
+  const submit = handleSubmit((details) => save.run(details));
+  return (
+    <>
+      <Header
+        title="Edit workout"
+        right={<Button label="Save" isDisabled={save.isRunning} onPress={submit} />}
+      />
+      <FormField control={control} name="title" label="Workout name" maxLength={MAX_TITLE_LENGTH} />
+      <StartFields control={control} />
+      <FormField
+        control={control}
+        name="durationMin"
+        label="Duration"
+        unit="min"
+        inputMode="numeric"
+      />
+      <ExerciseList
+        exercises={exercises}
+        startedAtMs={workout.startedAtMs}
+        bodyWeightKg={workout.bodyWeightKg}
+        editor={editor}
+      />
+      <FormField
+        control={control}
+        name="notes"
+        label="Workout notes"
+        maxLength={MAX_NOTES_LENGTH}
+        multiline
+      />
+    </>
+  );
+}
+
+export function EditWorkoutScreen(): ReactNode {
+  return (
+    <Screen>
+      <LoadedWorkout>{(workout) => <WorkoutForm workout={workout} />}</LoadedWorkout>
+    </Screen>
+  );
+}
