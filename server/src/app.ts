@@ -37,6 +37,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: options.trustProxy,
     frameworkErrors: replyWithError,
+    // The database closes last, so a request that arrives during shutdown can still be served.
+    return503OnClosing: false,
   });
   const warn = (error: Error): void => app.log.warn({ err: error }, 'database trouble');
   const services: Services = {

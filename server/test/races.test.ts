@@ -17,10 +17,14 @@ async function readAroundSlowCommit(table, write, readSince) {
   const { result } = await withSlowCommit(
     table,
     () => write('slow'),
-    async () => ({ quick: await runUntilBlocked(() => write('quick')), page: await readSince(0) }),
+    async () => ({
+      quickWrite: await runUntilBlocked(() => write('quick')),
+      read: await runUntilBlocked(() => readSince(0)),
+    }),
   );
-  await result.quick.reply;
-  return [result.page.body, (await readSince(result.page.body.cursor)).body];
+  await result.quickWrite.reply;
+  const firstPage = (await result.read.reply).body;
+  return [firstPage, (await readSince(firstPage.cursor)).body];
 }
 
 test('an item being stored as the athlete leaves is erased too', async () => {

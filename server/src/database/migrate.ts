@@ -1,11 +1,21 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { type Migration, Migrator } from 'kysely/migration';
 import { withDatabase } from './connect';
-import { coaching } from './migrations/001-coaching';
+import { tables } from './migrations/001-tables';
+import { storeSharedItem } from './migrations/002-store-shared-item';
+
+function fromSql(statements: RawBuilder<unknown>): Migration {
+  return {
+    async up(database) {
+      await statements.execute(database);
+    },
+  };
+}
 
 /** Append only: a released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
-  '001-coaching': coaching,
+  '001-tables': fromSql(tables),
+  '002-store-shared-item': fromSql(storeSharedItem),
 };
 
 /** Copies may start together: the migrator takes a lock and works in one transaction. */

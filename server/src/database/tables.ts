@@ -13,7 +13,6 @@ export interface Tables {
     id: Generated<string>;
     display_name: string;
     key_hash: string;
-    last_item_position: Generated<number>;
   };
   login_codes: {
     email: string;
@@ -52,7 +51,7 @@ export interface Tables {
     kind: SharedKind;
     key: string;
     version: number;
-    position: number;
+    position: Generated<number>;
     payload: JSONColumnType<SharedItem['payload'], string | null>;
     received_at: Generated<string>;
   };

@@ -1,5 +1,6 @@
 import { sharedItemSchema } from '@baseline/contract/shared-items';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { refuseDeletedAccount, requireAthleteToken } from '../http/callers';
 import { ApiError } from '../http/errors';
 import { NO_CONTENT } from '../http/open-api';
@@ -13,7 +14,8 @@ export const sharedRoute: FastifyPluginAsyncZod<Services> = async (app, { databa
   app.post('/shared', {
     schema: {
       summary: 'Share, update or remove an item',
-      body: sharedItemSchema,
+      // Compiled, since a workout is a few hundred values to check.
+      body: z.compile(sharedItemSchema),
       response: NO_CONTENT,
     },
     async handler({ userId, body }, reply) {

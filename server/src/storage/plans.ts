@@ -23,6 +23,10 @@ async function findUserId(
   return link?.user_id;
 }
 
+/**
+ * The user's row stays locked until the plan commits. So positions become visible in order, and no
+ * plan can appear behind a cursor, as it could with a time.
+ */
 async function takePosition(transaction: Database, userId: string): Promise<number> {
   const user = await transaction
     .updateTable('users')
