@@ -4,10 +4,9 @@ import { todayOn } from '../../src/actions/today';
 import { toDayNumber } from '../../src/domain/calendar';
 import { MS_PER_DAY } from '../../src/domain/durations';
 import { SAMPLE_TYPES, type HealthSample, type SampleType } from '../../src/domain/health/samples';
-import type { TimeSpan } from '../../src/domain/health/time-spans';
+import { isWithin, type TimeSpan } from '../../src/domain/health/time-spans';
 import { utcDayOf } from '../../src/domain/health/utc-days';
 import type { Clock } from '../../src/ports/clock';
-import { startsWithin } from '../stand-ins/sample-shelf';
 import { planDay, type DayPlan } from './day-plan';
 import { heartRateSamples } from './heart-rate-samples';
 import { createRandom, type Random } from './random';
@@ -68,7 +67,7 @@ export function createAthlete({ seed, days, clock }: AthleteOptions): Athlete {
   function read(type: SampleType, span: TimeSpan): HealthSample[] {
     return daysNear(span)
       .flatMap((day) => recordedOn(type, day))
-      .filter((sample) => startsWithin(sample, span));
+      .filter((sample) => isWithin(sample.startMs, span));
   }
 
   return {

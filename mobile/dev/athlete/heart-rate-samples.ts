@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../src/domain/durations';
 import type { HeartRateSample } from '../../src/domain/health/samples';
-import type { TimeSpan } from '../../src/domain/health/time-spans';
+import { isWithin, type TimeSpan } from '../../src/domain/health/time-spans';
 import type { DayPlan } from './day-plan';
 import type { Random } from './random';
 
@@ -10,10 +10,6 @@ const RESTING_INTERVAL_MS = 5 * MS_PER_MINUTE;
 const WORKOUT_INTERVAL_MS = 5 * MS_PER_SECOND;
 const EFFORT_PERIOD_MS = 7 * MS_PER_MINUTE;
 const BRISK_WALK_CHANCE = 0.02;
-
-function isWithin(instantMs: number, span: TimeSpan | null): boolean {
-  return span !== null && instantMs >= span.startMs && instantMs < span.endMs;
-}
 
 function sampleAt(startMs: number, bpm: number): HeartRateSample {
   return { type: 'heart_rate', startMs, bpm: Math.round(bpm) };
@@ -25,7 +21,7 @@ function everydaySamples(plan: DayPlan, random: Random): HeartRateSample[] {
     return random.around(random.chance(BRISK_WALK_CHANCE) ? 110 : 74 - 2 * plan.form, 7);
   }
   return range(plan.span.startMs, plan.span.endMs, RESTING_INTERVAL_MS)
-    .filter((instantMs) => !isWithin(instantMs, plan.workout))
+    .filter((instantMs) => !plan.workout || !isWithin(instantMs, plan.workout))
     .filter((instantMs) => plan.isWatchWornAtNight || !isWithin(instantMs, plan.sleep))
     .map((instantMs) => sampleAt(instantMs, bpmAt(instantMs)));
 }

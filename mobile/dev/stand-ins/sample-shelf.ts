@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import type { HealthSample } from '../../src/domain/health/samples';
-import type { TimeSpan } from '../../src/domain/health/time-spans';
+import { isWithin, type TimeSpan } from '../../src/domain/health/time-spans';
 import { utcDayOf } from '../../src/domain/health/utc-days';
 
 /** The samples of one type, filed by day so that reading two weeks of ten years stays quick. */
@@ -13,10 +13,6 @@ export interface SampleShelf {
   read(span: TimeSpan): HealthSample[];
   /** Infinity when there is no sample. */
   earliestMs(): number;
-}
-
-export function startsWithin({ startMs }: HealthSample, span: TimeSpan): boolean {
-  return startMs >= span.startMs && startMs < span.endMs;
 }
 
 export function createSampleShelf(): SampleShelf {
@@ -42,7 +38,7 @@ export function createSampleShelf(): SampleShelf {
     read: (span) =>
       range(utcDayOf(span.startMs), utcDayOf(span.endMs - 1) + 1)
         .flatMap(samplesOn)
-        .filter((sample) => startsWithin(sample, span)),
+        .filter((sample) => isWithin(sample.startMs, span)),
     earliestMs: () =>
       Math.min(...samplesOn(Math.min(...byDay.keys())).map((sample) => sample.startMs)),
   };

@@ -18,6 +18,10 @@ export function byStart(first: TimeSpan, second: TimeSpan): number {
   return first.startMs - second.startMs;
 }
 
+export function isWithin(instantMs: number, { startMs, endMs }: TimeSpan): boolean {
+  return instantMs >= startMs && instantMs < endMs;
+}
+
 /** True also where one ends just as the other starts. */
 export function touches(first: TimeSpan, second: TimeSpan): boolean {
   return first.startMs <= second.endMs && second.startMs <= first.endMs;
