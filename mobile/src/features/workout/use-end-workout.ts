@@ -26,7 +26,7 @@ async function askToFinish(services: Services): Promise<void> {
 
   const untickedCount = sets.filter((set) => !set.isDone).length;
   if (untickedCount === sets.length)
-    return askToDiscard(services, 'No set is ticked, so there is nothing to save.');
+    {return askToDiscard(services, 'No set is ticked, so there is nothing to save.');}
 
   const isConfirmed =
     untickedCount === 0 ||

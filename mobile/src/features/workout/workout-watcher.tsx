@@ -45,7 +45,7 @@ function useAskAboutForgottenWorkout(isInFront: boolean): void {
   const askIfForgotten = useEffectEvent(() => {
     const { workout } = activeWorkout.getState();
     if (!workout || !isForgotten(workout, clock.nowMs()) || askedAboutId.current === workout.id)
-      return;
+      {return;}
 
     askedAboutId.current = workout.id;
     const doneCount = countSets(doneExercises(workout.exercises));

@@ -40,7 +40,7 @@ export async function updateActiveWorkout(
 ): Promise<void> {
   const details = detailsOf(workout);
   if (details !== detailsOf(saved))
-    await log.updateTable('activeWorkout').set({ details }).execute();
+    {await log.updateTable('activeWorkout').set({ details }).execute();}
 
   for (const [position, exercise] of workout.exercises.entries()) {
     if (exercise === saved.exercises[position]) continue;
