@@ -1,1 +1,1 @@
-export { LoadingState as default } from '../../../ui/loading-state';
+export { BodyScreen as default } from '../../../features/body/body-screen';

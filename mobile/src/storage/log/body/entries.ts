@@ -19,6 +19,21 @@ export function readBodyEntries(
     .execute();
 }
 
+/** Newest first. */
+export function readNewestBodyEntries(
+  log: Log,
+  metric: BodyMetric,
+  count: number,
+): Promise<BodyEntry[]> {
+  return log
+    .selectFrom('bodyEntries')
+    .selectAll()
+    .where('metric', '=', metric)
+    .orderBy('date', 'desc')
+    .limit(count)
+    .execute();
+}
+
 export async function readLatestBodyEntry(
   log: Log,
   metric: BodyMetric,
