@@ -1,4 +1,5 @@
-import type { Widgets, WidgetSnapshot } from '../../src/ports/widgets';
+import type { WidgetSnapshot } from '../../src/domain/widget-snapshot';
+import type { Widgets } from '../../src/ports/widgets';
 
 export interface StandInWidgets extends Widgets {
   showing(): WidgetSnapshot | null;
