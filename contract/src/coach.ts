@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, nameSchema, orNull } from './fields';
-import { inviteCodeSchema } from './links';
+import { coachLinkSchema, inviteCodeSchema } from './links';
 import { pageEndSchema } from './paging';
 import { sessionItemSchema, summaryItemSchema } from './shared-items';
 
@@ -23,9 +23,7 @@ export type Invite = z.infer<typeof inviteSchema>;
 const athleteSchema = z.object({
   athleteId: idSchema.describe('Known to this coach alone, and new each time the athlete joins.'),
   label: labelSchema,
-  joinedAt: instantSchema,
-  shareSessions: z.boolean(),
-  shareSummaries: z.boolean(),
+  ...coachLinkSchema.pick({ joinedAt: true, shareSessions: true, shareSummaries: true }).shape,
 });
 export type Athlete = z.infer<typeof athleteSchema>;
 

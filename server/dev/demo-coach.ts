@@ -18,7 +18,7 @@ export interface DemoCoach extends CoachCredentials {
   sendPlanToNewAthletes(): Promise<void>;
 }
 
-/** The coach of an earlier run keeps its athletes. Its key cannot be read back, so it is replaced. */
+/** An earlier run's coach keeps its athletes. Its key cannot be read back, so it is replaced. */
 async function findOrCreateCoach(database: Database): Promise<CoachCredentials> {
   const earlier = await database
     .selectFrom('coaches')

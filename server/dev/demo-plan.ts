@@ -27,7 +27,7 @@ export function demoPlan(): PlanDraft {
       },
       { exerciseId: 'pull-up', name: 'Pull-Up', sets: 3, reps: 6 },
       { exerciseId: 'plank', name: 'Plank', sets: 2, seconds: 60 },
-      { name: 'Sandbag Bear Hug Squat', sets: 2, reps: 10, weightKg: 30 },
+      { name: 'Keg Toss', sets: 2, reps: 6, weightKg: 15 },
     ],
   });
 }

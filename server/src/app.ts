@@ -48,12 +48,14 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     keyedHash: createKeyedHash(options.secret),
   };
 
-  const sweep = setInterval(
-    () => deleteExpiredRows(services.database).catch(warn),
-    SWEEP_INTERVAL_MS,
-  ).unref();
+  const sweep = (): Promise<void> => deleteExpiredRows(services.database).catch(warn);
+  const sweepTimer = setInterval(sweep, SWEEP_INTERVAL_MS).unref();
+  app.addHook('preClose', async () => {
+    // Or a connection that is busy now would be kept alive afterwards, and hold up the shutdown.
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook('onClose', async () => {
-    clearInterval(sweep);
+    clearInterval(sweepTimer);
     await services.database.destroy();
   });
 

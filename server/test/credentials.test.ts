@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { SignJWT, UnsecuredJWT } from 'jose';
 import { createApiClient } from '../dev/api-client';
+import { DEV_SECRET } from '../dev/dev-server';
 import { sampleSummary } from '../dev/samples';
 import { BOTH_ON, newAthlete, newCoach } from './support/people';
 import { countByStatus } from './support/replies';
-import { SECRET, url } from './support/world';
+import { url } from './support/world';
 
 async function tryAthleteCalls(credential) {
   const api = createApiClient(url, credential);
@@ -40,7 +41,7 @@ const sign = (userId, secret, expiry) =>
 
 const NOT_AN_ATHLETES_TOKEN = {
   'no token': () => undefined,
-  'an expired token': ({ userId }) => sign(userId, SECRET, '1 minute ago'),
+  'an expired token': ({ userId }) => sign(userId, DEV_SECRET, '1 minute ago'),
   'a token signed with another secret': ({ userId }) => sign(userId, randomUUID(), '1 day'),
   'an unsigned token': ({ userId }) => new UnsecuredJWT({ sub: userId }).encode(),
   "a coach's key": async () => (await newCoach()).key,

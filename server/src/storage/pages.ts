@@ -1,6 +1,6 @@
 import type { PageEnd, PageQuery } from '@baseline/contract/paging';
 
-/** Makes a page of up to `limit + 1` rows in order of position. The extra one shows there is more. */
+/** Takes up to `limit + 1` rows in order of position. The extra one shows that there is more. */
 export function toPage<Row extends { position: number }>(
   found: Row[],
   { since, limit }: PageQuery,

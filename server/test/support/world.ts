@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { after, beforeEach } from 'node:test';
 import { createApiClient } from '../../dev/api-client';
+import { DEV_SECRET } from '../../dev/dev-server';
 import { createInbox } from '../../dev/mailers';
 import { createThrowawayDatabase } from '../../dev/throwaway-database';
 import { buildApp } from '../../src/app';
@@ -9,7 +9,6 @@ import { migrate } from '../../src/database/migrate';
 
 // Each test file runs in a process of its own, and so gets its own database and server from here.
 
-export const SECRET = randomUUID();
 export const inbox = createInbox();
 export const logLines = [];
 
@@ -23,7 +22,13 @@ const apps = [];
 /** Starts another copy of the server on the same database, and gives its address. */
 export async function startCopy(options = {}) {
   const logStream = { write: (line) => logLines.push(line) };
-  const app = await buildApp({ databaseUrl, secret: SECRET, mailer: inbox, logStream, ...options });
+  const app = await buildApp({
+    databaseUrl,
+    secret: DEV_SECRET,
+    mailer: inbox,
+    logStream,
+    ...options,
+  });
   apps.push(app);
   const address = await app.listen({ host: '127.0.0.1', port: 0 });
   // On Node 20 the `after` hook below runs only once nothing keeps the process alive.
