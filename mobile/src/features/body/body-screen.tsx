@@ -4,6 +4,7 @@ import { readBodyOverview } from '../../actions/body/read-body-overview';
 import { BODY_METRICS, type BodyMetric } from '../../domain/body/body-metric';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
+import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Loaded } from '../shell/loaded';
@@ -34,7 +35,10 @@ export function BodyScreen(): ReactNode {
 
   return (
     <Screen>
-      <Header title="Body" />
+      <Header
+        title="Body"
+        right={<IconButton icon="add" label="Add an entry" onPress={() => setIsAdding(true)} />}
+      />
       <SegmentedControl
         label="Measurement"
         options={METRIC_OPTIONS}

@@ -27,7 +27,7 @@ export function TrendCard({ overview, onChooseRange }: TrendCardProps): ReactNod
       <Card>
         <EmptyState
           icon="scale-outline"
-          title={`No ${metricName(metric)} yet`}
+          title="No measurements yet"
           message={`Add an entry, or use a scale that shares with ${healthStore.name}.`}
         />
       </Card>

@@ -41,7 +41,7 @@ test('an entry can be deleted', async () => {
   await tap(/81 kg/);
   await tap('Delete entry');
   await tap('Delete');
-  expect(screen.getByText('No weight yet')).toBeOnTheScreen();
+  expect(screen.getByText('No measurements yet')).toBeOnTheScreen();
 });
 
 test('adding to a day that has an entry asks before replacing it', async () => {
