@@ -46,6 +46,7 @@ const config: ExpoConfig = {
   plugins: [
     // Changes to native files run from the end of this list, so the first plugin has the last word.
     './plugins/without-push.ts',
+    './plugins/without-widget-backup.ts',
     './plugins/with-android-sources.ts',
     './plugins/with-backup-rules.ts',
     './plugins/with-privacy-link.ts',

@@ -1,6 +1,6 @@
 import { withMainActivity, type ConfigPlugin } from 'expo/config-plugins';
 
-import { insertKotlin } from './insert-kotlin';
+import { insertNativeCode } from './insert-native-code';
 
 const WHEN_LAUNCHED = {
   tag: 'privacy-link-launched',
@@ -23,8 +23,8 @@ const WHEN_RUNNING = {
 const withPrivacyLink: ConfigPlugin = (config) =>
   withMainActivity(config, (activity) => {
     const file = activity.modResults;
-    file.contents = insertKotlin(file.contents, WHEN_LAUNCHED);
-    file.contents = insertKotlin(file.contents, WHEN_RUNNING);
+    file.contents = insertNativeCode(file.contents, WHEN_LAUNCHED);
+    file.contents = insertNativeCode(file.contents, WHEN_RUNNING);
     return activity;
   });
 

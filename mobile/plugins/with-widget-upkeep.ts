@@ -6,7 +6,7 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
-import { insertKotlin } from './insert-kotlin';
+import { insertNativeCode } from './insert-native-code';
 
 /** Expo's type leaves out content providers. */
 type Application = AndroidConfig.Manifest.ManifestApplication & { provider?: object[] };
@@ -72,7 +72,10 @@ const withManifestEntries: ConfigPlugin = (config) =>
 /** Has Android's widgets expire at midnight, and keeps their pictures from other apps. */
 const withWidgetUpkeep: ConfigPlugin = (config) =>
   withMainApplication(withManifestEntries(config), (application) => {
-    application.modResults.contents = insertKotlin(application.modResults.contents, AT_EVERY_START);
+    application.modResults.contents = insertNativeCode(
+      application.modResults.contents,
+      AT_EVERY_START,
+    );
     return application;
   });
 

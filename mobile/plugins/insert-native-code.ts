@@ -8,7 +8,7 @@ interface Insertion {
 }
 
 /** Throws if Expo's template no longer has the line to insert below. */
-export function insertKotlin(source: string, { tag, below, lines }: Insertion): string {
+export function insertNativeCode(source: string, { tag, below, lines }: Insertion): string {
   return CodeGenerator.mergeContents({
     src: source,
     newSrc: lines.join('\n'),
