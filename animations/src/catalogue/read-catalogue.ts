@@ -66,9 +66,9 @@ function withoutRepeats(entries: CatalogueEntry[], problems: string[]): Catalogu
   return entries.filter(({ file, exercise }) => {
     const keys = [`id ${exercise.id}`, `name "${exercise.name.toLowerCase()}"`];
     const taken = keys.find((key) => firstFiles.has(key));
-    if (taken)
+    if (taken) {
       problems.push(`${file}: the ${taken} is already used in ${String(firstFiles.get(taken))}`);
-    else for (const key of keys) firstFiles.set(key, file);
+    } else for (const key of keys) firstFiles.set(key, file);
     return !taken;
   });
 }

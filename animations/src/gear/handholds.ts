@@ -1,0 +1,63 @@
+import { SIDES } from '../body/body';
+import { gripOf, thumbOf } from '../body/hand';
+import { landmark } from '../body/landmarks';
+import { BACK, FORWARD, LEFT, moved, point, UP } from '../space';
+import { prop, station } from './gear';
+import { beams, box, disc, post, rod } from './shapes';
+
+/** Through the left hand as it starts, with cross handles if the palms face each other. */
+export const pullUpBar = station('pull-up bar', ({ start }) => {
+  const centre = landmark(start, 'leftHand').setX(0);
+  const brackets = [-0.62, 0.62].flatMap((left) => {
+    const mount = point(left, 0.2, 0.25).add(centre);
+    return [
+      beams(moved(centre, LEFT, left), mount),
+      box(moved(mount, FORWARD, 0.03), [0.1, 0.22, 0.015], 'frame'),
+    ];
+  });
+  const crossHandles = SIDES.map((side) => start.arms[side])
+    .filter((arm) => Math.abs(thumbOf(arm).z) > 0.7 && Math.abs(gripOf(arm).y - centre.y) < 0.05)
+    .map((arm) => disc(gripOf(arm), FORWARD, 0.016, 0.26, 'trim'));
+  return [disc(centre, LEFT, 0.016, 1.32, 'trim'), ...brackets, crossHandles];
+});
+
+/** A bar between two uprights, through the hands as they start: inverted rows, straight-bar dips. */
+export const rackedBar = station('racked bar', ({ start }) => {
+  const centre = landmark(start, 'leftHand').setX(0);
+  return [
+    disc(centre, LEFT, 0.016, 1.4, 'steel'),
+    ...[-0.64, 0.64].map((left) => post(point(left, 0.06, 0).add(centre), 0.25, FORWARD)),
+  ];
+});
+
+/** A rail under each hand as it starts. Low ones are parallettes. */
+export const dipBars = station('dip bars', ({ start }) =>
+  SIDES.flatMap((side) => {
+    const grip = gripOf(start.arms[side]);
+    return [
+      rod(moved(grip, BACK, 0.2), moved(grip, FORWARD, 0.36), 0.019, 'trim'),
+      post(moved(grip, FORWARD, 0.36), 0.25, FORWARD),
+    ];
+  }),
+);
+
+/** Short fixed handles where the hands start, such as those beside a machine's seat. */
+export const fixedHandles = prop('fixed handles', ({ start }) =>
+  SIDES.map((side) => {
+    const arm = start.arms[side];
+    const stem = moved(gripOf(arm), thumbOf(arm), -0.085);
+    return [
+      disc(gripOf(arm), thumbOf(arm), 0.016, 0.18),
+      rod(stem, stem.clone().setY(0), 0.012, 'frame'),
+    ];
+  }),
+);
+
+/** An upright for the right hand to steady itself on. */
+export const supportPole = prop('pole', ({ start }) => {
+  const grip = landmark(start, 'rightHand');
+  return [
+    rod(moved(grip, UP, 0.3), grip.clone().setY(0), 0.018, 'frame'),
+    disc(grip.clone().setY(0.012), UP, 0.1, 0.024),
+  ];
+});

@@ -1,0 +1,51 @@
+import { MathUtils } from 'three';
+import type { Vector3 } from 'three';
+import { landmark } from '../body/landmarks';
+import type { Landmark } from '../body/landmarks';
+import { between, moved, turned, UP } from '../space';
+import type { Step } from '../vocabulary/recipe';
+import { heldAt, load } from './gear';
+import { BALL_GRIP, dumbbellShapes, MEDICINE_BALL_RADIUS_M, plateShapes } from './hand-weights';
+import { boneOf, facing, offSkin } from './segments';
+import type { Face, Segment } from './segments';
+import { sphere } from './shapes';
+
+// Loads that are not, or not always, in the hands.
+
+/** A plate lying on the body, such as `plateOn('trunk', 'back')`. */
+export function plateOn(segment: Segment, face: Face, along = 0.7): Step {
+  return load(`plate on ${segment}`, ({ body }) =>
+    plateShapes(
+      offSkin(body, { segment, face, along }, 'left', 0.018),
+      facing(boneOf(body, segment, 'left'), face, 'left'),
+    ),
+  );
+}
+
+/** A dumbbell clamped between the legs, in line with the shins. */
+export function dumbbellBetween(joints: Extract<Landmark, 'ankles' | 'toes' | 'knees'>): Step {
+  return load(`dumbbell between ${joints}`, ({ body }) =>
+    dumbbellShapes(landmark(body, joints), turned(UP, body.legs.left.lower)),
+  );
+}
+
+/** A medicine ball that leaves the hands at progress `release` and has flown by `flight` at the end. */
+export function thrownBall(release: number, flight: Vector3): Step {
+  return load(
+    'medicine_ball thrown',
+    (view) => {
+      const letGo = heldAt(view, view.bodies[Math.round(release * (view.bodies.length - 1))]);
+      const landing = moved(letGo, flight);
+      landing.y = Math.max(MEDICINE_BALL_RADIUS_M, landing.y);
+      const flown = MathUtils.inverseLerp(release, 1, view.progress);
+      return [
+        sphere(
+          flown > 0 ? between(letGo, landing, flown) : heldAt(view),
+          MEDICINE_BALL_RADIUS_M,
+          'pad',
+        ),
+      ];
+    },
+    BALL_GRIP,
+  );
+}

@@ -1,0 +1,86 @@
+import sharp from 'sharp';
+import type { OverlayOptions } from 'sharp';
+import { spreadFrames } from '../scene/scene';
+import type { Scene } from '../scene/scene';
+import { cameraAngleOf, fitCamera } from './camera';
+import { drawFrames } from './draw-frames';
+import type { Picture } from './draw-frames';
+
+const SHEET_WIDTH = 1536;
+const SHEET_HEIGHT = 1300;
+const LABEL_HEIGHT = 20;
+
+export interface Strip {
+  label: string;
+  pictures: Picture[];
+}
+
+export interface PlacedStrip extends Strip {
+  left: number;
+  top: number;
+}
+
+function framesToShow({ movement }: Scene): number {
+  if (movement.poses.length > 2) return Math.min(movement.poses.length, 8);
+  return movement.timing.kind === 'cycle' || movement.timing.kind === 'oneWay' ? 4 : 2;
+}
+
+/** An exercise's start and end, or each of its phases. Two sides adds a view square to the body. */
+export function stripsOf(
+  scene: Scene,
+  size: number,
+  isTwoSides: boolean,
+  frameCount = framesToShow(scene),
+): Strip[] {
+  const frames = spreadFrames(scene, frameCount);
+  const own = { label: scene.exercise.id, pictures: drawFrames(scene, frames, size) };
+  if (!isTwoSides) return [own];
+  const { around, above } = cameraAngleOf(scene);
+  const isSideOn = Math.abs(around - 90) < 20 && above < 12;
+  const camera = fitCamera(scene, isSideOn ? { around: 20, above: 15 } : { around: 90, above: 1 });
+  return [
+    own,
+    { label: isSideOn ? '(front)' : '(side)', pictures: drawFrames(scene, frames, size, camera) },
+  ];
+}
+
+/** Flows strips into rows, and rows into sheets. */
+export function layOutSheets(strips: Strip[], size: number): PlacedStrip[][] {
+  const sheets: PlacedStrip[][] = [];
+  const rowHeight = size + LABEL_HEIGHT;
+  let [left, top] = [0, SHEET_HEIGHT];
+  for (const strip of strips) {
+    const width = strip.pictures.length * size;
+    if (left + width > SHEET_WIDTH) [left, top] = [0, top + rowHeight];
+    if (top + rowHeight > SHEET_HEIGHT) {
+      sheets.push([]);
+      top = 0;
+    }
+    sheets[sheets.length - 1].push({ ...strip, left, top });
+    left += width;
+  }
+  return sheets;
+}
+
+export async function writeSheet(strips: PlacedStrip[], size: number, file: string): Promise<void> {
+  const width = Math.max(...strips.map(({ left, pictures }) => left + pictures.length * size));
+  const height = strips[strips.length - 1].top + size + LABEL_HEIGHT;
+  const tiles = strips.flatMap(({ pictures, left, top }) =>
+    pictures.map(({ pixels }, index): OverlayOptions => ({
+      input: Buffer.from(pixels.buffer),
+      raw: { width: size, height: size, channels: 3 },
+      left: left + index * size,
+      top: top + LABEL_HEIGHT,
+    })),
+  );
+  const labels = strips.map(
+    ({ label, pictures, left, top }) =>
+      `<rect x="${left}" y="${top}" width="${pictures.length * size}" height="${size + LABEL_HEIGHT}" fill="none" stroke="#bbb"/>` +
+      `<text x="${left + 5}" y="${top + 16}" font-family="sans-serif" font-size="15">${label}</text>`,
+  );
+  const overlay = Buffer.from(`<svg width="${width}" height="${height}">${labels.join('')}</svg>`);
+  await sharp({ create: { width, height, channels: 3, background: 'white' } })
+    .composite([...tiles, { input: overlay }])
+    .png({ compressionLevel: 2 })
+    .toFile(file);
+}
