@@ -9,12 +9,6 @@ import type { RestLayoutProps } from '../widgets/ios/rest-layout';
 /** The Dynamic Island is black in both appearances. */
 const COLORS = pick(PALETTES.dark, ['surface', 'text', 'textMuted', 'strain']);
 
-function isTurnedOffByUser(error: unknown): boolean {
-  return (
-    error instanceof Error && 'code' in error && error.code === 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED'
-  );
-}
-
 /** It asks iOS what is showing each time, because an activity outlives a killed app. */
 export function createLiveRestActivity(
   activities: LiveActivityFactory<RestLayoutProps>,
@@ -25,12 +19,8 @@ export function createLiveRestActivity(
       // A sleeping app cannot end the activity. Once stale, it says that the rest is over.
       const staleDate = new Date(countdown.endsAtMs);
       const [showing] = activities.getInstances();
-      try {
-        if (showing) await showing.update(props, staleDate);
-        else activities.start(props, ACTIVE_WORKOUT_URL, staleDate);
-      } catch (error) {
-        if (!isTurnedOffByUser(error)) throw error;
-      }
+      if (showing) await showing.update(props, staleDate);
+      else activities.start(props, ACTIVE_WORKOUT_URL, staleDate);
     },
     async end() {
       await Promise.all(activities.getInstances().map((activity) => activity.end('immediate')));

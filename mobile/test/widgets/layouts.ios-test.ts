@@ -30,7 +30,7 @@ function drawRest(environment = {}) {
   const rest = {
     startedAtMs: 1_000,
     endsAtMs: 91_000,
-    nextUp: 'Squat, set 2',
+    nextUp: 'Squat',
     colors: PALETTES.dark,
   };
   return runLayout(RestLayout, rest, environment);
@@ -92,8 +92,8 @@ test('the Live Activity leaves the countdown to iOS', () => {
   expect(drawRest().compactTrailing.props.timerInterval).toEqual({ lower: 1_000, upper: 91_000 });
 });
 
-test('the Live Activity names the next set', () => {
-  expect(textsIn(drawRest().banner)).toEqual(['Rest', 'Squat, set 2']);
+test('the Live Activity names the next exercise', () => {
+  expect(textsIn(drawRest().banner)).toEqual(['Rest', 'Next: Squat']);
 });
 
 test('a Live Activity that the app could not end says that the rest is over', () => {

@@ -60,7 +60,7 @@ export function RestLayout(
             {environment.isStale ? 'Rest is over' : 'Rest'}
           </Text>
           <Text modifiers={[font({ size: 14 }), foregroundStyle(colors.textMuted), lineLimit(2)]}>
-            {props.nextUp}
+            Next: {props.nextUp}
           </Text>
         </VStack>
         <Spacer />
