@@ -4,8 +4,10 @@ import type { DraftExercise } from './draft';
 import { changeById } from './exercise-edits';
 import type { LoggedExercise } from './workout';
 
+type Groupable = Pick<LoggedExercise, 'superset'>;
+
 /** One exercise alone is no superset. */
-export function dropLoneSupersets<Item extends LoggedExercise>(exercises: Item[]): Item[] {
+export function dropLoneSupersets<Item extends Groupable>(exercises: Item[]): Item[] {
   return exercises.map((exercise) => {
     const hasPartner = exercises.some(
       (other) => other !== exercise && other.superset === exercise.superset,
@@ -15,10 +17,7 @@ export function dropLoneSupersets<Item extends LoggedExercise>(exercises: Item[]
 }
 
 /** "A" for the workout's first superset, "B" for its second, and null outside any. */
-export function supersetLetter(
-  exercises: LoggedExercise[],
-  { superset }: LoggedExercise,
-): string | null {
+export function supersetLetter(exercises: Groupable[], { superset }: Groupable): string | null {
   if (superset === null) return null;
   const supersets = uniq(exercises.flatMap((exercise) => exercise.superset ?? []));
   return String.fromCharCode('A'.charCodeAt(0) + supersets.indexOf(superset));

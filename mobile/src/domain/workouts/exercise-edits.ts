@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit';
 import type { DraftExercise, DraftSet } from './draft';
 import { previousSets } from './ghosts';
 import { newDraftSet } from './new-draft';
-import { withoutWarmUps, type LoggedSet, type SetValues } from './workout';
+import { isWarmUp, withoutWarmUps, type LoggedSet, type SetValues } from './workout';
 
 /** Every other item stays the same object, so it is neither saved nor drawn again. */
 export function changeById<Item extends { id: string }>(
@@ -48,6 +48,6 @@ export function copyLastTime(
   const added = lastSets
     .filter((source) => !previous.includes(source))
     .map((source) => fillFrom(newDraftSet(newId(), { kind: source.kind }), source));
-  const [warmUps, others] = partition(added, (set) => set.kind === 'warmup');
+  const [warmUps, others] = partition(added, isWarmUp);
   return { ...exercise, sets: [...warmUps, ...filled, ...others] };
 }

@@ -1,12 +1,12 @@
 import { partition } from 'es-toolkit';
 
 import type { DraftSet } from './draft';
-import { NO_VALUES, type LoggedSet, type SetValues } from './workout';
+import { isWarmUp, NO_VALUES, type LoggedSet, type SetValues } from './workout';
 
 /** For each set, its counterpart of last time: warm-ups pair up in order, and so do the others. */
 export function previousSets(sets: DraftSet[], lastSets: LoggedSet[]): (LoggedSet | null)[] {
-  const [warmUps, others] = partition(lastSets, (set) => set.kind === 'warmup');
-  return sets.map((set) => (set.kind === 'warmup' ? warmUps : others).shift() ?? null);
+  const [warmUps, others] = partition(lastSets, isWarmUp);
+  return sets.map((set) => (isWarmUp(set) ? warmUps : others).shift() ?? null);
 }
 
 /** What each set's empty fields suggest: the plan, else last time, else the set above. */

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../calendar';
 import { estimateOneRepMaxKg, liftedKg, type Lift } from './lifting';
-import type { LoggedExercise, LoggedSet } from './workout';
+import { isWarmUp, type LoggedExercise, type LoggedSet } from './workout';
 
 export const RECORD_KINDS = [
   'oneRepMaxKg',
@@ -44,7 +44,7 @@ export interface PersonalRecord {
 }
 
 /** A share of the value. 225 lb shows as 102.06 kg, and typing that is no heavier. */
-const TOLERANCE = 0.0005;
+const TOLERANCE = 0.001;
 
 function beats(value: number, best: number): boolean {
   return value > best * (1 + TOLERANCE);
@@ -55,7 +55,7 @@ function higher(first: number | null, second: number | null): number | null {
 }
 
 export function bestsOfSet(set: LoggedSet, lift: Lift, bodyWeightKg: number | null): Bests {
-  if (set.kind === 'warmup' || lift.logging === 'distance') return NO_BESTS;
+  if (isWarmUp(set) || lift.logging === 'distance') return NO_BESTS;
   if (lift.logging === 'time') return { ...NO_BESTS, longestSeconds: set.seconds };
   if (!set.reps) return NO_BESTS;
 

@@ -9,21 +9,27 @@ import { exercisesToKeep } from './finish';
 import { newDraftSet } from './new-draft';
 import { durationMinOf, type NamedExercise, type Workout } from './workout';
 
-const DURATION_RULE = `Enter a duration from 1 to ${MINUTES_PER_DAY} minutes.`;
-
-export const workoutDetailsSchema = z.object({
+const detailsSchema = z.object({
   title: z.string().trim().min(1, 'Give the workout a name.'),
   notes: z.string(),
   date: z.iso.date(),
   startMinuteOfDay: z.number(),
-  durationMin: z
-    .string()
-    .transform(parseTypedNumber)
-    .pipe(z.number(DURATION_RULE).min(1, DURATION_RULE).max(MINUTES_PER_DAY, DURATION_RULE)),
+  durationMin: z.string().transform(parseTypedNumber),
 });
 
-export type TypedWorkoutDetails = z.input<typeof workoutDetailsSchema>;
-export type WorkoutDetails = z.output<typeof workoutDetailsSchema>;
+export type TypedWorkoutDetails = z.input<typeof detailsSchema>;
+export type WorkoutDetails = z.output<typeof detailsSchema>;
+
+/** An imported workout may have no duration or an overlong one, and can keep it. */
+export function detailsSchemaFor(workout: Workout): typeof detailsSchema {
+  const isAllowed = ({ durationMin }: WorkoutDetails): boolean =>
+    durationMin === durationMinOf(workout) ||
+    (durationMin !== null && durationMin >= 1 && durationMin <= MINUTES_PER_DAY);
+  return detailsSchema.refine(isAllowed, {
+    path: ['durationMin'],
+    error: `Enter a duration from 1 to ${MINUTES_PER_DAY} minutes.`,
+  });
+}
 
 /** A finished workout as the user has corrected it. */
 export interface Revision extends WorkoutDetails {
@@ -45,7 +51,7 @@ function revisedTimes(
   { date, startMinuteOfDay, durationMin }: WorkoutDetails,
 ): Pick<Workout, 'startedAtMs' | 'endedAtMs'> {
   const isStartKept = date === workout.date && startMinuteOfDay === startMinuteOf(workout);
-  const isDurationKept = durationMin === durationMinOf(workout);
+  const isDurationKept = durationMin === null || durationMin === durationMinOf(workout);
   const startedAtMs = isStartKept
     ? workout.startedAtMs
     : instantMsAt(date, startMinuteOfDay, workout.zone);

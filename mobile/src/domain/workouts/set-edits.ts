@@ -21,14 +21,19 @@ export function typeIntoSet(set: DraftSet, field: SetField, text: string): Draft
   };
 }
 
-/** Empty fields take their ghosts. If a needed value is still missing, its field says so instead. */
-export function tickSet(set: DraftSet, fields: SetField[], ghost: SetValues): DraftSet {
-  if (hasInvalidText(set)) return set;
+/** A ghost can break the rule too, since imported history is kept whatever its numbers. */
+function breaksRule({ isRequired, schema }: SetField, value: number | null): boolean {
+  return value === null ? isRequired : !schema.safeParse(value).success;
+}
 
-  const ticked = { ...set, isDone: true };
+/** Empty fields take their ghosts. If a field is still not right, it says so instead. */
+export function tickSet(set: DraftSet, fields: SetField[], ghost: SetValues): DraftSet {
+  const hasMistyped = Object.values(set.invalidTexts).some((text) => text.trim() !== '');
+  if (hasMistyped) return set;
+
+  const ticked = { ...set, isDone: true, invalidTexts: {} };
   for (const { key } of fields) ticked[key] ??= ghost[key];
 
-  const missing = fields.filter(({ key, isRequired }) => isRequired && ticked[key] === null);
-  if (missing.length === 0) return ticked;
-  return { ...set, invalidTexts: Object.fromEntries(missing.map(({ key }) => [key, ''])) };
+  const faulty = fields.find((field) => breaksRule(field, ticked[field.key]));
+  return faulty ? { ...set, [faulty.key]: null, invalidTexts: { [faulty.key]: '' } } : ticked;
 }

@@ -8,7 +8,7 @@ import {
   type Bests,
   type Improvement,
 } from './records';
-import { NO_VALUES, withoutWarmUps, type LoggedSet, type SetKind, type SetValues } from './workout';
+import { isWarmUp, NO_VALUES, type LoggedSet, type SetKind, type SetValues } from './workout';
 
 /** What earlier workouts say about an exercise. */
 export interface ExercisePast {
@@ -22,6 +22,8 @@ export const NO_PAST: ExercisePast = { lastSets: [], bests: NO_BESTS };
 export interface SetLine {
   set: DraftSet;
   mark: string;
+  /** As in "set 2" or "warm-up 1". */
+  label: string;
   previous: LoggedSet | null;
   ghost: SetValues;
   records: Improvement[];
@@ -29,9 +31,14 @@ export interface SetLine {
 
 const KIND_MARKS: Partial<Record<SetKind, string>> = { warmup: 'W', drop: 'D', failure: 'F' };
 
-/** A working set's number, which warm-ups do not advance, or the letter of another kind. */
+/** Warm-ups are counted apart from the other sets. */
+function numberOf(set: LoggedSet, setsAbove: LoggedSet[]): number {
+  return setsAbove.filter((other) => isWarmUp(other) === isWarmUp(set)).length + 1;
+}
+
+/** A working set's number, or the letter of another kind. */
 export function markOf(set: LoggedSet, setsAbove: LoggedSet[]): string {
-  return KIND_MARKS[set.kind] ?? String(withoutWarmUps(setsAbove).length + 1);
+  return KIND_MARKS[set.kind] ?? String(numberOf(set, setsAbove));
 }
 
 export function setLinesOf(
@@ -47,9 +54,11 @@ export function setLinesOf(
     // An exercise's first workout sets its records without a badge.
     const records = improvementsOn(standing, bests).filter(({ kind }) => past.bests[kind] !== null);
     standing = mergeBests(standing, bests);
+    const setsAbove = exercise.sets.slice(0, index);
     return {
       set,
-      mark: markOf(set, exercise.sets.slice(0, index)),
+      mark: markOf(set, setsAbove),
+      label: `${isWarmUp(set) ? 'warm-up' : 'set'} ${numberOf(set, setsAbove)}`,
       previous: previous[index] ?? null,
       ghost: ghosts[index] ?? NO_VALUES,
       records,

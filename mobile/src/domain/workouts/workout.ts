@@ -72,10 +72,16 @@ export interface Workout {
 }
 
 /** Warm-ups count for Strain, and not for volume, records or weekly sets. */
-export function withoutWarmUps<Set extends LoggedSet>(sets: Set[]): Set[] {
-  return sets.filter((set) => set.kind !== 'warmup');
+export function isWarmUp(set: LoggedSet): boolean {
+  return set.kind === 'warmup';
 }
 
-export function durationMinOf({ startedAtMs, endedAtMs }: Workout): number {
+export function withoutWarmUps<Set extends LoggedSet>(sets: Set[]): Set[] {
+  return sets.filter((set) => !isWarmUp(set));
+}
+
+/** Null for an imported workout whose file gave no duration. */
+export function durationMinOf({ startedAtMs, endedAtMs }: Workout): number | null {
+  if (endedAtMs === startedAtMs) return null;
   return Math.max(1, Math.round((endedAtMs - startedAtMs) / MS_PER_MINUTE));
 }

@@ -27,7 +27,9 @@ function createActiveEditor(services: Services): Editor {
 
 function FinishButton(): ReactNode {
   const finish = useFinishWorkout();
-  return <Button label="Finish" isDisabled={finish.isRunning} onPress={finish.run} />;
+  return (
+    <Button label="Finish" variant="plain" isDisabled={finish.isRunning} onPress={finish.run} />
+  );
 }
 
 function Logger(): ReactNode {

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 
 import type { Services } from '../../actions/services';
 import { discardWorkout, finishWorkout } from '../../actions/workouts/finish-workout';
-import { formatCount } from '../../ui/format-number';
+import { doneExercises } from '../../domain/workouts/finish';
 import { useAction, type Action } from '../shell/use-action';
+import { confirmLeavingOut } from './confirm-leaving-out';
 
 async function askToDiscard(services: Services, message: string): Promise<void> {
   const isConfirmed = await services.dialogs.confirm({
@@ -19,24 +20,14 @@ async function askToDiscard(services: Services, message: string): Promise<void> 
 }
 
 async function askToFinish(services: Services): Promise<void> {
-  const sets = services.activeWorkout
-    .getState()
-    .workout?.exercises.flatMap((exercise) => exercise.sets);
-  if (!sets) return;
+  const { workout } = services.activeWorkout.getState();
+  if (!workout) return;
 
-  const untickedCount = sets.filter((set) => !set.isDone).length;
-  if (untickedCount === sets.length)
-    {return askToDiscard(services, 'No set is ticked, so there is nothing to save.');}
-
-  const isConfirmed =
-    untickedCount === 0 ||
-    (await services.dialogs.confirm({
-      title: 'Finish this workout?',
-      message: `${formatCount(untickedCount, 'set')} without a tick will be left out.`,
-      confirmLabel: 'Finish',
-      cancelLabel: 'Keep going',
-    }));
-  if (isConfirmed) await finishWorkout(services, (id) => router.replace(`/workout/${id}/summary`));
+  if (doneExercises(workout.exercises).length === 0) {
+    await askToDiscard(services, 'No set is ticked, so there is nothing to save.');
+  } else if (await confirmLeavingOut(services.dialogs, workout.exercises, 'Finish')) {
+    await finishWorkout(services, (id) => router.replace(`/workout/${id}/summary`));
+  }
 }
 
 export function useFinishWorkout(): Action<[]> {

@@ -41,7 +41,9 @@ export function SummaryScreen(): ReactNode {
     <Screen>
       <Header
         title="Workout saved"
-        right={<Button label="Done" onPress={() => router.dismissTo('/workouts')} />}
+        right={
+          <Button label="Done" variant="plain" onPress={() => router.dismissTo('/workouts')} />
+        }
       />
       <LoadedWorkout>
         {(workout) => (

@@ -26,6 +26,7 @@ interface WorkoutCardProps {
 
 export function WorkoutCard({ workout, today, onRepeat }: WorkoutCardProps): ReactNode {
   const { unit } = useSettings();
+  const durationMin = durationMinOf(workout);
   const hiddenCount = workout.exercises.length - EXERCISES_SHOWN;
   return (
     <Card>
@@ -52,7 +53,8 @@ export function WorkoutCard({ workout, today, onRepeat }: WorkoutCardProps): Rea
       <Row>
         <Column grow>
           <Text variant="strong">
-            {formatDuration(durationMinOf(workout))} · {formatWeight(volumeKgOf(workout), unit, 0)}
+            {durationMin !== null && `${formatDuration(durationMin)} · `}
+            {formatWeight(volumeKgOf(workout), unit, 0)}
           </Text>
         </Column>
         <Button

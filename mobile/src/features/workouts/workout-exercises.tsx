@@ -16,7 +16,7 @@ import { useSettings } from '../shell/use-settings';
 import { ExerciseTitle } from '../workout/table/exercise-title';
 import { SetMark } from '../workout/table/set-mark';
 
-function DoneSets({ exercise: { sets, logging } }: { exercise: LoggedExercise }): ReactNode {
+export function DoneSets({ exercise: { sets, logging } }: { exercise: LoggedExercise }): ReactNode {
   const { unit } = useSettings();
   return (
     <Column>

@@ -15,6 +15,7 @@ import { useToday } from '../shell/use-today';
 export function WorkoutOverview({ workout }: { workout: Workout }): ReactNode {
   const { unit } = useSettings();
   const today = useToday();
+  const durationMin = durationMinOf(workout);
   return (
     <Card>
       <Column gap="hair">
@@ -28,7 +29,7 @@ export function WorkoutOverview({ workout }: { workout: Workout }): ReactNode {
       </Column>
       <Stats
         stats={[
-          { label: 'Duration', value: formatDuration(durationMinOf(workout)) },
+          { label: 'Duration', value: durationMin === null ? '–' : formatDuration(durationMin) },
           { label: 'Volume', value: formatWeight(volumeKgOf(workout), unit, 0) },
           { label: 'Sets', value: formatNumber(countSets(workout.exercises)) },
         ]}

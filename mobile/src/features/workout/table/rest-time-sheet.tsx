@@ -4,15 +4,14 @@ import { REST_LIMITS_SECONDS, REST_STEP_SECONDS } from '../../../domain/workouts
 import type { NamedExercise } from '../../../domain/workouts/workout';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
-import { Chip } from '../../../ui/chip';
 import { formatStopwatch } from '../../../ui/format-time';
-import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
+import { SegmentedControl } from '../../../ui/segmented-control';
 import { Sheet } from '../../../ui/sheet';
 import { Stepper } from '../../../ui/stepper';
 import { Text } from '../../../ui/text';
 
-const USUAL_RESTS_SECONDS = [0, 60, 90, 120, 180, 300];
+const USUAL_RESTS_SECONDS = [0, 60, 90, 120, 180];
 
 interface RestTimeSheetProps {
   exercise: NamedExercise;
@@ -40,16 +39,12 @@ export function RestTimeSheet({ exercise, onChange, onClose }: RestTimeSheetProp
             format={formatRestTime}
             onChange={onChange}
           />
-          <Row wrap justify="center" style={{ rowGap: 0 }}>
-            {USUAL_RESTS_SECONDS.map((seconds) => (
-              <Chip
-                key={seconds}
-                label={formatRestTime(seconds)}
-                isSelected={seconds === exercise.restSeconds}
-                onPress={() => onChange(seconds)}
-              />
-            ))}
-          </Row>
+          <SegmentedControl
+            label="Usual rest times"
+            options={USUAL_RESTS_SECONDS.map((value) => ({ value, label: formatRestTime(value) }))}
+            value={exercise.restSeconds}
+            onChange={onChange}
+          />
         </Card>
         <Button label="Done" onPress={onClose} />
       </Screen>

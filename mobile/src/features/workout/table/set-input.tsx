@@ -31,7 +31,7 @@ export function SetInput({ label, field, set, ghost, onType }: SetInputProps): R
   // "82," stays as typed for as long as it means the stored value.
   const isTypedCurrent = set[field.key] !== null && parseField(field, typed) === set[field.key];
   const look = {
-    backgroundColor: set.isDone ? 'transparent' : colors.field,
+    backgroundColor: set.isDone ? colors.surface : colors.field,
     borderColor: invalidText === undefined ? 'transparent' : colors.negative,
   };
   const text = invalidText ?? (isTypedCurrent ? typed : textOf(field, set));

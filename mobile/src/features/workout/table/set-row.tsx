@@ -4,23 +4,20 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Equipment, LoggingKind } from '../../../domain/exercises/exercise';
 import type { DraftSet } from '../../../domain/workouts/draft';
-import { removeSet } from '../../../domain/workouts/exercise-edits';
 import { tickSet, typeIntoSet } from '../../../domain/workouts/set-edits';
 import { fieldsFor } from '../../../domain/workouts/set-fields';
 import type { SetLine } from '../../../domain/workouts/set-lines';
-import { SET_KINDS } from '../../../domain/workouts/workout';
-import { formatSet, SET_KIND_NAMES } from '../../../ui/format-set';
+import { formatSet } from '../../../ui/format-set';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/tokens';
-import { Touchable } from '../../../ui/touchable';
 import { useColors } from '../../../ui/use-colors';
 import { useServices } from '../../shell/services-context';
 import { useSettings } from '../../shell/use-settings';
 import { columns, useHasPreviousColumn } from './columns';
 import type { Editor } from './editor';
 import { SetInput } from './set-input';
-import { SetMark } from './set-mark';
+import { SetKindButton } from './set-kind-button';
 import { SetRemarks } from './set-remarks';
 import { Tick } from './tick';
 
@@ -35,7 +32,7 @@ interface SetRowProps extends SetLine {
 
 function PlainSetRow(props: SetRowProps): ReactNode {
   const { name, draftExerciseId, logging, editor, set, mark, previous, ghost, records } = props;
-  const { dialogs, haptics } = useServices();
+  const { haptics } = useServices();
   const { unit } = useSettings();
   const colors = useColors();
   const hasPreviousColumn = useHasPreviousColumn();
@@ -55,29 +52,16 @@ function PlainSetRow(props: SetRowProps): ReactNode {
     editor.startRest?.(draftExerciseId);
   }
 
-  function showMenu(): void {
-    const kinds = SET_KINDS.filter((kind) => kind !== set.kind).map((kind) => ({
-      label: SET_KIND_NAMES[kind],
-      onPress: () => change((current) => ({ ...current, kind })),
-    }));
-    const remove = (): void =>
-      editor.changeExercise(draftExerciseId, (exercise) => removeSet(exercise, set.id));
-    dialogs.showMenu({
-      title: name,
-      items: [...kinds, { label: 'Remove set', isDestructive: true, onPress: remove }],
-    });
-  }
-
   return (
     <View style={[styles.row, set.isDone && { backgroundColor: colors.positiveTint }]}>
       <Row gap="none">
-        <Touchable
-          aria-label={`${name}: ${SET_KIND_NAMES[set.kind]}`}
-          onPress={showMenu}
-          style={columns.button}
-        >
-          <SetMark kind={set.kind} mark={mark} />
-        </Touchable>
+        <SetKindButton
+          name={name}
+          draftExerciseId={draftExerciseId}
+          editor={editor}
+          set={set}
+          mark={mark}
+        />
         {hasPreviousColumn && (
           <Text
             aria-label={`Last time: ${previousText ?? 'none'}`}

@@ -12,7 +12,7 @@ import { columnOf, columns, MAX_TABLE_FONT_SCALE, useHasPreviousColumn } from '.
 import type { Editor } from './editor';
 import { SetRow } from './set-row';
 
-function Heading({
+export function Heading({
   text,
   column,
   align,
@@ -55,10 +55,10 @@ export function SetTable({ exercise, lines, editor }: SetTableProps): ReactNode 
         ))}
         <View style={columns.button} />
       </Row>
-      {lines.map((line, index) => (
+      {lines.map((line) => (
         <SetRow
           key={line.set.id}
-          name={`${exercise.name} set ${index + 1}`}
+          name={`${exercise.name} ${line.label}`}
           draftExerciseId={exercise.id}
           logging={exercise.logging}
           equipment={exercise.equipment}

@@ -1,5 +1,6 @@
 import { groupBy, omit } from 'es-toolkit';
 
+import type { LocalDate } from '../../../domain/calendar';
 import type { LoggedExercise, Workout } from '../../../domain/workouts/workout';
 import type { Log } from '../log';
 import type { WorkoutExerciseRow, WorkoutRow } from './tables';
@@ -40,6 +41,17 @@ export async function readWorkout(log: Log, id: string): Promise<Workout | null>
   const rows = await log.selectFrom('workouts').selectAll().where('id', '=', id).execute();
   const [workout] = await withExercises(log, rows);
   return workout ?? null;
+}
+
+/** Oldest first. */
+export async function readWorkoutsOn(log: Log, date: LocalDate): Promise<Workout[]> {
+  const rows = await log
+    .selectFrom('workouts')
+    .selectAll()
+    .where('date', '=', date)
+    .orderBy('startedAtMs')
+    .execute();
+  return withExercises(log, rows);
 }
 
 /** A page of workouts, newest first. For the next page, pass its last workout as `before`. */

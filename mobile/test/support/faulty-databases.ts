@@ -1,0 +1,34 @@
+import { createMemoryDatabases } from '../../dev/stand-ins/node-databases';
+
+const WRITE = /^\s*(insert|replace|update|delete|commit)/i;
+
+/** Real SQLite whose disk can fill up. Both databases share it. */
+export function createFaultyDatabases() {
+  const databases = createMemoryDatabases();
+  let writesLeft = Infinity;
+
+  const faulty = (connection) => ({
+    ...connection,
+    async run(sql, parameters) {
+      if (WRITE.test(sql)) {
+        writesLeft -= 1;
+        if (writesLeft < 0) throw new Error('database or disk is full');
+      }
+      return connection.run(sql, parameters);
+    },
+  });
+
+  return {
+    ...databases,
+    openLog: async () => faulty(await databases.openLog()),
+    openCache: async () => faulty(await databases.openCache()),
+    /** That many more writes succeed, and every later one fails. */
+    failAfter(writes) {
+      writesLeft = writes;
+    },
+    hasFailed: () => writesLeft < 0,
+    recover() {
+      writesLeft = Infinity;
+    },
+  };
+}
