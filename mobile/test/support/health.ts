@@ -5,7 +5,7 @@ import { createStandInHealthStore } from '../../dev/stand-ins/health-store';
 import { syncHistory } from '../../src/actions/health/sync-history';
 import { syncRecent } from '../../src/actions/health/sync-recent';
 import { addDays, datesIn, daysEndingOn } from '../../src/domain/calendar';
-import { readDayScores } from '../../src/storage/cache/scores';
+import { readDayScores, readScoreValues } from '../../src/storage/cache/scores';
 import { onboardedApp, TODAY } from './services';
 
 export const YESTERDAY = addDays(TODAY, -1);
@@ -81,4 +81,13 @@ export async function syncedApp(samples, givenParts = {}) {
 
 export function scoresOn(services, date = TODAY) {
   return readDayScores(services.cache, date);
+}
+
+/** Today's scores in an app that has synced those samples. */
+export async function scoresFrom(samples, givenParts = {}) {
+  return scoresOn(await syncedApp(samples, givenParts));
+}
+
+export function allScoreValues(services) {
+  return readScoreValues(services.cache, { from: '1970-01-01', to: '2100-01-01' });
 }
