@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../src/domain/durations';
 import type { HeartRateSample } from '../../src/domain/health/samples';
-import { isWithin, type TimeSpan } from '../../src/domain/health/time-spans';
+import { isWithin } from '../../src/domain/health/time-spans';
 import type { DayPlan } from './day-plan';
 import type { Random } from './random';
 

@@ -35,10 +35,13 @@ export function createSampleShelf(): SampleShelf {
         else byDay.delete(day);
       }
     },
-    read: (span) =>
-      range(utcDayOf(span.startMs), utcDayOf(span.endMs - 1) + 1)
-        .flatMap(samplesOn)
-        .filter((sample) => isWithin(sample.startMs, span)),
+    read(span) {
+      const found: HealthSample[] = [];
+      for (const day of range(utcDayOf(span.startMs), utcDayOf(span.endMs - 1) + 1)) {
+        for (const sample of samplesOn(day)) if (isWithin(sample.startMs, span)) found.push(sample);
+      }
+      return found;
+    },
     earliestMs: () =>
       Math.min(...samplesOn(Math.min(...byDay.keys())).map((sample) => sample.startMs)),
   };

@@ -8,7 +8,7 @@ import type { HealthChanges } from '../../ports/health-store';
 import { readSyncStates } from '../../storage/cache/sync-states';
 import type { Services } from '../services';
 
-/** Enough for today's scores: last night, a 30-day baseline, and 14 onsets before that. */
+/** Today, its 30-day baseline and the 14 onsets before that, with room for any zone's evening. */
 const FIRST_READ_DAYS = 47;
 
 /** How long after a sample was taken a wearable is expected to send or delete it. */
@@ -27,8 +27,8 @@ async function startAfresh(services: Services, type: SampleType): Promise<Update
   const earliestMs = await healthStore.readEarliestMs(type);
   if (earliestMs === null) return null;
 
-  const nowMs = clock.nowMs();
-  const changeToken = await healthStore.takeChangeToken(type, nowMs - SETTLING_DAYS * MS_PER_DAY);
+  const sinceMs = clock.nowMs() - SETTLING_DAYS * MS_PER_DAY;
+  const changeToken = await healthStore.takeChangeToken(type, sinceMs);
   const tomorrow = utcDayOf(clock.nowMs()) + 1;
   const readFromDay = tomorrow - FIRST_READ_DAYS;
   const nextState = { type, changeToken, earliestDay: utcDayOf(earliestMs), readFromDay };

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 
+import type { SampleType } from '../../domain/health/samples';
 import type { DaysToRead } from '../../domain/health/sync-plan';
 import { spanOfDays } from '../../domain/health/utc-days';
 import type { HealthReader } from '../../ports/health-store';
@@ -12,9 +13,14 @@ async function readDays(store: HealthReader, days: DaysToRead): Promise<DaysRead
 }
 
 /**
- * Refused access looks like an empty store. So a type with no sample at any date is left out of
- * the result, and then deletes nothing and saves no progress.
+ * Refused access looks like an empty store. So a type with no sample at any date counts as
+ * refused, and must delete nothing and save no progress.
  */
-export async function readStep(store: HealthReader, step: DaysToRead[]): Promise<DaysRead[]> {
-  return compact(await Promise.all(step.map((days) => readDays(store, days))));
+export async function readStep(
+  store: HealthReader,
+  step: DaysToRead[],
+): Promise<{ reads: DaysRead[]; refusedTypes: SampleType[] }> {
+  const reads = await Promise.all(step.map((days) => readDays(store, days)));
+  const refused = step.filter((_days, index) => reads[index] === null);
+  return { reads: compact(reads), refusedTypes: refused.map((days) => days.type) };
 }

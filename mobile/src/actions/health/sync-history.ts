@@ -1,7 +1,7 @@
 import { planHistoryStep } from '../../domain/health/sync-plan';
 import type { ZoneHistory } from '../../domain/health/zone-history';
 import { replaceDays } from '../../storage/cache/replace-days';
-import { noteHistoryRead, readSyncStates } from '../../storage/cache/sync-states';
+import { forgetSyncState, noteHistoryRead, readSyncStates } from '../../storage/cache/sync-states';
 import { rescore } from '../scores/rescore';
 import type { Services } from '../services';
 import { readStep } from './read-step';
@@ -9,23 +9,18 @@ import { inSyncTurn, type SyncOutcome } from './sync-turn';
 
 async function takeStep(services: Services, zones: ZoneHistory): Promise<'done' | 'unfinished'> {
   const { healthStore, cache, changes } = services;
-  let states = await readSyncStates(cache);
+  const step = planHistoryStep(await readSyncStates(cache));
+  if (step.length === 0) return 'done';
 
-  // Types whose access was withdrawn are passed over, so that they do not hold up the others.
-  for (let step = planHistoryStep(states); step.length > 0; step = planHistoryStep(states)) {
-    const reads = await readStep(healthStore, step);
-    if (reads.length > 0) {
-      await cache.transaction().execute(async (transaction) => {
-        await replaceDays(transaction, reads, zones);
-        for (const read of reads) await noteHistoryRead(transaction, read);
-      });
-      changes.announce('healthSync');
-      return 'unfinished';
-    }
-    const refusedTypes = step.map((days) => days.type);
-    states = states.filter((state) => !refusedTypes.includes(state.type));
-  }
-  return 'done';
+  const { reads, refusedTypes } = await readStep(healthStore, step);
+  await cache.transaction().execute(async (transaction) => {
+    await replaceDays(transaction, reads, zones);
+    for (const read of reads) await noteHistoryRead(transaction, read);
+    // Their samples stay. If access comes back, they are read again from the start.
+    for (const type of refusedTypes) await forgetSyncState(transaction, type);
+  });
+  changes.announce('healthSync');
+  return 'unfinished';
 }
 
 /**
@@ -33,14 +28,18 @@ async function takeStep(services: Services, zones: ZoneHistory): Promise<'done' 
  * stored progress, so a refresh gets in between steps, and a second call shares the work.
  */
 export async function syncHistory(services: Services): Promise<SyncOutcome> {
-  let outcome: SyncOutcome | 'unfinished';
-  do {
-    outcome = await inSyncTurn(services, (zones) => takeStep(services, zones));
-    await services.clock.pause(0);
-  } while (outcome === 'unfinished');
+  const nextStep = (): Promise<SyncOutcome | 'unfinished'> =>
+    inSyncTurn(services, (zones) => takeStep(services, zones));
 
-  // Each step changes the baselines of the days after it, so scoring waits for the last.
+  let outcome = await nextStep();
+  if (outcome !== 'unfinished') return outcome;
+  while (outcome === 'unfinished') {
+    await services.clock.pause(0);
+    outcome = await nextStep();
+  }
+
   services.changes.announce('body');
+  // Each step changes the baselines of the days after it, so scoring waits for the last.
   await rescore(services);
   return outcome;
 }

@@ -1,7 +1,5 @@
-import { differenceBy } from 'es-toolkit';
-
 import type { SampleType } from '../../domain/health/samples';
-import { planSteps, type DaysToRead } from '../../domain/health/sync-plan';
+import { planSteps } from '../../domain/health/sync-plan';
 import type { ZoneHistory } from '../../domain/health/zone-history';
 import { replaceDays } from '../../storage/cache/replace-days';
 import { saveSyncStates } from '../../storage/cache/sync-states';
@@ -11,25 +9,23 @@ import { findUpdates } from './find-updates';
 import { readStep } from './read-step';
 import { inSyncTurn, type SyncOutcome } from './sync-turn';
 
-function typeOf({ type }: { type: SampleType }): SampleType {
-  return type;
-}
-
 async function takeUpdates(services: Services, zones: ZoneHistory): Promise<'done'> {
   const { healthStore, cache, clock, changes } = services;
   const updates = await findUpdates(services);
   if (updates.length === 0) return 'done';
 
-  const refused: DaysToRead[] = [];
+  const unreadTypes: SampleType[] = [];
   for (const step of planSteps(updates)) {
-    const reads = await readStep(healthStore, step);
-    refused.push(...differenceBy(step, reads, typeOf));
+    const { reads, refusedTypes } = await readStep(healthStore, step);
+    unreadTypes.push(...refusedTypes);
     await cache.transaction().execute((transaction) => replaceDays(transaction, reads, zones));
     await clock.pause(0);
   }
 
   // A token is saved only once all its data is, so an interrupted sync meets the same changes again.
-  const states = differenceBy(updates, refused, typeOf).map((update) => update.nextState);
+  const states = updates
+    .filter(({ type }) => !unreadTypes.includes(type))
+    .map((update) => update.nextState);
   await saveSyncStates(cache, states);
   changes.announce('healthSync', 'body');
   return 'done';

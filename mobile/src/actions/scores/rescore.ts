@@ -11,7 +11,7 @@ import type { Services } from '../services';
 
 export const SCORING_TURN = 'scoring';
 
-const DATES_PER_BATCH = 60;
+const DATES_PER_BATCH = 120;
 
 /** After a flight west, a workout can be dated later than today. */
 const AFTER_ALL_DATES: LocalDate = '9999-12-31';

@@ -1,11 +1,16 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, range } from 'es-toolkit';
 
 import { MINUTES_PER_DAY } from '../../domain/durations';
 import type { Recordings } from '../../domain/health/health-day';
-import { meanBpmByMinute, type HeartRateSeries } from '../../domain/health/heart-rate';
+import {
+  isMeasured,
+  minutesWithin,
+  toMinuteMeans,
+  type HeartRateSeries,
+} from '../../domain/health/heart-rate';
 import type { HealthSample, Reading, SleepSample } from '../../domain/health/samples';
 import type { DaysToRead } from '../../domain/health/sync-plan';
-import { minutesIn } from '../../domain/health/time-spans';
+import { isWithin, minutesIn } from '../../domain/health/time-spans';
 import { spanOfDays, utcDayOf, type UtcDays } from '../../domain/health/utc-days';
 import { insertRows } from '../insert-rows';
 import type { Cache } from './cache';
@@ -15,25 +20,20 @@ export interface DaysRead extends DaysToRead {
   samples: HealthSample[];
 }
 
-function splitByDay<Sample extends HealthSample>(
-  samples: Sample[],
-  { firstDay, lastDay }: UtcDays,
-): { utcDay: number; ofDay: Sample[] }[] {
-  return Object.entries(groupBy(samples, (sample) => utcDayOf(sample.startMs)))
-    .map(([utcDay, ofDay]) => ({ utcDay: Number(utcDay), ofDay }))
-    .filter(({ utcDay }) => utcDay >= firstDay && utcDay <= lastDay);
-}
-
 async function replaceHeartRate(transaction: Cache, read: DaysRead): Promise<void> {
   await transaction
     .deleteFrom('heartRateDays')
     .where((row) => row.between('utcDay', read.firstDay, read.lastDay))
     .execute();
   const samples = read.samples.filter((sample) => sample.type === 'heart_rate');
-  const rows = splitByDay(samples, read).map(({ utcDay, ofDay }) => ({
-    utcDay,
-    bpmByMinute: meanBpmByMinute(ofDay),
-  }));
+  const series = toMinuteMeans(samples, spanOfDays(read));
+  const rows = range(read.firstDay, read.lastDay + 1)
+    .map((utcDay) => {
+      const day = spanOfDays({ firstDay: utcDay, lastDay: utcDay });
+      // A copy, so that SQLite is never handed the buffer behind the whole series.
+      return { utcDay, bpmByMinute: minutesWithin(series, day).slice() };
+    })
+    .filter((row) => row.bpmByMinute.some(isMeasured));
   await insertRows(transaction, 'heartRateDays', rows);
 }
 
@@ -45,8 +45,10 @@ export async function replaceSamples(transaction: Cache, read: DaysRead): Promis
     .where('type', '=', read.type)
     .where((row) => row.between('utcDay', read.firstDay, read.lastDay))
     .execute();
-  const rows = splitByDay(read.samples, read).map(({ utcDay, ofDay }) => ({
-    utcDay,
+  const samples = read.samples.filter((sample) => isWithin(sample.startMs, spanOfDays(read)));
+  const byDay = groupBy(samples, (sample) => utcDayOf(sample.startMs));
+  const rows = Object.entries(byDay).map(([utcDay, ofDay]) => ({
+    utcDay: Number(utcDay),
     type: read.type,
     samplesJson: JSON.stringify(ofDay),
   }));

@@ -1,4 +1,5 @@
 import { fromDayNumber, toDayNumber, type LocalDate } from '../../domain/calendar';
+import type { SampleType } from '../../domain/health/samples';
 import { hasUnreadHistory, type DaysToRead, type SyncState } from '../../domain/health/sync-plan';
 import type { Cache } from './cache';
 
@@ -23,6 +24,10 @@ export async function noteHistoryRead(cache: Cache, { type, firstDay }: DaysToRe
     .set({ readFromDay: firstDay })
     .where('type', '=', type)
     .execute();
+}
+
+export async function forgetSyncState(cache: Cache, type: SampleType): Promise<void> {
+  await cache.deleteFrom('syncStates').where('type', '=', type).execute();
 }
 
 export async function readSyncProgress(cache: Cache, today: LocalDate): Promise<SyncProgress> {
