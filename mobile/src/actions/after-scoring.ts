@@ -1,6 +1,10 @@
 import type { Services } from './services';
+import { updateWidgets } from './widgets/update-widgets';
 
-/** Passes new scores on to everything outside the app's own screens. */
+/**
+ * Passes new scores on to everything outside the app's own screens. A failure here must not fail
+ * the scoring, and the next refresh makes up for it.
+ */
 export async function afterScoring(services: Services): Promise<void> {
-  await services.clock.pause(0);
+  await Promise.allSettled([updateWidgets(services)]);
 }

@@ -3,7 +3,6 @@ export const TOPICS = [
   'healthSync',
   'googleHealth',
   'body',
-  'activeWorkout',
   'workouts',
   'exercises',
   'templates',

@@ -37,3 +37,15 @@ export async function openServices(device: Device): Promise<Services> {
     inTurn: createTurns(),
   };
 }
+
+/** Gives every caller the same services. After a failure, the next caller tries again. */
+export function openOnce(open: () => Promise<Services>): () => Promise<Services> {
+  let opening: Promise<Services> | null = null;
+  return () => {
+    opening ??= open().catch((error: Error) => {
+      opening = null;
+      throw error;
+    });
+    return opening;
+  };
+}

@@ -1,4 +1,6 @@
 // Zone look-ups are slow on Hermes. Call these at a night's or a day's edges, never per reading.
+import { memoize } from 'es-toolkit';
+
 import { fromDayNumber, toDayNumber, type LocalDate } from './calendar';
 import { MS_PER_DAY, MS_PER_MINUTE } from './durations';
 import { offsetMsAt } from './zone-offset';
@@ -11,14 +13,14 @@ function wallClockMsAt(instantMs: number, zone: Zone): number {
   return instantMs + offsetMsAt(instantMs, zone);
 }
 
-export function isKnownZone(zone: Zone): boolean {
+export const isKnownZone = memoize((zone: Zone): boolean => {
   try {
     offsetMsAt(0, zone);
     return true;
   } catch {
     return false;
   }
-}
+});
 
 export function localDateAt(instantMs: number, zone: Zone): LocalDate {
   return fromDayNumber(Math.floor(wallClockMsAt(instantMs, zone) / MS_PER_DAY));

@@ -41,9 +41,13 @@ export function formatDuration(durationMin: number): string {
   return minutes === 0 ? `${hours}h` : `${hours}h ${minutes}m`;
 }
 
-/** As in "1:30". */
+/** As in "1:30" and "1:05:00". */
 export function formatStopwatch(totalSeconds: number): string {
+  const twoDigits = (part: number): string => String(part).padStart(2, '0');
   const wholeSeconds = Math.round(totalSeconds);
-  const seconds = String(wholeSeconds % SECONDS_PER_MINUTE).padStart(2, '0');
-  return `${Math.floor(wholeSeconds / SECONDS_PER_MINUTE)}:${seconds}`;
+  const wholeMin = Math.floor(wholeSeconds / SECONDS_PER_MINUTE);
+  const hours = Math.floor(wholeMin / MINUTES_PER_HOUR);
+  const seconds = twoDigits(wholeSeconds % SECONDS_PER_MINUTE);
+  if (hours === 0) return `${wholeMin}:${seconds}`;
+  return `${hours}:${twoDigits(wholeMin % MINUTES_PER_HOUR)}:${seconds}`;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
@@ -16,6 +16,7 @@ interface ListRowProps {
   /** Takes the chevron's place. A row with `onPress` must not have a control here. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  isBusy?: boolean;
   onPress?(): void;
 }
 
@@ -27,6 +28,7 @@ export function ListRow({
   leading,
   trailing,
   isDestructive,
+  isBusy,
   onPress,
 }: ListRowProps): ReactNode {
   const color = isDestructive ? 'negative' : 'text';
@@ -50,10 +52,16 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing ?? chevron}
+      {isBusy ? <ActivityIndicator /> : (trailing ?? chevron)}
     </Row>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+  return onPress ? (
+    <Touchable disabled={isBusy} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,18 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { WorkoutWatcher } from '../workout/workout-watcher';
+import { STACK_OPTIONS } from './stack-options';
+import { useAutomaticRefresh } from './use-refresh';
+
 export function MainLayout(): ReactNode {
+  useAutomaticRefresh();
   return (
-    <Stack
-      screenOptions={{
-        title: '',
-        headerShadowVisible: false,
-        headerBackButtonDisplayMode: 'minimal',
-      }}
-    >
-      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-    </Stack>
+    <>
+      <WorkoutWatcher />
+      <Stack screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </Stack>
+    </>
   );
 }

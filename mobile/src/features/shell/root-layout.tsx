@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { PALETTES, type Colors } from '../../ui/tokens';
+import { STACK_OPTIONS } from './stack-options';
 import { useSettings } from './use-settings';
 
 function navigationTheme(
@@ -38,6 +39,7 @@ export function RootLayout(): ReactNode {
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
+        <Stack.Screen name="privacy" options={{ ...STACK_OPTIONS, headerShown: true }} />
       </Stack>
     </ThemeProvider>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../ui/icon';
 import { SPACE, TYPE } from '../../ui/tokens';
 import { useColors } from '../../ui/use-colors';
+import { ResumeBar } from '../workout/resume-bar';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -17,7 +18,12 @@ const TABS = [
 ] as const;
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {
-  return <BottomTabBar {...props} />;
+  return (
+    <>
+      <ResumeBar />
+      <BottomTabBar {...props} />
+    </>
+  );
 }
 
 export function TabsLayout(): ReactNode {

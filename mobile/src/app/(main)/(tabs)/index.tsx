@@ -1,1 +1,1 @@
-export { LoadingState as default } from '../../../ui/loading-state';
+export { TodayScreen as default } from '../../../features/today/today-screen';

@@ -1,0 +1,1 @@
+export { ScoreDetailScreen as default } from '../../../features/score-detail/score-detail-screen';

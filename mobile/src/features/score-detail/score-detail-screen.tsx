@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { CALIBRATION_NIGHTS, type DailyScore } from '../../domain/scores/daily-score';
+import { readDayScores } from '../../storage/cache/scores';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { formatRelativeDate } from '../../ui/format-time';
+import { Header } from '../../ui/header';
+import { Column } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { HealthAccessHelp } from '../scores/health-access-help';
+import { BAND_LABELS, SCORE_TITLES } from '../../ui/score-look';
+import { ScoreRing, spokenScore } from '../scores/score-ring';
+import { scoreSentence } from '../scores/score-sentence';
+import { useScoreParams } from '../scores/use-score-params';
+import { Loaded } from '../shell/loaded';
+import { useStored } from '../shell/use-stored';
+import { useToday } from '../shell/use-today';
+import { Breakdown } from './breakdown';
+import { SleepDetails } from './sleep-details';
+import { StrainDetails } from './strain-details';
+
+const RING_SIZE = 104;
+
+function Headline({ score }: { score: DailyScore }): ReactNode {
+  return (
+    <Card>
+      <Column align="center">
+        <Text variant="label" color="textMuted">
+          {formatRelativeDate(score.date, useToday())}
+        </Text>
+        <Column accessible role="img" aria-label={spokenScore(score)}>
+          <ScoreRing score={score} size={RING_SIZE} />
+        </Column>
+        {'band' in score && <Badge label={BAND_LABELS[score.band]} />}
+        <Text align="center">{scoreSentence(score)}</Text>
+      </Column>
+    </Card>
+  );
+}
+
+function Explanation({ score }: { score: DailyScore }): ReactNode {
+  if (score.status === 'ready') return <Breakdown score={score} />;
+  if (score.status === 'calibrating') {
+    return (
+      <Card>
+        <Text>
+          Recovery compares each night with what is usual for you. Wear your wearable to bed, and
+          the first score comes with night {CALIBRATION_NIGHTS}.
+        </Text>
+      </Card>
+    );
+  }
+  if (score.reason === 'no_max_heart_rate') {
+    return <Button label="Add it in Settings" onPress={() => router.push('/settings')} />;
+  }
+  return <HealthAccessHelp />;
+}
+
+export function ScoreDetailScreen(): ReactNode {
+  const { kind, date } = useScoreParams();
+  const scores = useStored({
+    key: ['scores', date],
+    topics: ['scores'],
+    read: ({ cache }) => readDayScores(cache, date),
+  });
+  return (
+    <Screen>
+      <Header title={SCORE_TITLES[kind]} />
+      <Loaded query={scores}>
+        {({ [kind]: score }) => (
+          <>
+            <Headline score={score} />
+            <Explanation score={score} />
+            {score.kind === 'sleep' && <SleepDetails score={score} />}
+            {score.kind === 'strain' && score.status === 'ready' && (
+              <StrainDetails date={score.date} zones={score.zones} />
+            )}
+            <Button
+              label={`${SCORE_TITLES[kind]} trends`}
+              icon="trending-up"
+              variant="secondary"
+              onPress={() => router.push({ pathname: '/trends', params: { kind } })}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import type { Services } from '../../actions/services';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useServices } from '../shell/services-context';
+import { useAction } from '../shell/use-action';
+
+/** A phone set up from a backup has never been asked, and until it is the switches are not there. */
+export async function openHealthAccess({ healthStore }: Services): Promise<void> {
+  await healthStore.requestAccess();
+  await healthStore.openSettings();
+}
+
+/** Covers both "no data" and "no access", which Apple Health makes look the same. */
+export function HealthAccessHelp(): ReactNode {
+  const { name, accessSteps } = useServices().healthStore;
+  const open = useAction('Couldn’t open the settings', openHealthAccess);
+  return (
+    <Card>
+      <Row>
+        <Icon name="alert-circle" color="warning" />
+        <Text role="heading" variant="strong">
+          Data is missing from {name}
+        </Text>
+      </Row>
+      <Text>
+        Your wearable may not have synced yet, or Baseline may not be allowed to read it. Logging
+        workouts still works.
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {accessSteps}
+      </Text>
+      <Button label="Check access in Settings" variant="secondary" onPress={open.run} />
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { syncHistory } from '../../actions/health/sync-history';
+import { refresh, type RefreshFailures } from '../../actions/refresh';
+import { useServices } from './services-context';
+import { useToday } from './use-today';
+
+interface Refresh {
+  recent: UseQueryResult<RefreshFailures>;
+  history: UseQueryResult;
+}
+
+/**
+ * The refresh runs when the app opens and on each new day, and the history is read after each one.
+ * They are queries so that every screen that asks shares the same run and sees how it went.
+ */
+export function useRefresh(): Refresh {
+  const services = useServices();
+  const recent = useQuery({
+    queryKey: ['refresh', useToday()],
+    queryFn: () => refresh(services),
+    gcTime: 0,
+  });
+  const history = useQuery({
+    queryKey: ['history', recent.dataUpdatedAt],
+    queryFn: () => syncHistory(services),
+    enabled: recent.isSuccess,
+    gcTime: 0,
+  });
+  return { recent, history };
+}
+
+/** Also refreshes whenever the app comes to the front or the phone gets back online. */
+export function useAutomaticRefresh(): void {
+  const { network } = useServices();
+  const { refetch } = useRefresh().recent;
+  useEffect(() => network.onReconnect(() => void refetch()), [network, refetch]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refetch();
+    });
+    return () => subscription.remove();
+  }, [refetch]);
+}

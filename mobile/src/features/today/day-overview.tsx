@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { SCORE_KINDS, type DailyScore } from '../../domain/scores/daily-score';
+import type { TodayData } from '../../storage/cache/today';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { SCORE_TITLES } from '../../ui/score-look';
+import { ScoreRing, spokenScore } from '../scores/score-ring';
+import { ScoreCard } from './score-card';
+import { SyncStatus } from './sync-status';
+
+const RING_SHARE_OF_SCREEN = 0.245;
+const LARGEST_RING_SIZE = 120;
+
+function openDetail({ kind, date }: DailyScore): void {
+  router.push({ pathname: '/score/[kind]', params: { kind, date } });
+}
+
+function RingButton({ score }: { score: DailyScore }): ReactNode {
+  const size = Math.min(useWindowDimensions().width * RING_SHARE_OF_SCREEN, LARGEST_RING_SIZE);
+  return (
+    <Touchable
+      aria-label={spokenScore(score)}
+      onPress={() => openDetail(score)}
+      style={{ flex: 1 }}
+    >
+      <Column align="center">
+        <ScoreRing score={score} size={size} />
+        <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+          {SCORE_TITLES[score.kind]}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+export function DayOverview({
+  scores,
+  progress,
+  isToday,
+}: TodayData & { isToday: boolean }): ReactNode {
+  const inOrder = SCORE_KINDS.map((kind) => scores[kind]);
+  const lacksLastNight = isToday && scores.sleep.status === 'missing_data';
+  return (
+    <>
+      <Card>
+        <Row>
+          {inOrder.map((score) => (
+            <RingButton key={score.kind} score={score} />
+          ))}
+        </Row>
+      </Card>
+      <SyncStatus
+        history={progress.history}
+        lacksData={lacksLastNight || !progress.hasSeenSamples}
+      />
+      {inOrder.map((score) => (
+        <ScoreCard key={score.kind} score={score} onPress={() => openDetail(score)} />
+      ))}
+      <Button
+        label="Trends"
+        icon="trending-up"
+        variant="secondary"
+        onPress={() => router.push('/trends')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import type { SyncProgress } from '../../storage/cache/sync-states';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { formatDate } from '../../ui/format-time';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+import { HealthAccessHelp } from '../scores/health-access-help';
+import { messageFor } from '../shell/error-message';
+import { useServices } from '../shell/services-context';
+import { useRefresh } from '../shell/use-refresh';
+
+interface SyncStatusProps {
+  history: SyncProgress['history'];
+  lacksData: boolean;
+}
+
+/** Says what the reading of the health store is doing or needs. Mostly there is nothing to say. */
+export function SyncStatus({ history, lacksData }: SyncStatusProps): ReactNode {
+  const storeName = useServices().healthStore.name;
+  const refresh = useRefresh();
+  const failure = refresh.recent.data?.readHealthStore ?? refresh.history.error;
+
+  if (failure) {
+    return (
+      <Notice title={`Couldn’t read ${storeName}`} message={messageFor(failure)}>
+        <Button
+          label="Try again"
+          isBusy={refresh.recent.isFetching}
+          onPress={refresh.recent.refetch}
+        />
+      </Notice>
+    );
+  }
+  if (history && refresh.history.isFetching) {
+    return (
+      <Card>
+        <Row wrap justify="space-between">
+          <Text variant="label">Reading your history</Text>
+          <Text variant="caption" color="textMuted">
+            Back to {formatDate(history.readBackTo, 'month')}
+          </Text>
+        </Row>
+        <ProgressBar label="Reading your history" fraction={history.shareDone} />
+      </Card>
+    );
+  }
+  if (!lacksData) return null;
+  if (!refresh.recent.isFetching) return <HealthAccessHelp />;
+  return (
+    <Card>
+      <Row gap="medium">
+        <ActivityIndicator />
+        <Text variant="label">Reading {storeName}</Text>
+      </Row>
+    </Card>
+  );
+}

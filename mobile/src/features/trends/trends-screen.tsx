@@ -1,0 +1,92 @@
+import { mean } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { daysEndingOn } from '../../domain/calendar';
+import { MAX_SCORE, SCORE_KINDS } from '../../domain/scores/daily-score';
+import { readScoreTrend, type ScoreTrend } from '../../storage/cache/score-trend';
+import { Card } from '../../ui/card';
+import { LineChart } from '../../ui/chart/line-chart';
+import { EmptyState } from '../../ui/empty-state';
+import { formatNumber } from '../../ui/format-number';
+import { Header } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Stats } from '../../ui/stats';
+import { SCORE_TITLES } from '../../ui/score-look';
+import { SCORE_ICONS, colorOfScore } from '../scores/score-look';
+import { useScoreParams } from '../scores/use-score-params';
+import { Loaded } from '../shell/loaded';
+import { useStored } from '../shell/use-stored';
+import { useToday } from '../shell/use-today';
+
+const KINDS = SCORE_KINDS.map((kind) => ({ value: kind, label: SCORE_TITLES[kind] }));
+const RANGES = [
+  { value: 28, label: '4 weeks' },
+  { value: 91, label: '3 months' },
+  { value: 365, label: '12 months' },
+] as const;
+
+function Trend({ kind, range, points, sevenDayAverage }: ScoreTrend): ReactNode {
+  if (points.length === 0) {
+    return (
+      <EmptyState
+        icon={SCORE_ICONS[kind]}
+        title={`No ${SCORE_TITLES[kind]} scores in this range`}
+        message="Choose a longer range, or check back when your wearable has recorded more."
+      />
+    );
+  }
+  const values = points.map((point) => point.value);
+  return (
+    <>
+      <Card>
+        <LineChart
+          title={SCORE_TITLES[kind]}
+          unit="score"
+          range={range}
+          points={points}
+          sevenDayAverage={sevenDayAverage}
+          extent={[0, MAX_SCORE]}
+          color={colorOfScore(kind, mean(values))}
+          pointColor={(value) => colorOfScore(kind, value)}
+          formatValue={(value) => formatNumber(value)}
+        />
+      </Card>
+      <Card>
+        <Stats
+          stats={[
+            { label: 'Average', value: formatNumber(mean(values)) },
+            { label: 'Lowest', value: formatNumber(Math.min(...values)) },
+            { label: 'Highest', value: formatNumber(Math.max(...values)) },
+            { label: 'Days', value: formatNumber(values.length) },
+          ]}
+        />
+      </Card>
+    </>
+  );
+}
+
+export function TrendsScreen(): ReactNode {
+  const { kind } = useScoreParams();
+  const [days, setDays] = useState<number>(RANGES[0].value);
+  const range = daysEndingOn(useToday(), days);
+  const trend = useStored({
+    key: ['trend', kind, range],
+    topics: ['scores'],
+    read: ({ cache }) => readScoreTrend(cache, kind, range),
+  });
+  return (
+    <Screen>
+      <Header title="Trends" />
+      <SegmentedControl
+        label="Score"
+        options={KINDS}
+        value={kind}
+        onChange={(chosen) => router.setParams({ kind: chosen })}
+      />
+      <SegmentedControl label="Range" options={RANGES} value={days} onChange={setDays} />
+      <Loaded query={trend}>{(data) => <Trend {...data} />}</Loaded>
+    </Screen>
+  );
+}
