@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
 
-import { once } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
+import { openOnce } from '../src/actions/services';
 import { Root } from '../src/root';
 import { SystemColors } from '../src/ui/system-colors';
 import { openPreviewServices } from './preview/preview-services';
@@ -11,7 +11,7 @@ import { DialogOverlay } from './stand-ins/dialog-overlay';
 import { createStandInDialogs } from './stand-ins/dialogs';
 
 const dialogs = createStandInDialogs();
-const getServices = once(() => openPreviewServices(dialogs));
+const getServices = openOnce(() => openPreviewServices(dialogs));
 
 function AppWithStandIns(): ReactNode {
   return (

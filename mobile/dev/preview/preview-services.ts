@@ -1,27 +1,60 @@
 import { randomUUID } from 'expo-crypto';
-import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import { openServices, type Services } from '../../src/actions/services';
+import { finishOnboarding } from '../../src/actions/settings/finish-onboarding';
 import { phoneClock } from '../../src/adapters/clock';
 import { bundledExerciseMedia } from '../../src/adapters/exercise-media';
-import { openSqlite } from '../../src/adapters/sqlite-connection';
+import { phoneNetwork } from '../../src/adapters/network';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { UserError } from '../../src/domain/user-error';
+import type { Device } from '../../src/ports/device';
 import type { Dialogs } from '../../src/ports/dialogs';
+import { createAthlete } from '../athlete/athlete';
 import { createStandInDevice } from '../stand-ins/device';
+import { createStandInHealthStore } from '../stand-ins/health-store';
+import { seedTraining } from '../training/seed-training';
+import { browserFiles, createBrowserDatabases, createBrowserSecrets } from './browser-parts';
+import { STARTS, type Start } from './starts';
+
+const SEED = 1;
+const BIRTH_YEAR = 1992;
+
+/** The address loses its query as the user moves about, so the tab remembers it for a reload. */
+function readStartName(): string {
+  const name =
+    new URLSearchParams(location.search).get('start') ?? sessionStorage.getItem('start') ?? 'year';
+  sessionStorage.setItem('start', name);
+  return name;
+}
+
+function createPreviewDevice(startName: string, start: Start, dialogs: Dialogs): Device {
+  return createStandInDevice({
+    clock: phoneClock,
+    coachServerUrl: process.env.EXPO_PUBLIC_COACH_SERVER_URL ?? null,
+    databases: createBrowserDatabases(startName),
+    dialogs,
+    exerciseMedia: bundledExerciseMedia,
+    files: browserFiles,
+    healthStore: createStandInHealthStore({
+      athlete: createAthlete({ seed: SEED, days: start.healthDays, clock: phoneClock }),
+      birthYear: start.isAccessRefused ? undefined : BIRTH_YEAR,
+      isAccessRefused: start.isAccessRefused,
+    }),
+    network: phoneNetwork,
+    newId: randomUUID,
+    secrets: createBrowserSecrets(startName),
+  });
+}
 
 export async function openPreviewServices(dialogs: Dialogs): Promise<Services> {
-  const services = await openServices(
-    createStandInDevice({
-      clock: phoneClock,
-      databases: {
-        openLog: () => openSqlite('log.db'),
-        openCache: () => openSqlite('cache.db'),
-        deleteCache: () => deleteDatabaseAsync('cache.db'),
-      },
-      dialogs,
-      exerciseMedia: bundledExerciseMedia,
-      newId: randomUUID,
-    }),
-  );
-  services.settings.setState({ birthYear: 1992, disclaimerAcceptedAtMs: 0 });
+  const startName = readStartName();
+  const start = STARTS[startName];
+  if (!start) throw new UserError(`The start must be one of: ${Object.keys(STARTS).join(', ')}.`);
+
+  const services = await openServices(createPreviewDevice(startName, start, dialogs));
+  if (start.trainingDays && services.settings.getState().disclaimerAcceptedAtMs === null) {
+    await finishOnboarding(services, { ...DEFAULT_SETTINGS, birthYear: BIRTH_YEAR });
+    await seedTraining(services, { days: start.trainingDays }, SEED);
+  }
   return services;
 }

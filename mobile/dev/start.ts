@@ -1,0 +1,38 @@
+// What `npm run dev` runs: the browser preview and, if there is a database, the coaching API.
+import concurrently from 'concurrently';
+
+import { STARTS } from './preview/starts';
+
+const APP_PORT = process.env.APP_PORT ?? '8081';
+const API_PORT = process.env.PORT ?? '3000';
+const hasDatabase = Boolean(process.env.DATABASE_URL);
+
+const app = {
+  name: 'app',
+  command: `expo start mobile/dev --web --localhost --port ${APP_PORT}`,
+  env: {
+    BROWSER: 'none',
+    EXPO_NO_TELEMETRY: '1',
+    // The preview needs nothing from Expo's servers, nor the desktop debugger that it would fetch.
+    EXPO_OFFLINE: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+    EXPO_PUBLIC_COACH_SERVER_URL: hasDatabase ? `http://127.0.0.1:${API_PORT}` : undefined,
+  },
+};
+const api = {
+  name: 'api',
+  command: 'npm run --silent dev --workspace server',
+  env: { PORT: API_PORT },
+};
+
+console.log('Open Baseline with stand-ins, in a window the size of a phone:');
+for (const [name, { description }] of Object.entries(STARTS)) {
+  console.log(`  ${`http://localhost:${APP_PORT}/?start=${name}`.padEnd(44)}${description}`);
+}
+if (!hasDatabase) {
+  console.log('Coaching is off. Set DATABASE_URL to a PostgreSQL address to turn it on.');
+}
+
+concurrently(hasDatabase ? [app, api] : [app], { killOthersOn: ['failure'] }).result.catch(() => {
+  process.exitCode = 1;
+});

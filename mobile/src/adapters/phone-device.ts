@@ -1,0 +1,34 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import * as Notifications from 'expo-notifications';
+
+import type { Device } from '../ports/device';
+import { phoneClock } from './clock';
+import { phoneDatabases } from './databases';
+import { phoneDialogs } from './dialogs';
+import { bundledExerciseMedia } from './exercise-media';
+import { phoneFiles } from './files';
+import { phoneHaptics } from './haptics';
+import { phoneHealthStore } from './health-store';
+import { phoneNetwork } from './network';
+import { phoneRestActivity } from './rest-activity';
+import { createRestAlerts } from './rest-alerts';
+import { phoneSecrets } from './secrets';
+import { phoneWidgets } from './widgets';
+
+export const phoneDevice: Device = {
+  clock: phoneClock,
+  coachServerUrl: Constants.expoConfig?.extra?.coachServerUrl ?? null,
+  databases: phoneDatabases,
+  dialogs: phoneDialogs,
+  exerciseMedia: bundledExerciseMedia,
+  files: phoneFiles,
+  haptics: phoneHaptics,
+  healthStore: phoneHealthStore,
+  network: phoneNetwork,
+  newId: randomUUID,
+  restActivity: phoneRestActivity,
+  restAlerts: createRestAlerts(Notifications, phoneClock),
+  secrets: phoneSecrets,
+  widgets: phoneWidgets,
+};
