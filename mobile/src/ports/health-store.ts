@@ -31,7 +31,10 @@ export interface HealthReader {
   readSamples(type: SampleType, span: TimeSpan): Promise<HealthSample[]>;
   /** Marks this moment. Later changes to samples older than `sinceMs` may go unreported. */
   takeChangeToken(type: SampleType, sinceMs: number): Promise<string>;
-  /** Everything since the token, in one request if nothing is new. Null if it has expired. */
+  /**
+   * Everything since the token, in one request if nothing is new. Null if the token can no longer
+   * tell, as when it has expired; the type is then read again from the start.
+   */
   readChanges(type: SampleType, token: string): Promise<HealthChanges | null>;
 }
 

@@ -1,11 +1,13 @@
 import type { QueryOptionsWithAnchor } from '@kingstinct/react-native-healthkit';
 
+import { MS_PER_DAY } from '../../domain/durations';
 import type { SampleType } from '../../domain/health/samples';
 import type { HealthChanges } from '../../ports/health-store';
 import { quantityOf, SLEEP } from './identifiers';
 import type { HealthKit } from './library';
 
 const SAMPLES_PER_PAGE = 1000;
+const FILTER_EDGE_MS = 2 * MS_PER_DAY;
 
 /** The library's two messages for an anchor that it cannot decode. */
 const UNREADABLE_ANCHOR = /Invalid base64|Error recreating/;
@@ -69,13 +71,23 @@ export async function takeChangeToken(
   return nextToken;
 }
 
+/**
+ * A newly connected wearable writes its past weeks. When new samples reach the edge of the filter,
+ * more may lie beyond it, where the anchor cannot see them.
+ */
+function mayHideMore({ changedAtMs }: HealthChanges, { sinceMs }: Token): boolean {
+  return changedAtMs.some((instantMs) => instantMs < sinceMs + FILTER_EDGE_MS);
+}
+
 export async function readChanges(
   healthKit: HealthKit,
   type: SampleType,
-  token: string,
+  tokenText: string,
 ): Promise<HealthChanges | null> {
+  const token = JSON.parse(tokenText) as Token;
   try {
-    return await readAllPages(healthKit, type, JSON.parse(token) as Token);
+    const changes = await readAllPages(healthKit, type, token);
+    return mayHideMore(changes, token) ? null : changes;
   } catch (error) {
     if (UNREADABLE_ANCHOR.test(String(error))) return null;
     throw error;

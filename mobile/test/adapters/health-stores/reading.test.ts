@@ -3,6 +3,7 @@ import { heartRate, instantOf, reading, RING, sleepSample } from '../../support/
 import { HEALTH_STORES } from '../../support/health-stores';
 
 const MORNING = { startMs: instantOf('00:00'), endMs: instantOf('12:00') };
+const A_WEEK_AGO_MS = instantOf('2026-12-31T12:00Z');
 
 describe.each(HEALTH_STORES)('Reading from %s', (_name, createStore) => {
   let store;
@@ -57,7 +58,7 @@ describe.each(HEALTH_STORES)('Reading from %s', (_name, createStore) => {
 
   test('a change is reported once, and only if it came after the token', async () => {
     store.add([reading('weight', 80, '07:00')]);
-    const token = await store.takeChangeToken('weight', MORNING.startMs);
+    const token = await store.takeChangeToken('weight', A_WEEK_AGO_MS);
     store.add([reading('weight', 81, '06:00')]);
 
     const changes = await store.readChanges('weight', token);
@@ -67,7 +68,7 @@ describe.each(HEALTH_STORES)('Reading from %s', (_name, createStore) => {
 
   test('a deletion is reported without a date', async () => {
     store.add([reading('weight', 80, '07:00')]);
-    const token = await store.takeChangeToken('weight', MORNING.startMs);
+    const token = await store.takeChangeToken('weight', A_WEEK_AGO_MS);
     store.remove(() => true);
     expect(await store.readChanges('weight', token)).toMatchObject({
       changedAtMs: [],
@@ -76,7 +77,7 @@ describe.each(HEALTH_STORES)('Reading from %s', (_name, createStore) => {
   });
 
   test('changes that fill several pages are all reported', async () => {
-    const token = await store.takeChangeToken('heart_rate', instantOf('2027-01-01T00:00Z'));
+    const token = await store.takeChangeToken('heart_rate', A_WEEK_AGO_MS);
     store.add(heartRate(120, '06:00', 200, { everySeconds: 5 }));
     store.add(heartRate(60, '2027-01-03T06:00Z', 1));
     const { changedAtMs } = await store.readChanges('heart_rate', token);

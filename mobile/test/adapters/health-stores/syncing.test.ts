@@ -53,6 +53,13 @@ describe.each(HEALTH_STORES)('Syncing through %s', (_name, createStore) => {
     expect((await scoresOn(services, YESTERDAY)).recovery.value).toBe(44);
   });
 
+  test('the past weeks that a newly connected wearable writes all arrive', async () => {
+    const services = await syncedApp(nights(1));
+    services.healthStore.add(nights(30, YESTERDAY));
+    await syncAll(services);
+    expect(await allScoreValues(services)).toHaveLength(31);
+  });
+
   test('a read fails because the phone is locked: scores and anchors stay as they were', async () => {
     const services = await syncedApp(nights(20, YESTERDAY));
     const stored = async () => [
