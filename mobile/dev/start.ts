@@ -1,6 +1,7 @@
 // What `npm run dev` runs: the browser preview and, if there is a database, the coaching API.
 import concurrently from 'concurrently';
 
+import { PREVIEW_ENVIRONMENT } from './preview/environment';
 import { STARTS } from './preview/starts';
 
 const APP_PORT = process.env.APP_PORT ?? '8081';
@@ -11,11 +12,7 @@ const app = {
   name: 'app',
   command: `expo start mobile/dev --web --localhost --port ${APP_PORT}`,
   env: {
-    BROWSER: 'none',
-    EXPO_NO_TELEMETRY: '1',
-    // The preview needs nothing from Expo's servers, nor the desktop debugger that it would fetch.
-    EXPO_OFFLINE: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
+    ...PREVIEW_ENVIRONMENT,
     EXPO_PUBLIC_COACH_SERVER_URL: hasDatabase ? `http://127.0.0.1:${API_PORT}` : undefined,
   },
 };

@@ -1,0 +1,19 @@
+export function button(page, name) {
+  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
+}
+
+export async function tap(page, name) {
+  await button(page, name).click();
+}
+
+export async function openTab(page, title) {
+  await page.getByLabel(`${title} tab`).click();
+}
+
+/** Opens a new install in that start's situation, and accepts what onboarding suggests. */
+export async function onboard(page, startName = 'three-nights') {
+  await page.goto(`/?start=${startName}`);
+  await tap(page, 'I understand and accept');
+  await tap(page, 'Connect Apple Health');
+  await tap(page, 'See my scores');
+}
