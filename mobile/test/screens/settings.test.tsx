@@ -1,0 +1,93 @@
+import { render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { openOnce } from '../../src/actions/services';
+import { StartUp } from '../../src/features/shell/start-up';
+import { exportedText, storedWorkouts } from '../support/backup';
+import { night, scoresOn, syncedApp } from '../support/health';
+import { openApp, settle, tap, typeInto } from '../support/screens';
+import { onboardedApp, TODAY } from '../support/services';
+import { aWorkout, storeWorkouts } from '../support/workouts';
+
+test('a new sleep need scores past nights again', async () => {
+  const services = await syncedApp(night('2026-06-01', { to: '06:00' }));
+  await openApp(services, '/settings');
+
+  await tap(/Sleep need/);
+  for (let quarter = 0; quarter < 4; quarter++) await tap('Decrease sleep need');
+  await tap('Save');
+
+  expect((await scoresOn(services, '2026-06-01')).sleep.value).toBe(100);
+});
+
+test('closing the form with a change asks before losing it', async () => {
+  await openApp(await onboardedApp(), '/settings');
+  await tap(/Maximum heart rate/);
+  await typeInto('Maximum heart rate', '195');
+
+  await tap('Close');
+  await tap('Keep editing');
+
+  expect(screen.getByLabelText('Maximum heart rate')).toHaveDisplayValue('195');
+});
+
+describe('restoring', () => {
+  async function offerBackupOfOneWorkout() {
+    const oldPhone = await onboardedApp();
+    await storeWorkouts(oldPhone, [aWorkout(TODAY)]);
+    const services = await onboardedApp();
+    services.files.offer('backup.json', await exportedText(oldPhone));
+    await openApp(services, '/settings');
+    await tap(/Restore a backup/);
+    return services;
+  }
+
+  test('it first says what will replace what', async () => {
+    await offerBackupOfOneWorkout();
+
+    expect(
+      screen.getByText(/holds 1 workout,.*replaces this phone’s 0 workouts/s),
+    ).toBeOnTheScreen();
+  });
+
+  test('cancelling changes nothing', async () => {
+    const services = await offerBackupOfOneWorkout();
+
+    await tap('Cancel');
+
+    expect(await storedWorkouts(services)).toEqual([]);
+  });
+
+  test('the restored workouts are scored', async () => {
+    const services = await offerBackupOfOneWorkout();
+
+    await tap('Replace');
+
+    expect((await scoresOn(services)).strain.value).toBe(3);
+  });
+});
+
+test('deleting all local data returns to onboarding', async () => {
+  await openApp(await onboardedApp(), '/settings');
+
+  await tap('Delete all local data');
+  await tap('Delete everything');
+
+  expect(screen.getByText('Welcome to Baseline')).toBeOnTheScreen();
+});
+
+test('when the log will not open, the app says so and can try again', async () => {
+  const open = jest.fn(onboardedApp).mockRejectedValueOnce(new Error('file is not a database'));
+  jest.useFakeTimers();
+  render(
+    <StartUp getServices={openOnce(open)}>
+      <Text>The app</Text>
+    </StartUp>,
+  );
+  await settle();
+  expect(screen.getByText('Couldn’t open your log')).toBeOnTheScreen();
+
+  await tap('Try again');
+
+  expect(screen.getByText('The app')).toBeOnTheScreen();
+});
