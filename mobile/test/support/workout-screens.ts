@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { startWorkout } from '../../src/actions/workouts/start-workout';
 import { openApp, tap, typeInto } from './screens';
 import { aSet, BENCH_PRESS } from './workouts';
 
 export const BENCH_NAME = 'Barbell Bench Press';
+
+/** Under Jest, text starts at twice its usual size. */
+export function setTextSize(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
 
 export function benchField(setNumber, field) {
   return screen.getByLabelText(`${BENCH_NAME} set ${setNumber} ${field}`);

@@ -74,9 +74,13 @@ export function bestsOfSet(set: LoggedSet, lift: Lift, bodyWeightKg: number | nu
 }
 
 export function mergeBests(first: Bests, second: Bests): Bests {
-  const merged = { ...NO_BESTS };
-  for (const kind of RECORD_KINDS) merged[kind] = higher(first[kind], second[kind]);
-  return merged;
+  return {
+    oneRepMaxKg: higher(first.oneRepMaxKg, second.oneRepMaxKg),
+    heaviestKg: higher(first.heaviestKg, second.heaviestKg),
+    setVolumeKg: higher(first.setVolumeKg, second.setVolumeKg),
+    mostReps: higher(first.mostReps, second.mostReps),
+    longestSeconds: higher(first.longestSeconds, second.longestSeconds),
+  };
 }
 
 export function bestsOfExercise(exercise: LoggedExercise, bodyWeightKg: number | null): Bests {

@@ -9,10 +9,11 @@ import { useServices } from '../shell/services-context';
 function useElapsedMs(startedAtMs: number): number {
   const { clock } = useServices();
   const [nowMs, setNowMs] = useState(() => clock.nowMs());
+  // A new start restarts the ticks, so that they fall on its whole seconds.
   useEffect(() => {
     const timer = setInterval(() => setNowMs(clock.nowMs()), MS_PER_SECOND);
     return () => clearInterval(timer);
-  }, [clock]);
+  }, [clock, startedAtMs]);
   return Math.max(0, nowMs - startedAtMs);
 }
 
