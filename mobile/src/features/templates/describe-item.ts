@@ -1,0 +1,24 @@
+import { compact, uniq } from 'es-toolkit';
+
+import type { WeightUnit } from '../../domain/units';
+import { withoutWarmUps } from '../../domain/workouts/workout';
+import type { ItemWithExercise } from '../../storage/log/library/templates';
+import { formatCount } from '../../ui/format-number';
+import { formatSet } from '../../ui/format-set';
+import { formatRestTime } from '../workout/table/rest-time-sheet';
+
+/** As in "2 warm-ups · 3 sets of 100 × 5 · Rest 3:00". */
+export function describeItem(item: ItemWithExercise, unit: WeightUnit): string {
+  const sets = withoutWarmUps(item.sets);
+  const warmUpCount = item.sets.length - sets.length;
+  const targets = uniq(
+    sets
+      .filter((set) => set.weightKg || set.reps || set.seconds || set.distanceM)
+      .map((set) => formatSet(set, item.exercise.logging, unit)),
+  );
+  return compact([
+    warmUpCount > 0 && formatCount(warmUpCount, 'warm-up'),
+    compact([formatCount(sets.length, 'set'), targets.join(', ')]).join(' of '),
+    `Rest ${formatRestTime(item.restSeconds)}`,
+  ]).join(' · ');
+}
