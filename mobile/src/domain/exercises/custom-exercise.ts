@@ -1,6 +1,7 @@
+import { medianBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { findInCatalogue } from './catalogue';
+import { loadCatalogue } from './catalogue';
 import { EQUIPMENT, LOGGING_KINDS, MUSCLES, type Exercise } from './exercise';
 
 const MAX_NAME_LENGTH = 100;
@@ -30,11 +31,17 @@ export const BLANK_EXERCISE: ExerciseDraft = {
   animationKey: null,
 };
 
-/** The whole body is lifted, unless the exercise whose loop is borrowed says otherwise. */
-function bodyWeightShareOf({ logging, animationKey }: ExerciseDraft): number {
+/** Few users could name this share, so it is taken from the built-in exercises that are most alike. */
+function bodyWeightShareOf({ logging, animationKey, primaryMuscles }: ExerciseDraft): number {
   if (logging !== 'body_weight' && logging !== 'assisted') return 0;
-  const lender = animationKey === null ? undefined : findInCatalogue(animationKey);
-  return lender?.bodyWeightShare || 1;
+
+  const loggedAlike = loadCatalogue().filter((exercise) => exercise.logging === logging);
+  const lender = loggedAlike.find((exercise) => exercise.id === animationKey);
+  const sameMuscle = loggedAlike.filter((exercise) =>
+    exercise.primaryMuscles.some((muscle) => primaryMuscles.includes(muscle)),
+  );
+  const alike = sameMuscle.length > 0 ? sameMuscle : loggedAlike;
+  return lender?.bodyWeightShare ?? medianBy(alike, (exercise) => exercise.bodyWeightShare);
 }
 
 export function toCustomExercise(id: string, draft: ExerciseDraft): Exercise {

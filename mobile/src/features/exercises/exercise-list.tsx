@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EQUIPMENT, MUSCLES, type Exercise } from '../../domain/exercises/exercise';
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '../../domain/exercises/labels';
 import { Button } from '../../ui/button';
-import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { SearchField } from '../../ui/search-field';
 import { Separator } from '../../ui/separator';
@@ -44,18 +44,23 @@ export function ExerciseList({
       title="No exercise found"
       message="Try fewer words, or clear the filters."
     >
-      {create && <Button label="Create exercise" variant="secondary" onPress={create} />}
+      {create && <Button label="Create your own" variant="secondary" onPress={create} />}
     </EmptyState>
   );
 
   return (
     <Column grow gap="none">
       <Column gap="tiny" style={styles.inset}>
-        <SearchField
-          label="Search exercises"
-          text={filters.text}
-          onChange={(text) => changeFilters({ text })}
-        />
+        <Row gap="tiny">
+          <Column grow>
+            <SearchField
+              label="Search exercises"
+              text={filters.text}
+              onChange={(text) => changeFilters({ text })}
+            />
+          </Column>
+          {create && <IconButton icon="add" label="Create exercise" onPress={create} />}
+        </Row>
         <Row wrap style={styles.chips}>
           <FilterChip
             title="Muscle"
@@ -71,7 +76,6 @@ export function ExerciseList({
             value={filters.equipment}
             onChange={(equipment) => changeFilters({ equipment })}
           />
-          {create && <Chip icon="add" label="New" onPress={create} />}
         </Row>
       </Column>
       <Loaded query={query}>

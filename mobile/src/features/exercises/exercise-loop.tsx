@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Exercise } from '../../domain/exercises/exercise';
 import { Card } from '../../ui/card';
@@ -13,6 +12,7 @@ import { RADIUS, SPACE } from '../../ui/tokens';
 import { useColors } from '../../ui/use-colors';
 import { useServices } from '../shell/services-context';
 import { PICTURE_GROUND } from './picture-ground';
+import { useAutoplay } from './use-autoplay';
 
 /** The loops are 360 pixels wide, and blur when they are shown much larger than this. */
 const LOOP_SIZE = 240;
@@ -38,7 +38,7 @@ interface ExerciseLoopProps {
 export function ExerciseLoop({ exercise }: ExerciseLoopProps): ReactNode {
   const { exerciseMedia } = useServices();
   const colors = useColors();
-  const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
+  const [isPlaying, setIsPlaying] = useAutoplay();
   const { name, animationKey, isCustom } = exercise;
 
   if (isCustom && animationKey === null) return <MissingLoop message="No animation chosen" />;

@@ -7,7 +7,7 @@ import { ExerciseEditor } from './exercise-editor';
 import { ExerciseList } from './exercise-list';
 
 function openDetail({ id }: Exercise): void {
-  router.push(`/exercises/${id}`);
+  router.navigate(`/exercises/${id}`);
 }
 
 export function LibraryScreen(): ReactNode {

@@ -17,7 +17,7 @@ import { SPACE } from '../../../ui/tokens';
 import { Loaded } from '../../shell/loaded';
 import { useServices } from '../../shell/services-context';
 import { following } from '../../shell/use-stored';
-import { SetLines } from './set-lines';
+import { DoneSets } from '../../workouts/workout-exercises';
 
 const PAGE_SIZE = 20;
 
@@ -31,7 +31,8 @@ function PastWorkoutCard({ past }: { past: PastExercise }): ReactNode {
             {formatDate(past.date, 'full')}
           </Text>
         </Row>
-        <SetLines exercise={past} />
+        {past.notes !== '' && <Text color="textMuted">{past.notes}</Text>}
+        <DoneSets exercise={past} />
       </Card>
     </Column>
   );

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { RECORD_KINDS, type PersonalRecord } from '../../../domain/workouts/records';
 import type { ExerciseDetail } from '../../../storage/log/library/exercise-detail';
-import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { formatRecord, RECORD_NAMES } from '../../../ui/format-set';
 import { formatDate } from '../../../ui/format-time';
-import { ListGroup } from '../../../ui/list-group';
 import { ListRow } from '../../../ui/list-row';
+import { PagedGroup } from '../../../ui/paged-group';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { useSettings } from '../../shell/use-settings';
@@ -19,8 +18,8 @@ const RECORDS_PER_PAGE = 15;
 function RecordList({ records }: { records: PersonalRecord[] }): ReactNode {
   const { unit } = useSettings();
   return (
-    <ListGroup>
-      {records.map(({ kind, value, date, workoutId }) => (
+    <PagedGroup items={records} pageSize={RECORDS_PER_PAGE}>
+      {({ kind, value, date, workoutId }) => (
         <ListRow
           key={`${workoutId} ${kind}`}
           title={RECORD_NAMES[kind]}
@@ -28,14 +27,13 @@ function RecordList({ records }: { records: PersonalRecord[] }): ReactNode {
           value={formatRecord(kind, value, unit)}
           onPress={() => router.push(`/workout/${workoutId}`)}
         />
-      ))}
-    </ListGroup>
+      )}
+    </PagedGroup>
   );
 }
 
 export function Records({ detail }: { detail: ExerciseDetail }): ReactNode {
   const { exercise, records, trend } = detail;
-  const [shownCount, setShownCount] = useState(RECORDS_PER_PAGE);
   if (records.length === 0) {
     const message =
       exercise.logging === 'distance'
@@ -61,15 +59,8 @@ export function Records({ detail }: { detail: ExerciseDetail }): ReactNode {
       </Section>
       {beaten.length > 0 && (
         <Section title="Earlier records">
-          <RecordList records={beaten.slice(0, shownCount)} />
+          <RecordList records={beaten} />
         </Section>
-      )}
-      {beaten.length > shownCount && (
-        <Button
-          label="Show more"
-          variant="secondary"
-          onPress={() => setShownCount(shownCount + RECORDS_PER_PAGE)}
-        />
       )}
     </Screen>
   );
