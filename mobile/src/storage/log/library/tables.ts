@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 import type { Equipment, LoggingKind } from '../../../domain/exercises/exercise';
 
 export interface CustomExerciseRow {
@@ -30,6 +32,8 @@ export interface ImportRow {
   /** The app that wrote the file, such as "Strong". */
   source: string;
   importedAtMs: number;
+  /** A JSON list of pairs: a name in the file, and the id of the exercise that it became. */
+  matches: Generated<string>;
 }
 
 export interface LibraryTables {

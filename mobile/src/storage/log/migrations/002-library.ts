@@ -3,7 +3,8 @@ export const CREATE_LIBRARY = [
     id text primary key,
     fileName text not null,
     source text not null,
-    importedAtMs integer not null
+    importedAtMs integer not null,
+    matches text not null default '[]'
   )`,
   `create table customExercises (
     id text primary key,

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '../../ui/card';
+import { formatPercent } from '../../ui/format-number';
+import { Header } from '../../ui/header';
+import { Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { PreviewStep } from './preview-step';
+import { StartStep } from './start-step';
+import { UnitStep } from './unit-step';
+import { useImportFlow } from './use-import-flow';
+
+function WorkInProgress({ title, fraction }: { title: string; fraction: number }): ReactNode {
+  return (
+    <Screen>
+      <Card>
+        <Row justify="space-between">
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text variant="strong" color="textMuted">
+            {formatPercent(fraction)}
+          </Text>
+        </Row>
+        <ProgressBar label={title} fraction={fraction} />
+      </Card>
+    </Screen>
+  );
+}
+
+function CurrentStep(): ReactNode {
+  const { step, work, pickFile, chooseUnit, confirm, goTo } = useImportFlow();
+  const cancel = (): void => goTo({ name: 'start' });
+  if (work) return <WorkInProgress {...work} />;
+
+  switch (step.name) {
+    case 'start':
+      return (
+        <StartStep importedCount={step.importedCount} onPickFile={pickFile} onUndone={cancel} />
+      );
+    case 'unit':
+      return <UnitStep onChoose={(unit) => chooseUnit(step.file, unit)} onCancel={cancel} />;
+    case 'preview':
+      return (
+        <PreviewStep
+          preview={step.preview}
+          onChange={(preview) => goTo({ name: 'preview', preview })}
+          onConfirm={() => confirm(step.preview)}
+          onCancel={cancel}
+        />
+      );
+  }
+}
+
+export function ImportScreen(): ReactNode {
+  return (
+    <>
+      <Header title="Import workouts" />
+      <CurrentStep />
+    </>
+  );
+}
