@@ -1,7 +1,7 @@
-import { planHistoryStep } from '../../domain/health/sync-plan';
+import { planHistoryStep, statesAfterReading } from '../../domain/health/sync-plan';
 import type { ZoneHistory } from '../../domain/health/zone-history';
 import { replaceDays } from '../../storage/cache/replace-days';
-import { forgetSyncState, noteHistoryRead, readSyncStates } from '../../storage/cache/sync-states';
+import { forgetSyncState, readSyncStates, saveSyncStates } from '../../storage/cache/sync-states';
 import { rescore } from '../scores/rescore';
 import type { Services } from '../services';
 import { readStep } from './read-step';
@@ -9,13 +9,14 @@ import { inSyncTurn, type SyncOutcome } from './sync-turn';
 
 async function takeStep(services: Services, zones: ZoneHistory): Promise<'done' | 'unfinished'> {
   const { healthStore, cache, changes } = services;
-  const step = planHistoryStep(await readSyncStates(cache));
+  const states = await readSyncStates(cache);
+  const step = planHistoryStep(states);
   if (step.length === 0) return 'done';
 
   const { reads, refusedTypes } = await readStep(healthStore, step);
   await cache.transaction().execute(async (transaction) => {
     await replaceDays(transaction, reads, zones);
-    for (const read of reads) await noteHistoryRead(transaction, read);
+    await saveSyncStates(transaction, statesAfterReading(states, reads));
     // Their samples stay. If access comes back, they are read again from the start.
     for (const type of refusedTypes) await forgetSyncState(transaction, type);
   });

@@ -1,3 +1,5 @@
+import { dropRightWhile } from 'es-toolkit';
+
 import { MS_PER_MINUTE } from '../durations';
 import type { HeartRateSample } from './samples';
 import { isWithin, minutesIn, type TimeSpan } from './time-spans';
@@ -11,8 +13,11 @@ export interface HeartRateSeries {
   bpmByMinute: Uint8Array;
 }
 
-/** How long the heart spent at each rate. Zones for any maximum follow from it. */
-export type MinutesByBpm = [bpm: number, minutes: number][];
+/**
+ * The minutes spent at each rate, indexed by bpm up to the highest reached, and so empty when
+ * nothing was measured. Zones for any maximum follow from it.
+ */
+export type MinutesByBpm = number[];
 
 /** A reading that was stored twice counts once. */
 export function toMinuteMeans(samples: HeartRateSample[], span: TimeSpan): HeartRateSeries {
@@ -59,12 +64,9 @@ export function holdReadings({ startMs, bpmByMinute }: HeartRateSeries): HeartRa
 }
 
 export function minutesByBpmWithin(series: HeartRateSeries, span: TimeSpan): MinutesByBpm {
-  const minutesAt = new Uint16Array(HIGHEST_BPM + 1);
-  for (const bpm of minutesWithin(series, span)) minutesAt[bpm] = (minutesAt[bpm] ?? 0) + 1;
-
-  const minutesByBpm: MinutesByBpm = [];
-  minutesAt.forEach((minutes, bpm) => {
-    if (minutes > 0 && isMeasured(bpm)) minutesByBpm.push([bpm, minutes]);
+  const minutesByBpm: MinutesByBpm = Array(HIGHEST_BPM + 1).fill(0);
+  minutesWithin(series, span).forEach((bpm) => {
+    if (isMeasured(bpm)) minutesByBpm[bpm] = (minutesByBpm[bpm] ?? 0) + 1;
   });
-  return minutesByBpm;
+  return dropRightWhile(minutesByBpm, (minutes) => minutes === 0);
 }

@@ -51,3 +51,11 @@ export function planHistoryStep(states: SyncState[]): DaysToRead[] {
       lastDay: readFromDay - 1,
     }));
 }
+
+/** The new states of the types of which those days of history were read. */
+export function statesAfterReading(states: SyncState[], reads: DaysToRead[]): SyncState[] {
+  return states.flatMap((state) => {
+    const read = reads.find(({ type }) => type === state.type);
+    return read ? [{ ...state, readFromDay: read.firstDay }] : [];
+  });
+}

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 
 import { yearOf, type LocalDate } from '../calendar';
 import type { MinutesByBpm } from '../health/heart-rate';
@@ -22,7 +22,6 @@ export function heartRateZones(minutesByBpm: MinutesByBpm, maxBpm: number): Hear
   return startsBpm.map((fromBpm, index) => {
     const nextBpm = startsBpm[index + 1];
     const toBpm = nextBpm === undefined ? null : nextBpm - 1;
-    const inZone = minutesByBpm.filter(([bpm]) => bpm >= fromBpm && bpm <= (toBpm ?? Infinity));
-    return { zone: index + 1, fromBpm, toBpm, minutes: sumBy(inZone, ([, minutes]) => minutes) };
+    return { zone: index + 1, fromBpm, toBpm, minutes: sum(minutesByBpm.slice(fromBpm, nextBpm)) };
   });
 }

@@ -23,7 +23,7 @@ export async function replaceDays(
   zones: ZoneHistory,
 ): Promise<void> {
   if (reads.length === 0) return;
-  for (const read of reads) await replaceSamples(transaction, read);
+  await replaceSamples(transaction, reads);
 
   const firstReached = Math.min(...reads.map((read) => read.firstDay)) - REACH_BACK_DAYS;
   const lastReached = Math.max(...reads.map((read) => read.lastDay)) + REACH_AHEAD_DAYS;

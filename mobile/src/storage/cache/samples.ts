@@ -1,4 +1,4 @@
-import { groupBy, range } from 'es-toolkit';
+import { groupBy, partition, range } from 'es-toolkit';
 
 import { MINUTES_PER_DAY } from '../../domain/durations';
 import type { Recordings } from '../../domain/health/health-day';
@@ -8,12 +8,13 @@ import {
   toMinuteMeans,
   type HeartRateSeries,
 } from '../../domain/health/heart-rate';
-import type { HealthSample, Reading, SleepSample } from '../../domain/health/samples';
+import type { HealthSample } from '../../domain/health/samples';
 import type { DaysToRead } from '../../domain/health/sync-plan';
 import { isWithin, minutesIn } from '../../domain/health/time-spans';
 import { spanOfDays, utcDayOf, type UtcDays } from '../../domain/health/utc-days';
 import { insertRows } from '../insert-rows';
-import type { Cache } from './cache';
+import type { Cache, CacheTables } from './cache';
+import { samplesFromJson, samplesToJson } from './sample-json';
 
 /** All that the health store has of one type on those days. */
 export interface DaysRead extends DaysToRead {
@@ -37,22 +38,38 @@ async function replaceHeartRate(transaction: Cache, read: DaysRead): Promise<voi
   await insertRows(transaction, 'heartRateDays', rows);
 }
 
-export async function replaceSamples(transaction: Cache, read: DaysRead): Promise<void> {
-  if (read.type === 'heart_rate') return replaceHeartRate(transaction, read);
-
-  await transaction
-    .deleteFrom('sampleDays')
-    .where('type', '=', read.type)
-    .where((row) => row.between('utcDay', read.firstDay, read.lastDay))
-    .execute();
-  const samples = read.samples.filter((sample) => isWithin(sample.startMs, spanOfDays(read)));
+function toSampleDays(read: DaysRead): CacheTables['sampleDays'][] {
+  const span = spanOfDays(read);
+  const samples = read.samples
+    .filter((sample) => sample.type !== 'heart_rate')
+    .filter((sample) => isWithin(sample.startMs, span));
   const byDay = groupBy(samples, (sample) => utcDayOf(sample.startMs));
-  const rows = Object.entries(byDay).map(([utcDay, ofDay]) => ({
+  return Object.entries(byDay).map(([utcDay, ofDay]) => ({
     utcDay: Number(utcDay),
     type: read.type,
-    samplesJson: JSON.stringify(ofDay),
+    samplesJson: samplesToJson(ofDay),
   }));
-  await insertRows(transaction, 'sampleDays', rows);
+}
+
+/** All types share two statements, because on a phone each statement is several native calls. */
+async function replaceSampleDays(transaction: Cache, reads: DaysRead[]): Promise<void> {
+  await transaction
+    .deleteFrom('sampleDays')
+    .where((row) =>
+      row.or(
+        reads.map(({ type, firstDay, lastDay }) =>
+          row.between('utcDay', firstDay, lastDay).and('type', '=', type),
+        ),
+      ),
+    )
+    .execute();
+  await insertRows(transaction, 'sampleDays', reads.flatMap(toSampleDays));
+}
+
+export async function replaceSamples(transaction: Cache, reads: DaysRead[]): Promise<void> {
+  const [[ofHeartRate], others] = partition(reads, (read) => read.type === 'heart_rate');
+  if (ofHeartRate) await replaceHeartRate(transaction, ofHeartRate);
+  if (others.length > 0) await replaceSampleDays(transaction, others);
 }
 
 async function readHeartRate(cache: Cache, days: UtcDays): Promise<HeartRateSeries> {
@@ -75,7 +92,7 @@ export async function readRecordings(cache: Cache, days: UtcDays): Promise<Recor
     .select('samplesJson')
     .where((row) => row.between('utcDay', days.firstDay, days.lastDay))
     .execute();
-  const samples = rows.flatMap((row) => JSON.parse(row.samplesJson) as (SleepSample | Reading)[]);
+  const samples = rows.flatMap((row) => samplesFromJson(row.samplesJson));
   return {
     sleepSamples: samples.filter((sample) => sample.type === 'sleep'),
     readings: samples.filter((sample) => sample.type !== 'sleep'),

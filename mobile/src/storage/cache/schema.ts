@@ -5,7 +5,7 @@ import type { CacheTables } from './cache';
  * Raise it with any change to these tables, to the JSON in them or to how scores are worked out.
  * The cache has no migrations: one of another version is started afresh.
  */
-export const CACHE_VERSION = 1;
+export const CACHE_VERSION = 2;
 
 const COLUMNS: Record<keyof CacheTables, string> = {
   syncStates: `

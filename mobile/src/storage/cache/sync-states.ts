@@ -1,6 +1,6 @@
 import { fromDayNumber, toDayNumber, type LocalDate } from '../../domain/calendar';
 import type { SampleType } from '../../domain/health/samples';
-import { hasUnreadHistory, type DaysToRead, type SyncState } from '../../domain/health/sync-plan';
+import { hasUnreadHistory, type SyncState } from '../../domain/health/sync-plan';
 import type { Cache } from './cache';
 
 export interface SyncProgress {
@@ -16,14 +16,6 @@ export function readSyncStates(cache: Cache): Promise<SyncState[]> {
 
 export async function saveSyncStates(cache: Cache, states: SyncState[]): Promise<void> {
   if (states.length > 0) await cache.replaceInto('syncStates').values(states).execute();
-}
-
-export async function noteHistoryRead(cache: Cache, { type, firstDay }: DaysToRead): Promise<void> {
-  await cache
-    .updateTable('syncStates')
-    .set({ readFromDay: firstDay })
-    .where('type', '=', type)
-    .execute();
 }
 
 export async function forgetSyncState(cache: Cache, type: SampleType): Promise<void> {
