@@ -14,7 +14,10 @@ export interface HistoryChange {
   after: Workout | null;
 }
 
-/** Every change to a finished workout passes through here, inside its transaction. */
+/**
+ * Every change to a finished workout passes through here, inside its transaction. An edit replaces
+ * the workout's rows, so no other table should hold a foreign key to them.
+ */
 export async function writeHistoryChange(
   log: Log,
   { before, after }: HistoryChange,

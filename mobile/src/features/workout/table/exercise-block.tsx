@@ -1,5 +1,5 @@
 import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import type { Exercise } from '../../../domain/exercises/exercise';
 import type { DraftExercise } from '../../../domain/workouts/draft';
@@ -8,8 +8,7 @@ import { setLinesOf, type ExercisePast } from '../../../domain/workouts/set-line
 import { MAX_NOTES_LENGTH } from '../../../domain/workouts/workout';
 import { Button } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
-import { TextField } from '../../../ui/text-field';
-import { RADIUS, SPACE } from '../../../ui/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE, TYPE } from '../../../ui/tokens';
 import { useColors } from '../../../ui/use-colors';
 import { useServices } from '../../shell/services-context';
 import type { Editor } from './editor';
@@ -33,10 +32,11 @@ interface ExerciseBlockProps {
 function PlainExerciseBlock(props: ExerciseBlockProps): ReactNode {
   const { exercise, entry, past, bodyWeightKg, supersetLetter, index, isLast, editor } = props;
   const { newId } = useServices();
+  const colors = useColors();
   const [hasNotes, setHasNotes] = useState(exercise.notes !== '');
   const lines = setLinesOf(exercise, past, bodyWeightKg);
   return (
-    <View style={[styles.card, { backgroundColor: useColors().surface }]}>
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
       <Row gap="none" style={styles.top}>
         <Column grow>
           <ExerciseTitle
@@ -56,8 +56,9 @@ function PlainExerciseBlock(props: ExerciseBlockProps): ReactNode {
       </Row>
       <View style={styles.inset}>
         {hasNotes && (
-          <TextField
-            label="Notes"
+          <TextInput
+            placeholder="Notes"
+            placeholderTextColor={colors.textMuted}
             aria-label={`${exercise.name} notes`}
             value={exercise.notes}
             onChangeText={(notes) =>
@@ -66,6 +67,7 @@ function PlainExerciseBlock(props: ExerciseBlockProps): ReactNode {
             maxLength={MAX_NOTES_LENGTH}
             autoFocus={exercise.notes === ''}
             multiline
+            style={[styles.notes, { color: colors.text, backgroundColor: colors.background }]}
           />
         )}
         <ExerciseTools exercise={exercise} lastSets={past.lastSets} lines={lines} editor={editor} />
@@ -94,4 +96,11 @@ const styles = StyleSheet.create({
   },
   top: { paddingTop: SPACE.medium, paddingLeft: SPACE.medium, paddingBottom: SPACE.tiny },
   inset: { paddingHorizontal: SPACE.medium },
+  notes: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: SPACE.tiny,
+    padding: SPACE.medium,
+    borderRadius: RADIUS.field,
+    fontSize: TYPE.label.fontSize,
+  },
 });

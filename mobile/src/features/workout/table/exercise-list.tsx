@@ -46,7 +46,7 @@ export function ExerciseList({
     <Button
       label="Add exercise"
       icon="add"
-      variant="secondary"
+      variant={exercises.length > 0 ? 'secondary' : 'primary'}
       onPress={() => setIsPicking(true)}
     />
   );
