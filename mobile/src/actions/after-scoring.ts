@@ -1,3 +1,4 @@
+import { queueSummaries } from './coaching/queue-summaries';
 import type { Services } from './services';
 import { updateWidgets } from './widgets/update-widgets';
 
@@ -6,5 +7,5 @@ import { updateWidgets } from './widgets/update-widgets';
  * the scoring, and the next refresh makes up for it.
  */
 export async function afterScoring(services: Services): Promise<void> {
-  await Promise.allSettled([updateWidgets(services)]);
+  await Promise.allSettled([updateWidgets(services), queueSummaries(services)]);
 }

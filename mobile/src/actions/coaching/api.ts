@@ -1,0 +1,93 @@
+import { signInSchema, type SignIn, type VerifyRequest } from '@baseline/contract/auth';
+import { errorReplySchema } from '@baseline/contract/errors';
+import {
+  coachLinkSchema,
+  linkListSchema,
+  type CoachLink,
+  type LinkList,
+} from '@baseline/contract/links';
+import { planPageSchema, type PlanPage } from '@baseline/contract/plans';
+import type { SharedItem } from '@baseline/contract/shared-items';
+import { z } from 'zod';
+
+import { SWITCH_FIELDS, type SwitchChoice } from '../../domain/coaching/sharing';
+import { MS_PER_SECOND } from '../../domain/durations';
+import type { Network } from '../../ports/network';
+import type { Services } from '../services';
+import { ApiError } from './api-error';
+
+const TIMEOUT_MS = 10 * MS_PER_SECOND;
+const NO_CONTENT_STATUS = 204;
+const noContentSchema = z.undefined();
+
+/** Every call rejects with an `ApiError`. */
+export interface CoachApi {
+  requestCode(email: string): Promise<void>;
+  verifyCode(request: VerifyRequest): Promise<SignIn>;
+  join(code: string): Promise<CoachLink>;
+  listLinks(): Promise<LinkList>;
+  setSwitch(choice: SwitchChoice): Promise<CoachLink>;
+  leave(coachId: string): Promise<void>;
+  listPlans(since: number): Promise<PlanPage>;
+  share(item: SharedItem): Promise<void>;
+  deleteAccount(): Promise<void>;
+}
+
+interface Reply {
+  isSuccess: boolean;
+  body: unknown;
+}
+
+async function exchange(network: Network, url: string, request: RequestInit): Promise<Reply> {
+  // Hermes has no AbortSignal.timeout.
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  try {
+    const response = await network.fetch(url, { ...request, signal: timeout.signal });
+    const body = response.status === NO_CONTENT_STATUS ? undefined : await response.json();
+    return { isSuccess: response.ok, body };
+  } catch {
+    throw new ApiError('unavailable');
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** A proxy or a hotel's Wi-Fi can answer 200 or 403 too, so a status alone proves nothing. */
+function parseBody<Body>(schema: z.ZodType<Body>, { body }: Reply): Body {
+  const parsed = schema.safeParse(body);
+  if (!parsed.success) throw new ApiError('unavailable');
+  return parsed.data;
+}
+
+export function createCoachApi({ network, coachServerUrl }: Services, token?: string): CoachApi {
+  async function call<Body>(
+    method: string,
+    path: string,
+    replySchema: z.ZodType<Body>,
+    body?: object,
+  ): Promise<Body> {
+    if (coachServerUrl === null) throw new ApiError('unavailable');
+    const headers: Record<string, string> = {};
+    if (token) headers.authorization = `Bearer ${token}`;
+    if (body) headers['content-type'] = 'application/json';
+
+    const request = { method, headers, body: JSON.stringify(body) };
+    const reply = await exchange(network, coachServerUrl + path, request);
+    if (!reply.isSuccess) throw new ApiError(parseBody(errorReplySchema, reply).code);
+    return parseBody(replySchema, reply);
+  }
+
+  return {
+    requestCode: (email) => call('POST', '/auth/request', noContentSchema, { email }),
+    verifyCode: (request) => call('POST', '/auth/verify', signInSchema, request),
+    join: (code) => call('POST', '/join', coachLinkSchema, { code }),
+    listLinks: () => call('GET', '/links', linkListSchema),
+    setSwitch: ({ coachId, kind, isOn }) =>
+      call('PATCH', `/links/${coachId}`, coachLinkSchema, { [SWITCH_FIELDS[kind]]: isOn }),
+    leave: (coachId) => call('DELETE', `/links/${coachId}`, noContentSchema),
+    listPlans: (since) => call('GET', `/plans?since=${since}`, planPageSchema),
+    share: (item) => call('POST', '/shared', noContentSchema, item),
+    deleteAccount: () => call('DELETE', '/account', noContentSchema),
+  };
+}
