@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { deleteLocalData } from '../../actions/data/delete-local-data';
 import { exportBackup } from '../../actions/data/export-backup';
-import type { Services } from '../../actions/services';
 import { Card } from '../../ui/card';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
@@ -11,22 +9,13 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useAction } from '../shell/use-action';
+import { useDeleteLocalData } from './use-delete-local-data';
 import { useRestore } from './use-restore';
-
-async function askAndDelete(services: Services): Promise<void> {
-  const isConfirmed = await services.dialogs.confirm({
-    title: 'Delete all local data?',
-    message: `Your workouts, templates, body entries, scores and settings are removed from this phone for good. Nothing in ${services.healthStore.name} is changed.`,
-    confirmLabel: 'Delete everything',
-    isDestructive: true,
-  });
-  if (isConfirmed) await deleteLocalData(services);
-}
 
 export function DataSection(): ReactNode {
   const exportData = useAction('Couldn’t export', exportBackup);
   const restore = useRestore();
-  const deleteData = useAction('Couldn’t delete everything', askAndDelete);
+  const deleteData = useDeleteLocalData();
   return (
     <Section title="Your data">
       {restore.progress && (

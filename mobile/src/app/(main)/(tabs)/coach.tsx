@@ -1,1 +1,1 @@
-export { LoadingState as default } from '../../../ui/loading-state';
+export { CoachScreen as default } from '../../../features/coach/coach-screen';
