@@ -72,6 +72,15 @@ const customExercise = z.object({
   importId: id.nullable(),
 });
 
+const pastImport = z.object({
+  id,
+  fileName: z.string(),
+  source: z.string(),
+  importedAtMs: instantMs,
+  /** Each name in the file, with the id of the exercise that it became. */
+  matches: z.array(z.tuple([z.string(), id])),
+});
+
 const metric = z.enum(BODY_METRICS);
 const bodyEntry: z.ZodType<BodyEntry> = z.object({ metric, date: z.iso.date(), value: amount });
 const bodyGoal: z.ZodType<BodyGoal> = z.object({ metric, target: amount, createdAtMs: instantMs });
@@ -81,9 +90,7 @@ const zoneChange: z.ZodType<ZoneChange> = z.object({ fromMs: instantMs, zone });
 export const belongingsSchema = z.object({
   settings: settingsSchema.omit({ disclaimerAcceptedAtMs: true }),
   zoneChanges: z.array(zoneChange),
-  imports: z.array(
-    z.object({ id, fileName: z.string(), source: z.string(), importedAtMs: instantMs }),
-  ),
+  imports: z.array(pastImport),
   customExercises: z.array(customExercise),
   templates: z.array(z.object({ id, name: z.string(), items: z.array(templateItem) })),
   bodyEntries: z.array(bodyEntry),

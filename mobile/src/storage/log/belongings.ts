@@ -8,6 +8,7 @@ import { readSettings, writeSettings } from './settings/settings';
 /** Coaching is not here: no restore brings back or takes away a sign-in, a link or a queued item. */
 const RESTORED_TABLES = [
   'workouts',
+  'healthStoreDeletions',
   'templates',
   'customExercises',
   'imports',
@@ -40,10 +41,11 @@ export async function readLogCounts(log: Log): Promise<LogCounts> {
 export async function readBelongings(log: Log): Promise<Belongings> {
   const customExercises = await log.selectFrom('customExercises').selectAll().execute();
   const templates = await log.selectFrom('templates').selectAll().execute();
+  const imports = await log.selectFrom('imports').selectAll().execute();
   return {
     settings: omit(await readSettings(log), ['disclaimerAcceptedAtMs']),
     zoneChanges: await log.selectFrom('zoneChanges').selectAll().execute(),
-    imports: await log.selectFrom('imports').selectAll().execute(),
+    imports: imports.map((row) => ({ ...row, matches: JSON.parse(row.matches) })),
     customExercises: customExercises.map((row) => ({
       ...row,
       primaryMuscles: JSON.parse(row.primaryMuscles),
@@ -68,11 +70,15 @@ export async function replaceBelongings(log: Log, belongings: Belongings): Promi
     ...template,
     items: JSON.stringify(template.items),
   }));
+  const imports = belongings.imports.map((past) => ({
+    ...past,
+    matches: JSON.stringify(past.matches),
+  }));
 
   for (const table of RESTORED_TABLES) await log.deleteFrom(table).execute();
   await writeSettings(log, { ...(await readSettings(log)), ...belongings.settings });
   await insertRows(log, 'zoneChanges', belongings.zoneChanges);
-  await insertRows(log, 'imports', belongings.imports);
+  await insertRows(log, 'imports', imports);
   await insertRows(log, 'customExercises', customExercises);
   await insertRows(log, 'templates', templates);
   await insertRows(log, 'bodyEntries', belongings.bodyEntries);

@@ -81,7 +81,13 @@ async function appHolding(made) {
   await noteZone(log, { fromMs: 1, zone: 'Asia/Tokyo' });
   await log
     .insertInto('imports')
-    .values({ id: 'import', fileName: 'strong.csv', source: 'Strong', importedAtMs: 1 })
+    .values({
+      id: 'import',
+      fileName: 'strong.csv',
+      source: 'Strong',
+      importedAtMs: 1,
+      matches: '[["Blue machine","own"]]',
+    })
     .execute();
   await insertCustomExercises(log, [made.ownExercise], 'import');
   await writeIsRemoved(log, 'own', made.isOwnExerciseRemoved);
