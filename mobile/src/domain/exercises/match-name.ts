@@ -32,6 +32,12 @@ function hasSameEquipment(known: KnownName, wanted: NamedEquipment[]): boolean {
   );
 }
 
+/** By custom "Chest Fly" is the machine. That holds for those very words, not for "Fly" as well. */
+function leavesEquipmentOpen({ exercise }: KnownName, wanted: NamedEquipment[]): boolean {
+  const isNamedByEquipment = splitName(plainName(exercise.name)).equipment.length > 0;
+  return isNamedByEquipment && wanted.every((equipment) => equipment === 'weighted');
+}
+
 function onlyExerciseOf(knownNames: KnownName[]): Exercise | undefined {
   const exercises = uniq(knownNames.map((known) => known.exercise));
   return exercises.length === 1 ? exercises[0] : undefined;
@@ -53,5 +59,6 @@ export function matchName(name: string): Exercise | undefined {
       splitName(known.name).movement === splitName(plain).movement,
   );
   const sameOrder = sameWords.filter((known) => known.name === plain);
-  return onlyExerciseOf(sameOrder) ?? onlyExerciseOf(sameWords) ?? onlyExerciseOf(sameMeaning);
+  const synonyms = sameMeaning.filter((known) => !leavesEquipmentOpen(known, equipment));
+  return onlyExerciseOf(sameOrder) ?? onlyExerciseOf(sameWords) ?? onlyExerciseOf(synonyms);
 }

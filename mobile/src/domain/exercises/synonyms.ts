@@ -7,6 +7,9 @@ const SYNONYMS: [RegExp, string][] = [
   [/\bflat (?=.*\b(bench|fly)\b)/, ''],
   [/\bconventional (?=.*\bdead lift\b)/, ''],
   [/\bbench$/, 'bench press'],
+  [/\b1 (?=(arm|leg)\b)/, 'single '],
+  // Joined again, because in the other order it is an exercise for the glutes.
+  [/\bkick back\b/, 'kickback'],
   [/\bhamstring curl\b/, 'leg curl'],
   [/\b(military|shoulder) press\b/, 'overhead press'],
   [/\brear delt (?=.*\bfly\b)/, 'reverse '],
@@ -15,6 +18,8 @@ const SYNONYMS: [RegExp, string][] = [
   [/\bfarmer walk\b/, 'farmer carry'],
   // The reverse of a curl's grip is overhand. For every other lift it is underhand.
   [/^(?!.*\bcurl\b)(.*)\breverse grip\b/, '$1underhand'],
+  // A banded squat, deadlift or bench press may be a barbell lift with bands added.
+  [/\bbanded\b(?!.*\b(squat|dead lift|bench)\b)/, 'band'],
   [/\bnarrow grip\b/, 'close grip'],
   [/ grip\b/, ''],
 ];

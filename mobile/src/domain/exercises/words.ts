@@ -1,14 +1,11 @@
 /** Short forms and other spellings. Compounds are split, so "pullup" and "Pull-Up" read alike. */
 const SPELLINGS = new Map(
   Object.entries({
-    '1': 'single',
-    '2': 'two',
     abdominal: 'ab',
     alt: 'alternating',
     alternate: 'alternating',
     alternated: 'alternating',
     armed: 'arm',
-    banded: 'band',
     bb: 'barbell',
     benchpress: 'bench press',
     bentover: 'bent over',

@@ -5,6 +5,7 @@ import { matchName } from '../../../src/domain/exercises/match-name';
 import commonNames from '../../fixtures/exercise-names/common.json';
 import rarerNames from '../../fixtures/exercise-names/rarer.json';
 
+// The right exercise for each name in the two fixtures is model-labelled.
 function matchedIds(idsByName) {
   return Object.fromEntries(Object.keys(idsByName).map((name) => [name, matchName(name)?.id]));
 }
@@ -40,6 +41,11 @@ test.each([
   ['Bench Press (Band)', 'is not the barbell press with bands'],
   ['Pause Squat (Barbell)', 'has a word more'],
   ['Leg Curl (Machine)', 'could be seated or lying'],
+  ['Leg Press 1', 'numbers a machine, not a leg'],
+  ['Cable Back Kick', 'is not the triceps kickback'],
+  ['Reverse Pec Fly', 'could be dumbbells or a machine'],
+  ['Weighted Lunge', 'does not say with what'],
+  ['Banded Deadlift', 'could have a barbell too'],
   ['Squat', 'names no equipment'],
   ['Squat Row (Band)', 'is two movements'],
   ['Cable Twist (Down to up)', 'has a direction'],
