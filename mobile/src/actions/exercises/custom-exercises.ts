@@ -10,8 +10,9 @@ import {
   updateCustomExercise,
   writeIsRemoved,
 } from '../../storage/log/library/custom-exercises';
-import { readAllExercises } from '../../storage/log/library/exercises';
+import { readAllExercises, readExercise } from '../../storage/log/library/exercises';
 import type { Log } from '../../storage/log/log';
+import { readPastExercises } from '../../storage/log/workouts/exercise-history';
 import type { Services } from '../services';
 
 async function refuseTakenName(log: Log, { id, name }: Exercise): Promise<void> {
@@ -24,13 +25,22 @@ async function refuseTakenName(log: Log, { id, name }: Exercise): Promise<void> 
   }
 }
 
+/** New sets must be measured like the logged ones, or they would set false records. */
+async function inLineWithHistory(log: Log, exercise: Exercise): Promise<Exercise> {
+  const [lastTime] = await readPastExercises(log, exercise.id, { offset: 0, limit: 1 });
+  const stored = lastTime && (await readExercise(log, exercise.id));
+  if (!stored) return exercise;
+  return { ...exercise, logging: stored.logging, bodyWeightShare: stored.bodyWeightShare };
+}
+
 /** Creates the exercise or, given an id, changes that one. */
 export async function saveCustomExercise(
   services: Services,
   draft: ExerciseDraft,
   id?: string,
 ): Promise<Exercise> {
-  const exercise = toCustomExercise(id ?? services.newId(), exerciseDraftSchema.parse(draft));
+  const drafted = toCustomExercise(id ?? services.newId(), exerciseDraftSchema.parse(draft));
+  const exercise = await inLineWithHistory(services.log, drafted);
   await services.log.transaction().execute(async (transaction) => {
     await refuseTakenName(transaction, exercise);
     if (id === undefined) await insertCustomExercises(transaction, [exercise]);

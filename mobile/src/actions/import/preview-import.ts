@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import { addDays } from '../../domain/calendar';
 import { siftOutKnown } from '../../domain/import/duplicates';
@@ -35,8 +35,7 @@ export async function previewImport(
     return clock.pause(0);
   });
 
-  const names = uniq(workouts.flatMap(({ exercises }) => exercises.map(({ name }) => name)));
-  const matches = matchNames(names, await readSettledNames(log));
+  const matches = matchNames(workouts, await readSettledNames(log));
   const placed = placeWorkouts(workouts, clock.zone(), clock.nowMs());
   const sifted = siftOutKnown(placed, matches, await readWorkoutPrints(log));
   return {

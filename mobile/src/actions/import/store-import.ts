@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 import { resolveMatches } from '../../domain/import/matches';
-import { toWorkout } from '../../domain/import/to-workout';
+import { carryForward, toWorkout } from '../../domain/import/to-workout';
 import { insertImport } from '../../storage/log/import/imports';
 import { readImportedIds } from '../../storage/log/import/known-workouts';
 import { insertCustomExercises } from '../../storage/log/library/custom-exercises';
@@ -23,7 +23,10 @@ export async function storeImport(
   const { log, clock, newId } = services;
   const { fileName, source } = preview;
   const allDates = { from: BEFORE_ALL_DATES, to: todayOn(clock) };
-  const bodyWeightsKg = await readBodyValues(services, 'weight', allDates);
+  const bodyWeightsKg = carryForward(
+    await readBodyValues(services, 'weight', allDates),
+    preview.workouts.map(({ date }) => date),
+  );
 
   return log.transaction().execute(async (transaction) => {
     // A second tap on Import brings the same preview again.

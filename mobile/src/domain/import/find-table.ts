@@ -19,7 +19,7 @@ const NEEDED_COLUMNS: [Column, string][] = [
 export interface Table {
   layout: Layout;
   delimiter: string;
-  columnCount: number;
+  headings: string[];
   /** The text under the headings. */
   body: string;
   firstBodyLine: number;
@@ -63,7 +63,7 @@ export function findTable(fileText: string): Table {
 
       const rest = text.slice(sumBy(lines.slice(0, index + 1), (above) => above.length + 1));
       const body = line.includes(`${delimiter} `) ? withoutPadding(rest) : rest;
-      return { layout, delimiter, columnCount: headings.length, body, firstBodyLine: index + 2 };
+      return { layout, delimiter, headings, body, firstBodyLine: index + 2 };
     }
   }
   throw new UserError(problem);

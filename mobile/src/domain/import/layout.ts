@@ -3,10 +3,11 @@ import { byKeyword, METRES_BY_KEYWORD, toKeyword, WEIGHT_UNIT_KEYWORDS } from '.
 
 /** What Strong (in English and French), Hevy and FitNotes call each column. */
 const HEADINGS = {
+  workoutNumber: 'workout',
   start: 'date starttime',
   end: 'endtime',
   duration: 'duration workoutduration duree',
-  durationSeconds: 'durationsec',
+  durationSeconds: 'durationsec dureesec',
   title: 'workoutname title nomdelentrainement',
   workoutNotes: 'workoutnotes description notesdentrainement',
   exercise: 'exercisename exercisetitle exercise nomdelexercice',

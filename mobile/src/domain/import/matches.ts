@@ -20,11 +20,19 @@ export function setsByName(workouts: FileWorkout[]): Map<string, LoggedSet[]> {
   return byName;
 }
 
+/** "Row Machine" has the words of a lift. If its sets have distances, it is the other kind. */
+function matchInCatalogue(name: string, sets: LoggedSet[]): Exercise | null {
+  const exercise = matchName(name) ?? null;
+  return exercise?.logging === 'weight_reps' && loggingOf(sets) === 'distance' ? null : exercise;
+}
+
 /** What the user has already settled, by lower-case name, goes before the catalogue. */
-export function matchNames(names: string[], settled: Map<string, Exercise>): Matches {
-  return new Map(
-    names.map((name) => [name, settled.get(name.toLowerCase()) ?? matchName(name) ?? null]),
-  );
+export function matchNames(workouts: FileWorkout[], settled: Map<string, Exercise>): Matches {
+  const matches: Matches = new Map();
+  for (const [name, sets] of setsByName(workouts)) {
+    matches.set(name, settled.get(name.toLowerCase()) ?? matchInCatalogue(name, sets));
+  }
+  return matches;
 }
 
 function loggingOf(sets: LoggedSet[]): LoggingKind {

@@ -46,8 +46,14 @@ export async function readTable(
 
   function take(row: Row): void {
     if (isBlank(row)) return;
+    // Two exports in one file may overlap, which would double their shared workouts' sets.
+    if (row.cells.every((cell, place) => cell.trim() === table.headings[place]?.trim())) {
+      throw new UserError(
+        `The headings come again on line ${row.line}, as if two exports were joined. Import them one by one.`,
+      );
+    }
     try {
-      if (row.cells.length > table.columnCount) throw new RowProblem(TOO_MANY_CELLS);
+      if (row.cells.length > table.headings.length) throw new RowProblem(TOO_MANY_CELLS);
       collector.add(row);
     } catch (error) {
       if (!(error instanceof RowProblem)) throw error;

@@ -1,4 +1,4 @@
-import { sortedLastIndexBy } from 'es-toolkit/compat';
+import { union } from 'es-toolkit';
 
 import type { LocalDate } from '../calendar';
 import type { DatedValue } from '../daily-series';
@@ -13,13 +13,21 @@ import type { PlacedWorkout } from './place-workouts';
 export interface ImportContext {
   importId: string;
   exercisesByName: Map<string, Exercise>;
-  /** Oldest first. */
-  bodyWeightsKg: DatedValue[];
+  bodyWeightsKg: Map<LocalDate, number | undefined>;
 }
 
-function latestValueOn(date: LocalDate, series: DatedValue[]): number | null {
-  const countUpToDate = sortedLastIndexBy(series, { date, value: 0 }, (day) => day.date);
-  return series[countUpToDate - 1]?.value ?? null;
+/** For each of the dates, the series' latest value on or before it. */
+export function carryForward(
+  series: DatedValue[],
+  dates: LocalDate[],
+): Map<LocalDate, number | undefined> {
+  const values = new Map<LocalDate, number | undefined>(series.map((day) => [day.date, day.value]));
+  let latest: number | undefined;
+  for (const date of union([...values.keys()], dates).sort()) {
+    latest = values.get(date) ?? latest;
+    values.set(date, latest);
+  }
+  return values;
 }
 
 function toLoggedExercise(done: FileExercise, { exercisesByName }: ImportContext): LoggedExercise {
@@ -41,7 +49,7 @@ export function toWorkout(workout: PlacedWorkout, context: ImportContext): Worko
     endedAtMs: startedAtMs + Math.round(workout.durationSeconds * MS_PER_SECOND),
     date,
     zone,
-    bodyWeightKg: latestValueOn(date, context.bodyWeightsKg),
+    bodyWeightKg: context.bodyWeightsKg.get(date) ?? null,
     templateId: null,
     planId: null,
     importId: context.importId,

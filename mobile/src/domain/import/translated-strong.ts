@@ -1,8 +1,9 @@
 import { without } from 'es-toolkit';
 
+import { toKeyword, WEIGHT_UNIT_KEYWORDS } from './keywords';
 import type { Column, Layout } from './layout';
 
-const ORDER: Column[] = [
+const WITH_COMMAS: Column[] = [
   'start',
   'title',
   'duration',
@@ -17,16 +18,34 @@ const ORDER: Column[] = [
   'rpe',
 ];
 
+const WITH_SEMICOLONS: Column[] = [
+  'workoutNumber',
+  'start',
+  'title',
+  'durationSeconds',
+  'exercise',
+  'kind',
+  'weight',
+  'reps',
+  'rpe',
+  'distance',
+  'seconds',
+  'notes',
+  'workoutNotes',
+];
+
 /** Older versions of Strong wrote fewer columns. */
 const ORDERS = [
-  ORDER,
-  without(ORDER, 'rpe'),
-  without(ORDER, 'duration'),
-  without(ORDER, 'duration', 'rpe'),
+  WITH_SEMICOLONS,
+  WITH_COMMAS,
+  without(WITH_COMMAS, 'rpe'),
+  without(WITH_COMMAS, 'duration'),
+  without(WITH_COMMAS, 'duration', 'rpe'),
 ];
 
 const AMOUNT = /^-?[\d.,]*$/;
 const CELL_SHAPES: Partial<Record<Column, RegExp>> = {
+  workoutNumber: /^\d+$/,
   start: /^\d+\D.+\d:\d\d/,
   duration: /^\d+ ?[^\d\s.,:]/,
   exercise: /[^\d.,]{2}/,
@@ -46,8 +65,12 @@ export function layoutOfTranslatedStrong(headings: string[], firstRow: string[])
     CELL_SHAPES[column]?.test(firstRow[place]?.trim() ?? '') ?? true;
   const order = ORDERS.find((columns) => columns.length === headingCount && columns.every(fits));
   if (!order) return null;
+
+  const [, unit = ''] = headings[order.indexOf('weight')]?.split('(') ?? [];
   return {
     source: 'Strong',
     places: Object.fromEntries(order.map((column, place) => [column, place])),
+    weightUnit: WEIGHT_UNIT_KEYWORDS.get(toKeyword(unit)),
+    metresPerDistance: order === WITH_SEMICOLONS ? 1 : undefined,
   };
 }

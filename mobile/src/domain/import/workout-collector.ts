@@ -58,6 +58,10 @@ function withNote(notes: string, note: string): string {
   return notes === '' ? note : `${notes}\n${note}`;
 }
 
+function restSecondsOf(read: CellReader, row: Row): number {
+  return Math.max(0, read.number(row, 'seconds') ?? DEFAULT_REST_SECONDS);
+}
+
 function asAssisted(name: string): string {
   return /assisted/i.test(name) ? name : `${name} (Assisted)`;
 }
@@ -83,7 +87,7 @@ export function createWorkoutCollector(read: CellReader, latestDate: LocalDate):
     exercise.notes = withNote(exercise.notes, read.text(row, 'notes'));
 
     const kind = read.kind(row);
-    if (kind === 'rest') exercise.restSeconds = Math.max(0, read.number(row, 'seconds') ?? 0);
+    if (kind === 'rest') exercise.restSeconds = restSecondsOf(read, row);
     else if (kind !== 'note') exercise.sets.push(readSet(read, row, kind));
   }
 

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { MUSCLES, type Exercise, type Muscle } from '../exercises/exercise';
 
 const SECONDARY_SHARE = 0.5;
@@ -13,8 +15,14 @@ export interface MuscleSets {
   sets: number;
 }
 
-/** The muscles that were worked, the most worked first. */
-export function setsPerMuscle(done: ExerciseSets[]): MuscleSets[] {
+export interface WeekOfSets {
+  /** The muscles that were worked, the most worked first. */
+  muscles: MuscleSets[];
+  /** An import makes such exercises, as its file names no muscles. */
+  withoutMuscles: Exercise[];
+}
+
+function setsPerMuscle(done: ExerciseSets[]): MuscleSets[] {
   const totals = new Map<Muscle, number>();
   const add = (muscles: Muscle[], sets: number): void =>
     muscles.forEach((muscle) => totals.set(muscle, (totals.get(muscle) ?? 0) + sets));
@@ -25,4 +33,12 @@ export function setsPerMuscle(done: ExerciseSets[]): MuscleSets[] {
   return MUSCLES.map((muscle) => ({ muscle, sets: totals.get(muscle) ?? 0 }))
     .filter(({ sets }) => sets > 0)
     .sort((first, second) => second.sets - first.sets);
+}
+
+export function sumUpWeek(done: ExerciseSets[]): WeekOfSets {
+  const exercises = uniq(done.map(({ exercise }) => exercise));
+  return {
+    muscles: setsPerMuscle(done),
+    withoutMuscles: exercises.filter((exercise) => exercise.primaryMuscles.length === 0),
+  };
 }

@@ -13,6 +13,7 @@ import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
 import { useServices } from '../shell/services-context';
 import { useAction } from '../shell/use-action';
 import { confirmDiscard } from '../shell/use-discard-guard';
@@ -38,7 +39,7 @@ export function ExerciseEditor({
   const {
     control,
     handleSubmit,
-    formState: { isDirty },
+    formState: { isDirty, errors },
   } = useForm<ExerciseDraft>({
     resolver: zodResolver(exerciseDraftSchema),
     defaultValues: { ...BLANK_EXERCISE, ...exercise },
@@ -59,6 +60,11 @@ export function ExerciseEditor({
         <FormField control={control} name="name" label="Name" autoCapitalize="words" />
         <ExerciseFactsFields control={control} hasHistory={hasHistory} />
         <BorrowedLoopField control={control} />
+        {Object.keys(errors).length > 0 && (
+          <Text variant="caption" color="negative" align="center">
+            Correct the marked fields above.
+          </Text>
+        )}
         <Button
           label="Save exercise"
           isBusy={save.isRunning}

@@ -46,12 +46,13 @@ export function ExerciseLoop({ exercise }: ExerciseLoopProps): ReactNode {
   if (animationKey === null || loop === null) {
     return <MissingLoop message="Animation unavailable offline" />;
   }
+  const still = isPlaying === false ? exerciseMedia.findStill(animationKey) : null;
   return (
     <View style={styles.card}>
       <Image
         accessible
         accessibilityLabel={`${isPlaying ? 'Animation' : 'Picture'} of ${name}, with the working muscles in red`}
-        source={isPlaying ? loop : exerciseMedia.findStill(animationKey)}
+        source={isPlaying ? loop : still}
         contentFit="contain"
         style={styles.picture}
       />

@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Whether a loop plays. It starts by itself, unless Reduce Motion is on. */
-export function useAutoplay(): [isPlaying: boolean, setIsPlaying: (isPlaying: boolean) => void] {
-  const [isPlaying, setIsPlaying] = useState(false);
+type Autoplay = [isPlaying: boolean | null, setIsPlaying: (isPlaying: boolean) => void];
+
+/** A loop starts by itself, unless Reduce Motion is on. Null until the phone has said which. */
+export function useAutoplay(): Autoplay {
+  const [isPlaying, setIsPlaying] = useState<boolean | null>(null);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => setIsPlaying(!isReduced));
   }, []);

@@ -7,8 +7,8 @@ import { formatCount } from '../../ui/format-number';
 import { formatSet } from '../../ui/format-set';
 import { formatRestTime } from '../workout/table/rest-time-sheet';
 
-/** As in "2 warm-ups · 3 sets of 100 × 5 · Rest 3:00". */
-export function describeItem(item: ItemWithExercise, unit: WeightUnit): string {
+/** As in "2 warm-ups · 3 sets of 100 × 5". */
+function describeSets(item: ItemWithExercise, unit: WeightUnit): string {
   const sets = withoutWarmUps(item.sets);
   const warmUpCount = item.sets.length - sets.length;
   const targets = uniq(
@@ -19,6 +19,16 @@ export function describeItem(item: ItemWithExercise, unit: WeightUnit): string {
   return compact([
     warmUpCount > 0 && formatCount(warmUpCount, 'warm-up'),
     compact([formatCount(sets.length, 'set'), targets.join(', ')]).join(' of '),
-    `Rest ${formatRestTime(item.restSeconds)}`,
   ]).join(' · ');
+}
+
+/** The sets on one line, and the rest time and superset on another. */
+export function describeItem(
+  item: ItemWithExercise,
+  supersetLetter: string | null,
+  unit: WeightUnit,
+): string {
+  const rest = `Rest ${formatRestTime(item.restSeconds)}`;
+  const pacing = supersetLetter === null ? rest : `${rest} · Superset ${supersetLetter}`;
+  return `${describeSets(item, unit)}\n${pacing}`;
 }

@@ -24,19 +24,15 @@ function TemplateOverview({ template }: { template: TemplateWithExercises }): Re
       <Header title={template.name} />
       <Button label="Start workout" icon="play" onPress={() => start.run(outlineOf(template))} />
       <ListGroup>
-        {template.items.map((item, position) => {
-          const letter = supersetLetter(template.items, item);
-          const superset = letter === null ? '' : `Superset ${letter} · `;
-          return (
-            <ListRow
-              key={position}
-              title={item.exercise.name}
-              subtitle={superset + describeItem(item, unit)}
-              leading={<ExerciseStill exercise={item.exercise} />}
-              onPress={() => router.navigate(`/exercises/${item.exerciseId}`)}
-            />
-          );
-        })}
+        {template.items.map((item, position) => (
+          <ListRow
+            key={position}
+            title={item.exercise.name}
+            subtitle={describeItem(item, supersetLetter(template.items, item), unit)}
+            leading={<ExerciseStill exercise={item.exercise} />}
+            onPress={() => router.navigate(`/exercises/${item.exerciseId}`)}
+          />
+        ))}
       </ListGroup>
       <TemplateActions template={template} />
     </>

@@ -1,6 +1,7 @@
 import {
   removeCustomExercise,
   restoreCustomExercise,
+  saveCustomExercise,
 } from '../../../src/actions/exercises/custom-exercises';
 import { findInCatalogue } from '../../../src/domain/exercises/catalogue';
 import { readExerciseDetail } from '../../../src/storage/log/library/exercise-detail';
@@ -28,7 +29,9 @@ test('a removed exercise leaves the library and keeps its history', async () => 
     exercise,
     workoutCount: 1,
   });
-  expect(await readWeeklySets(services.log, MONDAY)).toEqual([{ muscle: 'chest', sets: 1 }]);
+  expect((await readWeeklySets(services.log, MONDAY)).muscles).toEqual([
+    { muscle: 'chest', sets: 1 },
+  ]);
 });
 
 test('a removed exercise can be restored', async () => {
@@ -54,6 +57,18 @@ test('a body-weight exercise lifts the same share as the one whose loop it borro
   const facts = { logging: 'body_weight', animationKey: 'knee-push-up' };
   const exercise = await createExercise(services, facts);
   expect(exercise.bodyWeightShare).toBe(findInCatalogue('knee-push-up').bodyWeightShare);
+});
+
+test('once it has history, an edit does not change how its sets are measured', async () => {
+  const exercise = await createExercise(services, { logging: 'body_weight' });
+  await storeWorkouts(services, [workoutOf(MONDAY, exercise.id)]);
+  const edited = await saveCustomExercise(
+    services,
+    { ...exercise, animationKey: 'pull-up' },
+    exercise.id,
+  );
+
+  expect(edited).toEqual({ ...exercise, animationKey: 'pull-up' });
 });
 
 test('the user’s own exercises are the most done first, and then unused custom ones', async () => {

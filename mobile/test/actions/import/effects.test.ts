@@ -4,6 +4,7 @@ import { readImports } from '../../../src/storage/log/import/imports';
 import { readExerciseDetail } from '../../../src/storage/log/library/exercise-detail';
 import { readCustomExercises } from '../../../src/storage/log/library/exercises';
 import { readProgress } from '../../../src/storage/log/progress/progress';
+import { readWeeklySets } from '../../../src/storage/log/progress/weekly-sets';
 import { enterWeights } from '../../support/body';
 import { scoresOn } from '../../support/health';
 import { fixture, importText, storedWorkouts, strongCsv } from '../../support/import';
@@ -27,6 +28,11 @@ test('imported workouts set records', async () => {
 
 test('imported workouts count for the streak', async () => {
   expect((await readProgress(services.log, '2026-11-20')).streak.weeks).toBe(1);
+});
+
+test('Progress points out an imported exercise that has no muscles yet', async () => {
+  const { withoutMuscles } = await readWeeklySets(services.log, '2026-11-16');
+  expect(withoutMuscles).toMatchObject([{ name: 'Garage Pulley Thing' }]);
 });
 
 test('imported workouts have a Strain until the import is undone', async () => {

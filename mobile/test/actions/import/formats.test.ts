@@ -82,11 +82,15 @@ test('a unit typed beside a weight holds for that weight', async () => {
   expect(sets).toMatchObject([{ weightKg: 100 }, { weightKg: kg(45.36) }]);
 });
 
-test('Strong in any other language is read by the order of its columns', async () => {
-  const headings =
-    'Datum,Training,Dauer,Übung,Satz,Gewicht,Wdh.,Strecke,Sekunden,Notiz,Notizen,RPE';
-  expect(await importIntoNewApp(fixture('strong').replace(/.*/, headings))).toEqual(
-    await importIntoNewApp(fixture('strong')),
+test.each([
+  ['strong', 'Datum,Training,Dauer,Übung,Satz,Gewicht,Wdh.,Strecke,Sekunden,Notiz,Notizen,RPE'],
+  [
+    'strong-semicolons',
+    'Nr.;Datum;Training;Dauer (Sek.);Übung;Satz;Gewicht (kg);Wdh.;RPE;Strecke;Sekunden;Notiz;Notizen',
+  ],
+])('%s in any other language is read by the order of its columns', async (name, headings) => {
+  expect(await importIntoNewApp(fixture(name).replace(/.*/, headings))).toEqual(
+    await importIntoNewApp(fixture(name)),
   );
 });
 

@@ -58,6 +58,7 @@ test.each([
   ['no reps column', strongCsv([{}]).replace('Reps', 'Mood')],
   ['headings but no sets', strongCsv([{}]).split('\n')[0]],
   ['Line 2: It has no reps', strongCsv([{ Reps: '' }])],
+  ['two exports were joined', fixture('hevy').repeat(2)],
   ['is empty', ''],
   ['not a workout export', 'Date,Payee,Amount\n2026-01-04,Grocer,12.50'],
   ['not a workout export', '{"workouts": []}'],

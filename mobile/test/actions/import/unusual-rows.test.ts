@@ -28,6 +28,12 @@ test('reps of an exercise that the library times stay reps', async () => {
   ]);
 });
 
+test('sets with distances are not matched to a lift of the same name', async () => {
+  const rowing = strongCsv([{ 'Exercise Name': 'Row Machine', Weight: 0, Reps: 0, Distance: 2 }]);
+  const { matches } = await previewText(await onboardedApp(), rowing);
+  expect(matches.get('Row Machine')).toBeNull();
+});
+
 test('two workouts that start in the same minute stay two', async () => {
   const { workouts } = await importIntoNewApp(strongCsv([{}, { 'Workout Name': 'Push' }]));
   expect(workouts.map(({ title }) => title)).toEqual(['Legs', 'Push']);

@@ -31,7 +31,7 @@ describe('weekly sets', () => {
     const warmUps = Array(3).fill(aSet(60, 5, { kind: 'warmup' }));
     const log = await logWith([aBenchWorkout(TODAY, ...warmUps, ...Array(3).fill(aSet(100, 5)))]);
 
-    expect(await readWeeklySets(log, THIS_MONDAY)).toEqual([
+    expect((await readWeeklySets(log, THIS_MONDAY)).muscles).toEqual([
       { muscle: 'chest', sets: 3 },
       { muscle: 'front_delts', sets: 1.5 },
       { muscle: 'triceps', sets: 1.5 },
@@ -42,7 +42,10 @@ describe('weekly sets', () => {
     const dates = ['2026-12-27', '2026-12-28', '2027-01-03', '2027-01-04'];
     const log = await logWith(dates.map((date) => aWorkout(date)));
 
-    expect(await readWeeklySets(log, '2026-12-28')).toContainEqual({ muscle: 'chest', sets: 2 });
+    expect((await readWeeklySets(log, '2026-12-28')).muscles).toContainEqual({
+      muscle: 'chest',
+      sets: 2,
+    });
   });
 });
 

@@ -11,6 +11,7 @@ import { Header } from '../../../ui/header';
 import { Column } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
+import { Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/tokens';
 import { Loaded } from '../../shell/loaded';
 import { useStored } from '../../shell/use-stored';
@@ -25,13 +26,22 @@ const PAGES = [
   { value: 'history', label: 'History' },
 ] as const;
 
+/** The header has one line, and the end of a name is often what tells two exercises apart. */
+const LONGEST_NAME_IN_HEADER = 26;
+
 function Detail({ detail }: { detail: ExerciseDetail }): ReactNode {
   const [page, setPage] = useState<(typeof PAGES)[number]['value']>('howTo');
   const { exercise } = detail;
+  const fitsHeader = exercise.name.length <= LONGEST_NAME_IN_HEADER;
   return (
     <Column grow gap="tiny">
-      <Header title={exercise.name} />
+      <Header title={fitsHeader ? exercise.name : 'Exercise'} />
       <Column style={{ paddingHorizontal: SPACE.large }}>
+        {!fitsHeader && (
+          <Text role="heading" variant="heading">
+            {exercise.name}
+          </Text>
+        )}
         <SegmentedControl label="Page" options={PAGES} value={page} onChange={setPage} />
       </Column>
       {page === 'howTo' && (

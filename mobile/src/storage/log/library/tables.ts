@@ -1,5 +1,3 @@
-import type { Generated } from 'kysely';
-
 import type { Equipment, LoggingKind } from '../../../domain/exercises/exercise';
 
 export interface CustomExerciseRow {
@@ -33,7 +31,7 @@ export interface ImportRow {
   source: string;
   importedAtMs: number;
   /** A JSON list of pairs: a name in the file, and the id of the exercise that it became. */
-  matches: Generated<string>;
+  matches: string;
 }
 
 export interface LibraryTables {

@@ -4,7 +4,7 @@ export const CREATE_LIBRARY = [
     fileName text not null,
     source text not null,
     importedAtMs integer not null,
-    matches text not null default '[]'
+    matches text not null
   )`,
   `create table customExercises (
     id text primary key,

@@ -1,10 +1,10 @@
 import { addDays, type LocalDate } from '../../../domain/calendar';
 import { DAYS_PER_WEEK } from '../../../domain/durations';
-import { setsPerMuscle, type MuscleSets } from '../../../domain/progress/weekly-sets';
+import { sumUpWeek, type WeekOfSets } from '../../../domain/progress/weekly-sets';
 import { readExercisesById } from '../library/exercises';
 import type { Log } from '../log';
 
-export async function readWeeklySets(log: Log, monday: LocalDate): Promise<MuscleSets[]> {
+export async function readWeeklySets(log: Log, monday: LocalDate): Promise<WeekOfSets> {
   const rows = await log
     .selectFrom('workouts')
     .innerJoin('workoutExercises', 'workoutId', 'id')
@@ -14,7 +14,7 @@ export async function readWeeklySets(log: Log, monday: LocalDate): Promise<Muscl
     .execute();
   const exerciseIds = rows.map((row) => row.exerciseId);
   const exercises = await readExercisesById(log, exerciseIds);
-  return setsPerMuscle(
+  return sumUpWeek(
     rows.flatMap(({ exerciseId, countedSets }) => {
       const exercise = exercises.get(exerciseId);
       return exercise ? { exercise, sets: countedSets } : [];
