@@ -1,3 +1,4 @@
+import { syncCoaching } from './coaching/sync-coaching';
 import { syncRecent } from './health/sync-recent';
 import type { Services } from './services';
 import { updateWidgets } from './widgets/update-widgets';
@@ -9,7 +10,7 @@ const STEPS = {
   updateWidgets,
 } satisfies Record<string, (services: Services) => Promise<unknown>>;
 
-export type RefreshFailures = Partial<Record<keyof typeof STEPS, Error>>;
+export type RefreshFailures = Partial<Record<keyof typeof STEPS | 'syncCoaching', Error>>;
 
 /**
  * Brings everything up to date, with or without a screen. The steps run side by side, so one that
@@ -22,5 +23,7 @@ export async function refresh(services: Services): Promise<RefreshFailures> {
       step(services).catch((error: Error) => (failures[name] = error)),
     ),
   );
+  // Last, so that scores worked out in a background wake leave in that same wake.
+  await syncCoaching(services).catch((error: Error) => (failures.syncCoaching = error));
   return failures;
 }

@@ -20,10 +20,10 @@ async function fetchPlans(services: Services, api: CoachApi): Promise<void> {
 
 function syncLinksAndPlans(services: Services): Promise<void> {
   return withApi(services, async (api) => {
-    // An Off or a Leave does not sit out a backoff.
-    await sendChoices(services, api);
     const { links } = await api.listLinks();
     await changeCoaching(services, (log) => saveServerLinks(log, links));
+    // The server has just answered, so an Off or a Leave need not sit out a backoff.
+    await sendChoices(services, api);
     await fetchPlans(services, api);
   });
 }

@@ -4,6 +4,8 @@ import { queueCopyDeletion } from '../../storage/log/workouts/health-store-copie
 import { insertWorkouts } from '../../storage/log/workouts/insert-workouts';
 import { removeWorkout } from '../../storage/log/workouts/workouts';
 import { requestRescore } from '../../storage/rescore-requests';
+import { startFlush } from '../coaching/flush-outbox';
+import { queueWorkout } from '../coaching/queue-workout';
 import { rescore } from '../scores/rescore';
 import type { Services } from '../services';
 import { copyWorkoutsToHealthStore } from './copy-to-health-store';
@@ -31,6 +33,7 @@ export async function writeHistoryChange(
     await insertWorkouts(log, [after]);
     await requestRescore(log, after.date);
   }
+  await queueWorkout(log, { before, after });
 }
 
 /**
@@ -40,4 +43,5 @@ export async function writeHistoryChange(
 export async function followHistoryChange(services: Services): Promise<void> {
   services.changes.announce('workouts');
   await Promise.allSettled([rescore(services), copyWorkoutsToHealthStore(services)]);
+  startFlush(services);
 }
