@@ -29,14 +29,17 @@ export function planToDoNext(plans: ReceivedPlan[], today: LocalDate): ReceivedP
   return open.find((plan) => plan.scheduledDate === today) ?? open[0];
 }
 
+export function findByCatalogueId({ exerciseId }: PlanItem): Exercise | undefined {
+  return exerciseId === null ? undefined : findInCatalogue(exerciseId);
+}
+
 export function findPlannedExercise(
-  { exerciseId, name }: PlanItem,
+  item: PlanItem,
   customExercises: Exercise[],
 ): Exercise | undefined {
-  const byId = exerciseId === null ? undefined : findInCatalogue(exerciseId);
-  const isNamesake = (custom: Exercise): boolean =>
-    custom.name.toLowerCase() === name.toLowerCase();
-  return byId ?? customExercises.find(isNamesake) ?? matchName(name);
+  const isNamesake = ({ name }: Exercise): boolean =>
+    name.toLowerCase() === item.name.toLowerCase();
+  return findByCatalogueId(item) ?? customExercises.find(isNamesake) ?? matchName(item.name);
 }
 
 export function newPlannedExercise(id: string, { name, reps, seconds }: PlanItem): Exercise {

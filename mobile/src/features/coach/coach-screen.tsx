@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { readCoaching } from '../../actions/coaching/read-coaching';
+import { Badge } from '../../ui/badge';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
@@ -16,6 +17,7 @@ import { useCoachingSync } from './use-coaching-sync';
 function WithoutCoaching(): ReactNode {
   return (
     <Screen>
+      <Header title="Coach" />
       <EmptyState
         icon="people-outline"
         title="Coaching isn’t available"
@@ -23,6 +25,11 @@ function WithoutCoaching(): ReactNode {
       />
     </Screen>
   );
+}
+
+/** It stands in the header, because a notice that came late would move a switch under a finger. */
+function NotConnected(): ReactNode {
+  return <Badge tone="warning" icon="cloud-offline-outline" label="Not connected" />;
 }
 
 function WithCoaching(): ReactNode {
@@ -43,10 +50,11 @@ function WithCoaching(): ReactNode {
 
   return (
     <Screen pullToRefresh={sync.pullToRefresh}>
+      <Header title="Coach" right={query.data && sync.hasFailed && <NotConnected />} />
       <Loaded query={query}>
         {(coaching) =>
           coaching ? (
-            <SignedIn coaching={coaching} sync={sync} onSignIn={openSignIn} />
+            <SignedIn coaching={coaching} onJoined={sync.start} onSignIn={openSignIn} />
           ) : (
             <SignedOut onSignIn={openSignIn} />
           )
@@ -65,10 +73,5 @@ function WithCoaching(): ReactNode {
 
 export function CoachScreen(): ReactNode {
   const { coachServerUrl } = useServices();
-  return (
-    <>
-      <Header title="Coach" />
-      {coachServerUrl === null ? <WithoutCoaching /> : <WithCoaching />}
-    </>
-  );
+  return coachServerUrl === null ? <WithoutCoaching /> : <WithCoaching />;
 }

@@ -43,7 +43,7 @@ export function JoinForm({ isFirstCoach, onJoined }: JoinFormProps): ReactNode {
           control={control}
           name="code"
           label="Enter invite code"
-          hint={`${INVITE_CODE_LENGTH} letters or digits, from your coach. Joining shares nothing.`}
+          hint={`${INVITE_CODE_LENGTH} letters or digits. Joining shares nothing.`}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

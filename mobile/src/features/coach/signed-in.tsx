@@ -9,15 +9,14 @@ import { JoinForm } from './join-form';
 import { NextPlans } from './plans/next-plans';
 import { CoachCard } from './sharing/coach-card';
 import { SharingLinks } from './sharing/sharing-links';
-import type { CoachingSync } from './use-coaching-sync';
 
 interface SignedInProps {
   coaching: Coaching;
-  sync: CoachingSync;
+  onJoined(): void;
   onSignIn(): void;
 }
 
-export function SignedIn({ coaching, sync, onSignIn }: SignedInProps): ReactNode {
+export function SignedIn({ coaching, onJoined, onSignIn }: SignedInProps): ReactNode {
   const { coaches, isExpired } = coaching;
   const isJoined = coaches.some((coach) => coach.status === 'active');
   return (
@@ -30,14 +29,6 @@ export function SignedIn({ coaching, sync, onSignIn }: SignedInProps): ReactNode
           <Button label="Sign in again" onPress={onSignIn} />
         </Notice>
       )}
-      {sync.hasFailed && !isExpired && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          title="Can’t reach the coaching service"
-          message="Your plans and switches still work. Pull down to try again."
-        />
-      )}
       {isJoined && <NextPlans plans={coaching.nextPlans} planCount={coaching.planCount} />}
       {coaches.length > 0 && (
         <Section title={coaches.length === 1 ? 'Your coach' : 'Your coaches'}>
@@ -47,7 +38,7 @@ export function SignedIn({ coaching, sync, onSignIn }: SignedInProps): ReactNode
           <SharingLinks outbox={coaching.outbox} />
         </Section>
       )}
-      {!isExpired && <JoinForm isFirstCoach={!isJoined} onJoined={sync.start} />}
+      {!isExpired && <JoinForm isFirstCoach={!isJoined} onJoined={onJoined} />}
       <AccountSection coaching={coaching} />
     </>
   );

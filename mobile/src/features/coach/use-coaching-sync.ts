@@ -4,10 +4,9 @@ import { useCallback } from 'react';
 
 import { syncCoaching } from '../../actions/coaching/sync-coaching';
 import { useServices } from '../shell/services-context';
+import { useAction } from '../shell/use-action';
 
-type Cause = 'automatic' | 'pull';
-
-export interface CoachingSync {
+interface CoachingSync {
   start(): void;
   hasFailed: boolean;
   pullToRefresh: { isRefreshing: boolean; onRefresh(): void };
@@ -16,22 +15,19 @@ export interface CoachingSync {
 /** Looks for new plans whenever the screen comes into view, or gets back online while in view. */
 export function useCoachingSync(): CoachingSync {
   const services = useServices();
-  const { mutate, variables, isPending, isError } = useMutation<unknown, Error, Cause>({
+  const { mutate, mutateAsync, isError } = useMutation({
     mutationFn: () => syncCoaching(services),
   });
-  const start = useCallback(() => mutate('automatic'), [mutate]);
+  const pull = useAction('Couldn’t refresh', () => mutateAsync());
   useFocusEffect(
     useCallback(() => {
-      start();
-      return services.network.onReconnect(start);
-    }, [services, start]),
+      mutate();
+      return services.network.onReconnect(mutate);
+    }, [services, mutate]),
   );
   return {
-    start,
+    start: mutate,
     hasFailed: isError,
-    pullToRefresh: {
-      isRefreshing: isPending && variables === 'pull',
-      onRefresh: () => mutate('pull'),
-    },
+    pullToRefresh: { isRefreshing: pull.isRunning, onRefresh: pull.run },
   };
 }

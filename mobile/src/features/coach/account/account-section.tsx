@@ -45,14 +45,9 @@ export function AccountSection({ coaching }: { coaching: Coaching }): ReactNode 
   const signingOut = useAction('Couldn’t sign out', askAndSignOut);
   const deleting = useAction('Couldn’t delete your account', askAndDeleteAccount);
   return (
-    <Section title="Account">
+    <Section title="Account" footnote={`Signed in as ${coaching.email}`}>
       <ListGroup>
-        <ListRow
-          icon="log-out-outline"
-          title="Sign out"
-          subtitle={coaching.email}
-          onPress={() => signingOut.run(coaching)}
-        />
+        <ListRow icon="log-out-outline" title="Sign out" onPress={() => signingOut.run(coaching)} />
         <ListRow
           icon="trash-outline"
           title="Delete account"

@@ -1,33 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import type { LocalDate } from '../../../domain/calendar';
 import { planToDoNext, type ReceivedPlan } from '../../../domain/coaching/plan';
 import { formatNumber } from '../../../ui/format-number';
-import { Column } from '../../../ui/layout';
 import { ListGroup } from '../../../ui/list-group';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
-import { Text } from '../../../ui/text';
-import { SPACE } from '../../../ui/tokens';
 import { useToday } from '../../shell/use-today';
+import { NextPlanCard } from './next-plan-card';
 import { PlanRow } from './plan-row';
-import { StartPlanButton } from './start-plan-button';
-
-function ReadyPlan({ plan, today }: { plan: ReceivedPlan; today: LocalDate }): ReactNode {
-  return (
-    <Column gap="none" style={styles.readyPlan}>
-      <PlanRow plan={plan} today={today} />
-      <Column gap="medium">
-        <Text variant="caption" numberOfLines={2}>
-          {plan.items.map((item) => item.name).join(', ')}
-        </Text>
-        <StartPlanButton plan={plan} />
-      </Column>
-    </Column>
-  );
-}
 
 interface NextPlansProps {
   plans: ReceivedPlan[];
@@ -37,16 +18,14 @@ interface NextPlansProps {
 export function NextPlans({ plans, planCount }: NextPlansProps): ReactNode {
   const today = useToday();
   const next = planToDoNext(plans, today);
+  const others = plans.filter((plan) => plan !== next);
   return (
     <Section title="Plans">
+      {next && <NextPlanCard plan={next} />}
       <ListGroup>
-        {plans.map((plan) =>
-          plan === next ? (
-            <ReadyPlan key={plan.id} plan={plan} today={today} />
-          ) : (
-            <PlanRow key={plan.id} plan={plan} today={today} />
-          ),
-        )}
+        {others.map((plan) => (
+          <PlanRow key={plan.id} plan={plan} today={today} />
+        ))}
         {plans.length === 0 && (
           <ListRow
             icon="calendar-clear-outline"
@@ -65,7 +44,3 @@ export function NextPlans({ plans, planCount }: NextPlansProps): ReactNode {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  readyPlan: { paddingBottom: SPACE.large },
-});

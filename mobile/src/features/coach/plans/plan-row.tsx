@@ -3,15 +3,11 @@ import type { ReactNode } from 'react';
 
 import type { LocalDate } from '../../../domain/calendar';
 import type { ReceivedPlan } from '../../../domain/coaching/plan';
-import { formatRelativeDate } from '../../../ui/format-time';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
+import { describePlan } from './plan-heading';
 import { PlanBadge } from './plan-status';
-
-export function describePlan(plan: ReceivedPlan, today: LocalDate): string {
-  return `${formatRelativeDate(plan.scheduledDate, today)} · ${plan.coachDisplayName}`;
-}
 
 export function PlanRow({ plan, today }: { plan: ReceivedPlan; today: LocalDate }): ReactNode {
   return (

@@ -6,35 +6,22 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
 import { Header } from '../../../ui/header';
-import { Column, Row } from '../../../ui/layout';
 import { ListGroup } from '../../../ui/list-group';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { Loaded } from '../../shell/loaded';
 import { useStored } from '../../shell/use-stored';
-import { useToday } from '../../shell/use-today';
+import { PlanHeading } from './plan-heading';
 import { PlanLineRow } from './plan-line-row';
-import { describePlan } from './plan-row';
-import { PlanBadge, usePlanStatus } from './plan-status';
+import { usePlanStatus } from './plan-status';
 import { StartPlanButton } from './start-plan-button';
 
-function PlanHeading({ plan }: { plan: PlanDetail }): ReactNode {
-  const today = useToday();
+function PlanOverview({ plan }: { plan: PlanDetail }): ReactNode {
   const isDone = usePlanStatus(plan) === 'done';
   return (
     <Card>
-      <Row align="flex-start">
-        <Column grow gap="hair">
-          <Text role="heading" variant="heading">
-            {plan.title}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {describePlan(plan, today)}
-          </Text>
-        </Column>
-        <PlanBadge plan={plan} />
-      </Row>
+      <PlanHeading plan={plan} />
       {Boolean(plan.notes) && <Text>{plan.notes}</Text>}
       {isDone && (
         <Button
@@ -78,7 +65,7 @@ export function PlanScreen(): ReactNode {
         {(plan) =>
           plan ? (
             <>
-              <PlanHeading plan={plan} />
+              <PlanOverview plan={plan} />
               <PlanExercises plan={plan} />
             </>
           ) : (

@@ -14,10 +14,11 @@ export function StartPlanButton({ plan }: { plan: ReceivedPlan }): ReactNode {
     startWorkout.run(await preparePlan(services, plan)),
   );
   if (status === 'started') {
-    return <Button icon="play" label="Resume" onPress={openActiveWorkout} />;
+    return <Button grow icon="play" label="Continue" onPress={openActiveWorkout} />;
   }
   return (
     <Button
+      grow
       icon="play"
       label={status === 'done' ? 'Start again' : 'Start'}
       variant={status === 'done' ? 'secondary' : 'primary'}

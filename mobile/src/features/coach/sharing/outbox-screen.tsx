@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { retryEverything } from '../../../actions/coaching/flush-outbox';
-import { readWaiting } from '../../../storage/log/coaching/waiting';
+import { ITEMS_PER_PAGE, readWaiting } from '../../../storage/log/coaching/waiting';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { Header } from '../../../ui/header';
@@ -31,10 +31,11 @@ function SendNow(): ReactNode {
 
 export function OutboxScreen(): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.huge;
+  const [wantedCount, setWantedCount] = useState(ITEMS_PER_PAGE);
   const query = useStored({
-    key: ['waiting'],
+    key: ['waiting', wantedCount],
     topics: ['coaching', 'workouts'],
-    read: ({ log }) => readWaiting(log),
+    read: ({ log }) => readWaiting(log, wantedCount),
   });
   return (
     <>
@@ -56,6 +57,9 @@ export function OutboxScreen(): ReactNode {
                 </Column>
               )}
               ListHeaderComponent={SendNow}
+              onEndReached={() => {
+                if (allWaiting.length >= wantedCount) setWantedCount(wantedCount + ITEMS_PER_PAGE);
+              }}
               contentContainerStyle={{ paddingHorizontal: SPACE.large, paddingBottom }}
             />
           )

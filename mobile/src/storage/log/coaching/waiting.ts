@@ -4,6 +4,8 @@ import type { Log } from '../log';
 import { readCoaches, readUnsentLeaves } from './links';
 import { readUnsentSwitches } from './switches';
 
+export const ITEMS_PER_PAGE = 30;
+
 export interface WaitingCounts {
   /** Leaves, switch changes and items together. */
   waiting: number;
@@ -38,12 +40,13 @@ export async function readWaitingCounts(log: Log): Promise<WaitingCounts> {
   };
 }
 
-async function readWaitingItems(log: Log): Promise<Waiting[]> {
+async function readWaitingItems(log: Log, limit: number): Promise<Waiting[]> {
   const rows = await log
     .selectFrom('outbox')
     .innerJoin('coachLinks', 'coachLinks.coachId', 'outbox.coachId')
     .select(['coachDisplayName', 'kind', 'payload', 'isRefused'])
     .orderBy('id')
+    .limit(limit)
     .execute();
   return rows.map(({ coachDisplayName, kind, payload, isRefused }) => ({
     type: 'item',
@@ -54,8 +57,8 @@ async function readWaitingItems(log: Log): Promise<Waiting[]> {
   }));
 }
 
-/** All that the server has not taken yet: Leaves and switch changes, and then the items. */
-export async function readWaiting(log: Log): Promise<Waiting[]> {
+/** What the server has not taken yet: Leaves and switch changes, and then the items. */
+export async function readWaiting(log: Log, itemLimit: number): Promise<Waiting[]> {
   const switches = await readUnsentSwitches(log);
   const coaches = await readCoaches(log);
   const choices = coaches.flatMap(({ coachId, coachDisplayName, status }): Waiting[] => {
@@ -64,5 +67,5 @@ export async function readWaiting(log: Log): Promise<Waiting[]> {
       .filter((choice) => choice.coachId === coachId)
       .map(({ kind, isOn }) => ({ type: 'switch', coachDisplayName, kind, isOn }));
   });
-  return [...choices, ...(await readWaitingItems(log))];
+  return [...choices, ...(await readWaitingItems(log, itemLimit))];
 }
