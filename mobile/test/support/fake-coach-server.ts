@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { codeRequestSchema, verifyRequestSchema } from '@baseline/contract/auth';
+import { ERROR_STATUS } from '@baseline/contract/errors';
+import { joinRequestSchema, switchChangeSchema } from '@baseline/contract/links';
+import { planDraftSchema } from '@baseline/contract/plans';
+import { sharedItemSchema } from '@baseline/contract/shared-items';
+import { omit } from 'es-toolkit';
+
+export const SERVER_URL = 'https://coaching.test';
+export const SIGN_IN_CODE = '12345678';
+export const SAM = { coachId: randomUUID(), coachDisplayName: 'Sam', inviteCode: 'SAM12345' };
+export const KIM = { coachId: randomUUID(), coachDisplayName: 'Kim', inviteCode: 'KIM12345' };
+
+const PLANS_PER_PAGE = 2;
+
+export function refusal(code) {
+  return new Response(JSON.stringify({ code, message: code }), { status: ERROR_STATUS[code] });
+}
+
+function success(body?) {
+  return new Response(JSON.stringify(body), { status: body ? 200 : 204 });
+}
+
+function join(account, body) {
+  const coach = [SAM, KIM].find(
+    ({ inviteCode }) => inviteCode === joinRequestSchema.parse(body).code,
+  );
+  if (!coach) return refusal('invite_invalid');
+  account.joinCount += 1;
+  account.links[coach.coachId] ??= {
+    ...coach,
+    joinedAt: new Date(Date.parse('2027-01-07') + account.joinCount).toISOString(),
+    shareSessions: false,
+    shareSummaries: false,
+    items: {},
+  };
+  return success(omit(account.links[coach.coachId], ['items']));
+}
+
+function share(account, body) {
+  if (!sharedItemSchema.safeParse(body).success) return refusal('bad_request');
+  const link = account.links[body.coachId];
+  if (!link) return refusal('link_ended');
+  if (!(body.kind === 'session' ? link.shareSessions : link.shareSummaries)) {
+    return refusal('sharing_off');
+  }
+  if (body.version > (link.items[body.key]?.version ?? -1)) link.items[body.key] = body;
+  return success();
+}
+
+function changeSwitches(link, body) {
+  return link
+    ? success(Object.assign(link, switchChangeSchema.parse(body)))
+    : refusal('link_ended');
+}
+
+function pageOfPlans({ plans }, since) {
+  const page = plans.slice(since, since + PLANS_PER_PAGE);
+  const cursor = since + page.length;
+  return success({ plans: page, cursor, hasMore: cursor < plans.length });
+}
+
+function answerAthlete(account, { method, path, body }) {
+  const [, resource, argument] = path.split(/\/|\?since=/);
+  if (resource === 'join') return join(account, body);
+  if (resource === 'shared') return share(account, body);
+  if (resource === 'plans') return pageOfPlans(account, Number(argument));
+  if (method === 'GET') return success({ links: Object.values(account.links) });
+  if (method === 'PATCH') return changeSwitches(account.links[argument], body);
+  account.links = omit(account.links, [argument]);
+  return success();
+}
+
+/** The app's half of the API in memory. The Chromium test runs against the real server. */
+export function createFakeCoachServer() {
+  const accounts = new Map();
+  const emailsByToken = new Map();
+
+  function verify({ email, code }) {
+    if (code !== SIGN_IN_CODE) return refusal('wrong_code');
+    if (!accounts.has(email)) {
+      accounts.set(email, { userId: randomUUID(), joinCount: 0, links: {}, plans: [] });
+    }
+    const token = randomUUID();
+    emailsByToken.set(`Bearer ${token}`, email);
+    return success({ token, email, userId: accounts.get(email).userId });
+  }
+
+  function answer(call, authorization) {
+    if (call.path === '/auth/request') return codeRequestSchema.parse(call.body) && success();
+    if (call.path === '/auth/verify') return verify(verifyRequestSchema.parse(call.body));
+    const email = emailsByToken.get(authorization);
+    if (!accounts.has(email)) return refusal('unauthorized');
+    if (call.path === '/account') return accounts.delete(email) && success();
+    return answerAthlete(accounts.get(email), call);
+  }
+
+  const server = {
+    accounts,
+    /** Every call that reached it. */
+    calls: [],
+    /** A test sets this to `(call, answer) => Response`, to delay, lose or replace a reply. */
+    intercept: null,
+    expireTokens: () => emailsByToken.clear(),
+    sendPlan(email, draft, { coachId } = SAM) {
+      const plan = {
+        ...planDraftSchema.parse(draft),
+        id: randomUUID(),
+        coachId,
+        sentAt: '2027-01-07T08:00:00Z',
+      };
+      accounts.get(email).plans.push(plan);
+      return plan;
+    },
+    async fetch(url, { method, headers, body, signal }) {
+      const call = { method, path: url.replace(SERVER_URL, ''), body: body && JSON.parse(body) };
+      server.calls.push(call);
+      const answerCall = () => answer(call, headers.authorization);
+      return server.intercept ? server.intercept({ ...call, signal }, answerCall) : answerCall();
+    },
+  };
+  return server;
+}
