@@ -19,7 +19,8 @@ export function SwitchRow({
   isDisabled,
   onChange,
 }: SwitchRowProps): ReactNode {
-  const trackColor = { true: useColors().positive };
+  const colors = useColors();
+  const trackColor = { true: colors.positive, false: colors.textMuted };
   return (
     <ListRow
       title={title}

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { OutboxWatcher } from '../coach/outbox-watcher';
 import { WorkoutWatcher } from '../workout/workout-watcher';
 import { STACK_OPTIONS } from './stack-options';
 import { useAutomaticRefresh } from './use-refresh';
@@ -10,6 +11,7 @@ export function MainLayout(): ReactNode {
   return (
     <>
       <WorkoutWatcher />
+      <OutboxWatcher />
       <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       </Stack>
