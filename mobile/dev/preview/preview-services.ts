@@ -10,7 +10,9 @@ import { UserError } from '../../src/domain/user-error';
 import type { Device } from '../../src/ports/device';
 import type { Dialogs } from '../../src/ports/dialogs';
 import { createAthlete } from '../athlete/athlete';
+import { trackerDays } from '../athlete/tracker-days';
 import { createStandInDevice } from '../stand-ins/device';
+import { createStandInGoogle, withStandInGoogle } from '../stand-ins/google/google';
 import { createStandInHealthStore } from '../stand-ins/health-store';
 import { seedTraining } from '../training/seed-training';
 import { browserFiles, createBrowserDatabases, createBrowserSecrets } from './browser-parts';
@@ -28,6 +30,8 @@ function readStartName(): string {
 }
 
 function createPreviewDevice(startName: string, start: Start, dialogs: Dialogs): Device {
+  const person = { seed: SEED, days: start.healthDays, clock: phoneClock };
+  const google = createStandInGoogle({ clock: phoneClock, days: trackerDays(person) });
   return createStandInDevice({
     clock: phoneClock,
     coachServerUrl: process.env.EXPO_PUBLIC_COACH_SERVER_URL ?? null,
@@ -35,12 +39,13 @@ function createPreviewDevice(startName: string, start: Start, dialogs: Dialogs):
     dialogs,
     exerciseMedia: bundledExerciseMedia,
     files: browserFiles,
+    googleSignIn: google.oauth.signIn,
     healthStore: createStandInHealthStore({
-      athlete: createAthlete({ seed: SEED, days: start.healthDays, clock: phoneClock }),
+      athlete: createAthlete(person),
       birthYear: start.isAccessRefused ? undefined : BIRTH_YEAR,
       isAccessRefused: start.isAccessRefused,
     }),
-    network: phoneNetwork,
+    network: withStandInGoogle(phoneNetwork, google),
     newId: randomUUID,
     secrets: createBrowserSecrets(startName),
   });

@@ -1,4 +1,5 @@
 import { syncCoaching } from './coaching/sync-coaching';
+import { syncGoogleHealth } from './google-health/sync-google-health';
 import { syncRecent } from './health/sync-recent';
 import type { Services } from './services';
 import { updateWidgets } from './widgets/update-widgets';
@@ -6,6 +7,7 @@ import { copyWorkoutsToHealthStore } from './workouts/copy-to-health-store';
 
 const STEPS = {
   readHealthStore: syncRecent,
+  syncGoogleHealth,
   copyWorkoutsToHealthStore,
   updateWidgets,
 } satisfies Record<string, (services: Services) => Promise<unknown>>;

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 
 import type { Device } from '../ports/device';
@@ -8,6 +9,7 @@ import { phoneDatabases } from './databases';
 import { phoneDialogs } from './dialogs';
 import { bundledExerciseMedia } from './exercise-media';
 import { phoneFiles } from './files';
+import { createGoogleSignIn } from './google-sign-in';
 import { phoneHaptics } from './haptics';
 import { phoneHealthStore } from './health-store';
 import { phoneNetwork } from './network';
@@ -23,6 +25,7 @@ export const phoneDevice: Device = {
   dialogs: phoneDialogs,
   exerciseMedia: bundledExerciseMedia,
   files: phoneFiles,
+  googleSignIn: createGoogleSignIn(Constants.expoConfig),
   haptics: phoneHaptics,
   healthStore: phoneHealthStore,
   network: phoneNetwork,
@@ -30,5 +33,6 @@ export const phoneDevice: Device = {
   restActivity: phoneRestActivity,
   restAlerts: createRestAlerts(Notifications, phoneClock),
   secrets: phoneSecrets,
+  temperatureUnit: () => getLocales()[0].temperatureUnit ?? 'celsius',
   widgets: phoneWidgets,
 };

@@ -1,8 +1,10 @@
+import type { TemperatureUnit } from '../domain/temperature';
 import type { Clock } from './clock';
 import type { Databases } from './databases';
 import type { Dialogs } from './dialogs';
 import type { ExerciseMedia } from './exercise-media';
 import type { Files } from './files';
+import type { GoogleSignIn } from './google-sign-in';
 import type { Haptics } from './haptics';
 import type { HealthStore } from './health-store';
 import type { Network } from './network';
@@ -20,6 +22,8 @@ export interface Device {
   dialogs: Dialogs;
   exerciseMedia: ExerciseMedia;
   files: Files;
+  /** Null where Google Health is not offered. */
+  googleSignIn: GoogleSignIn | null;
   haptics: Haptics;
   healthStore: HealthStore;
   network: Network;
@@ -27,5 +31,7 @@ export interface Device {
   restActivity: RestActivity;
   restAlerts: RestAlerts;
   secrets: Secrets;
+  /** As chosen in the phone's own settings. */
+  temperatureUnit(): TemperatureUnit;
   widgets: Widgets;
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CALIBRATION_NIGHTS, type DailyScore } from '../../domain/scores/daily-score';
-import { readDayScores } from '../../storage/cache/scores';
+import { readScoreDetail } from '../../storage/cache/score-detail';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -11,6 +11,7 @@ import { Header } from '../../ui/header';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { ReconnectLink } from '../google-health/reconnect-link';
 import { HealthAccessHelp } from '../scores/health-access-help';
 import { BAND_LABELS, SCORE_TITLES } from '../../ui/score-look';
 import { ScoreRing, spokenScore } from '../scores/score-ring';
@@ -22,6 +23,7 @@ import { useToday } from '../shell/use-today';
 import { Breakdown } from './breakdown';
 import { SleepDetails } from './sleep-details';
 import { StrainDetails } from './strain-details';
+import { UnscoredReadings } from './unscored-readings';
 
 const RING_SIZE = 104;
 
@@ -62,23 +64,25 @@ function Explanation({ score }: { score: DailyScore }): ReactNode {
 
 export function ScoreDetailScreen(): ReactNode {
   const { kind, date } = useScoreParams();
-  const scores = useStored({
-    key: ['scores', date],
-    topics: ['scores'],
-    read: ({ cache }) => readDayScores(cache, date),
+  const detail = useStored({
+    key: ['scoreDetail', kind, date],
+    topics: ['scores', 'googleHealth'],
+    read: ({ cache }) => readScoreDetail(cache, kind, date),
   });
   return (
     <Screen>
       <Header title={SCORE_TITLES[kind]} />
-      <Loaded query={scores}>
-        {({ [kind]: score }) => (
+      <Loaded query={detail}>
+        {({ score, unscoredVitals, awaitsGoogle }) => (
           <>
             <Headline score={score} />
+            {awaitsGoogle && <ReconnectLink />}
             <Explanation score={score} />
             {score.kind === 'sleep' && <SleepDetails score={score} />}
             {score.kind === 'strain' && score.status === 'ready' && (
               <StrainDetails date={score.date} zones={score.zones} />
             )}
+            <UnscoredReadings vitals={unscoredVitals} />
             <Button
               label={`${SCORE_TITLES[kind]} trends`}
               icon="trending-up"

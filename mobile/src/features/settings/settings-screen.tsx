@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { formatDuration } from '../../ui/format-time';
 import { Header } from '../../ui/header';
@@ -7,6 +8,7 @@ import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { GoogleHealthRow } from '../google-health/google-health-row';
 import { openHealthAccess } from '../scores/health-access-help';
 import { useServices } from '../shell/services-context';
 import { useAction } from '../shell/use-action';
@@ -40,7 +42,9 @@ function ProfileSection(): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
-  const { healthStore } = useServices();
+  const { healthStore, googleSignIn } = useServices();
+  // An iPhone build without it says so. Android has no need of it.
+  const listsGoogleHealth = googleSignIn !== null || Platform.OS === 'ios';
   const openAccess = useAction('Couldn’t open the settings', openHealthAccess);
   return (
     <Screen>
@@ -54,6 +58,7 @@ export function SettingsScreen(): ReactNode {
             subtitle={healthStore.accessSteps}
             onPress={openAccess.run}
           />
+          {listsGoogleHealth && <GoogleHealthRow />}
         </ListGroup>
       </Section>
       <DataSection />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { SCORE_KINDS, type DailyScore } from '../../domain/scores/daily-score';
@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { SCORE_TITLES } from '../../ui/score-look';
+import { ReconnectLink } from '../google-health/reconnect-link';
 import { ScoreRing, spokenScore } from '../scores/score-ring';
 import { ScoreCard } from './score-card';
 import { SyncStatus } from './sync-status';
@@ -42,6 +43,7 @@ function RingButton({ score }: { score: DailyScore }): ReactNode {
 export function DayOverview({
   scores,
   progress,
+  recoveryAwaitsGoogle,
   isToday,
 }: TodayData & { isToday: boolean }): ReactNode {
   const inOrder = SCORE_KINDS.map((kind) => scores[kind]);
@@ -60,7 +62,10 @@ export function DayOverview({
         lacksData={lacksLastNight || !progress.hasSeenSamples}
       />
       {inOrder.map((score) => (
-        <ScoreCard key={score.kind} score={score} onPress={() => openDetail(score)} />
+        <Fragment key={score.kind}>
+          <ScoreCard score={score} onPress={() => openDetail(score)} />
+          {score.kind === 'recovery' && recoveryAwaitsGoogle && <ReconnectLink />}
+        </Fragment>
       ))}
       <Button
         label="Trends"

@@ -24,7 +24,7 @@ export function TodayScreen(): ReactNode {
   const pull = useAction('Couldn’t refresh', () => refetch());
   const day = useStored({
     key: ['today', date, today],
-    topics: ['scores', 'healthSync'],
+    topics: ['scores', 'healthSync', 'googleHealth'],
     read: ({ cache }) => readToday(cache, date, today),
   });
 

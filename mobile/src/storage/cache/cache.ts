@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 
 import type { LocalDate } from '../../domain/calendar';
+import type { ReadState } from '../../domain/google-health/read-state';
 import type { BodyMean } from '../../domain/health/body-means';
 import type { SampleType } from '../../domain/health/samples';
 import type { SyncState } from '../../domain/health/sync-plan';
@@ -13,6 +14,7 @@ export interface CacheTables extends RescoreTables {
   sampleDays: { utcDay: number; type: SampleType; samplesJson: string };
   heartRateDays: { utcDay: number; bpmByMinute: Uint8Array };
   secondServiceValues: { date: LocalDate; kind: VitalKind; value: number };
+  secondServiceReads: ReadState;
   healthDays: { date: LocalDate; hasNight: 0 | 1; dayJson: string };
   bodyMeans: BodyMean;
   scores: DayScoreValues & { scoresJson: string };

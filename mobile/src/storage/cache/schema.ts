@@ -5,7 +5,7 @@ import type { CacheTables } from './cache';
  * Raise it with any change to these tables, to the JSON in them or to how scores are worked out.
  * The cache has no migrations: one of another version is started afresh.
  */
-export const CACHE_VERSION = 2;
+export const CACHE_VERSION = 3;
 
 const COLUMNS: Record<keyof CacheTables, string> = {
   syncStates: `
@@ -26,6 +26,10 @@ const COLUMNS: Record<keyof CacheTables, string> = {
     kind text not null,
     value real not null,
     primary key (date, kind)`,
+  secondServiceReads: `
+    kind text primary key,
+    readUntil text,
+    problem text`,
   healthDays: `
     date text primary key,
     hasNight integer not null,

@@ -24,7 +24,20 @@ export async function readSecondServiceVitals(
   return rows.map((row) => ({ ...row, source: SECOND_SERVICE }));
 }
 
-/** Takes at most one value for each date of the range, and asks for those dates to be scored. */
+export function readSecondServiceValues(
+  cache: Cache,
+  kind: VitalKind,
+  { from, to }: DateRange,
+): Promise<DatedValue[]> {
+  return cache
+    .selectFrom('secondServiceValues')
+    .select(['date', 'value'])
+    .where('kind', '=', kind)
+    .where((row) => row.between('date', from, to))
+    .execute();
+}
+
+/** Takes at most one value for each date of the range. Of the kinds, only HRV changes a score. */
 export async function replaceSecondServiceValues(
   transaction: Cache,
   kind: VitalKind,
@@ -38,7 +51,7 @@ export async function replaceSecondServiceValues(
     .execute();
   const rows = values.map(({ date, value }) => ({ date, kind, value }));
   await insertRows(transaction, 'secondServiceValues', rows);
-  await requestRescore(transaction, from);
+  if (kind === 'hrv_rmssd') await requestRescore(transaction, from);
 }
 
 export async function removeSecondServiceValues(transaction: Cache): Promise<void> {

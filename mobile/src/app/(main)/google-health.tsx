@@ -1,0 +1,1 @@
+export { GoogleHealthScreen as default } from '../../features/google-health/google-health-screen';
