@@ -14,8 +14,7 @@
     plank-up-down:
       name: Plank Up-Down
       aliases: [Plank to Push-Up, Commando Plank]
-      primary: [abs]
-      secondary: [obliques, triceps, chest, front_delts]
+      secondary: [triceps, chest, front_delts]
       bodyWeightShare: 0.5
       setup: Hold a plank on your forearms.
       steps:
@@ -23,8 +22,7 @@
         - Return to your forearms one arm at a time.
     plank-jack:
       name: Plank Jack
-      primary: [abs]
-      secondary: [obliques, abductors, front_delts]
+      secondary: [abductors, front_delts]
       setup: Hold a plank on your hands with your feet together.
       steps:
         - Hop your feet wide, keeping your hips level.
@@ -72,8 +70,7 @@
     body-saw:
       name: Body Saw
       aliases: [Slider Body Saw]
-      primary: [abs]
-      secondary: [obliques, lats, front_delts]
+      secondary: [lats, front_delts]
       equipment: other
       setup: Hold a plank on your forearms with your toes on sliders.
       steps:
@@ -82,8 +79,7 @@
     suspension-body-saw:
       name: Suspension Body Saw
       aliases: [TRX Body Saw]
-      primary: [abs]
-      secondary: [obliques, lats, front_delts]
+      secondary: [lats, front_delts]
       equipment: suspension
       setup: Hold a plank on your forearms with your feet in the cradles.
       steps:

@@ -1,5 +1,5 @@
-- primary: [abs]
-  secondary: [hip_flexors, obliques, front_delts]
+- primary: [abs, obliques]
+  secondary: [hip_flexors, front_delts]
   logging: body_weight
   bodyWeightShare: 0.4
   equipment: stability_ball
@@ -21,8 +21,8 @@
       equipment: other
       setup: Hold a plank on your hands with your toes on sliders.
 
-- primary: [abs]
-  secondary: [hip_flexors, obliques, front_delts]
+- primary: [abs, obliques]
+  secondary: [hip_flexors, front_delts]
   logging: body_weight
   bodyWeightShare: 0.35
   equipment: stability_ball
@@ -33,7 +33,7 @@
     stability-ball-knee-tuck:
       name: Stability Ball Knee Tuck
       aliases: [Stability Ball Jackknife]
-      setup: Hold a plank on your hands with your shins on a ball.
+      setup: Hold a plank on your hands with your feet on a ball.
     suspension-knee-tuck:
       name: Suspension Knee Tuck
       aliases: [TRX Crunch, Suspension Jackknife]
@@ -47,7 +47,6 @@
       name: Suspension Oblique Crunch
       aliases: [TRX Oblique Tuck]
       primary: [obliques, abs]
-      secondary: [hip_flexors, front_delts]
       equipment: suspension
       setup: Hold a plank on your hands with your feet in the cradles.
       steps:

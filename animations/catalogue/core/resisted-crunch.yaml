@@ -17,10 +17,10 @@
       setup: Sit with your feet behind the rollers and hold the handles beside your head.
     standing-cable-crunch:
       name: Standing Cable Crunch
-      setup: Stand with your back to a high pulley and hold the rope beside your neck.
+      setup: Stand with your back to a high pulley and hold the rope beside your ears.
     seated-cable-crunch:
       name: Seated Cable Crunch
-      setup: Sit on a bench with your back to a high pulley and hold the rope beside your neck.
+      setup: Sit on a bench with your back to a high pulley and hold the rope beside your ears.
     kneeling-band-crunch:
       name: Kneeling Band Crunch
       aliases: [Band Crunch]

@@ -1,5 +1,5 @@
-- primary: [abs]
-  secondary: [obliques, lats, hip_flexors]
+- primary: [abs, obliques]
+  secondary: [lats, hip_flexors]
   logging: body_weight
   bodyWeightShare: 0.5
   equipment: other
@@ -36,7 +36,6 @@
         - Pull the handles back down in front of you.
     stir-the-pot:
       name: Stir the Pot
-      primary: [abs, obliques]
       secondary: [front_delts, serratus]
       bodyWeightShare: 0.4
       equipment: stability_ball

@@ -46,7 +46,7 @@
       aliases: [Broomstick Twist]
       secondary: [abs, lower_back]
       equipment: barbell
-      setup: Sit astride a bench with a light bar across your upper back.
+      setup: Sit on the end of a bench with a light bar across your upper back.
       steps:
         - Turn your shoulders slowly to one side, keeping your hips still.
         - Turn to the other side.
