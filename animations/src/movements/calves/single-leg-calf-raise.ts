@@ -1,15 +1,18 @@
-import { supportPole } from '../../gear/handholds';
-import { hands } from '../../vocabulary/joints';
-import { calfRaise } from '../../vocabulary/leg-actions';
+import { dumbbells } from '../../gear/hand-weights';
+import { armsHanging } from '../../vocabulary/holds';
+import { feet } from '../../vocabulary/joints';
 import { onOneLeg } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { right } from '../../vocabulary/sides';
+import { left, loadIn, oneLeg, right } from '../../vocabulary/sides';
+import { holdingPole, raiseOnBlock } from './calf-parts';
+import { legPressCalfRaise } from './calf-press';
+import { machineRaise } from './standing-calf-raise';
 
-const steadied: Recipe = [
-  right(hands({ from: 'room', out: 0.25, up: 1.25, forward: 0.5, thumb: 'up' })),
-  supportPole,
-];
+const singleLegRaise: Recipe = [onOneLeg(), raiseOnBlock(), holdingPole];
 
 export const movements: Movements = {
-  'single-leg-calf-raise': [onOneLeg(), calfRaise, steadied],
+  'single-leg-calf-raise': singleLegRaise,
+  'dumbbell-single-leg-calf-raise': [singleLegRaise, left(armsHanging), dumbbells, loadIn('left')],
+  'machine-single-leg-calf-raise': [onOneLeg(), machineRaise],
+  'single-leg-calf-press': [legPressCalfRaise, right(feet({ out: 0.22, forward: 0.36 })), oneLeg],
 };
