@@ -11,13 +11,10 @@ import type { SharedItem } from '@baseline/contract/shared-items';
 import { z } from 'zod';
 
 import { SWITCH_FIELDS, type SwitchChoice } from '../../domain/coaching/sharing';
-import { MS_PER_SECOND } from '../../domain/durations';
-import type { Network } from '../../ports/network';
+import { fetchJson } from '../fetch-json';
 import type { Services } from '../services';
 import { ApiError } from './api-error';
 
-const TIMEOUT_MS = 10 * MS_PER_SECOND;
-const NO_CONTENT_STATUS = 204;
 const noContentSchema = z.undefined();
 
 /** Every call rejects with an `ApiError`. */
@@ -33,28 +30,8 @@ export interface CoachApi {
   deleteAccount(): Promise<void>;
 }
 
-interface Reply {
-  isSuccess: boolean;
-  body: unknown;
-}
-
-async function exchange(network: Network, url: string, request: RequestInit): Promise<Reply> {
-  // Hermes has no AbortSignal.timeout.
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-  try {
-    const response = await network.fetch(url, { ...request, signal: timeout.signal });
-    const body = response.status === NO_CONTENT_STATUS ? undefined : await response.json();
-    return { isSuccess: response.ok, body };
-  } catch {
-    throw new ApiError('unavailable');
-  } finally {
-    clearTimeout(timer);
-  }
-}
-
 /** A proxy or a hotel's Wi-Fi can answer 200 or 403 too, so a status alone proves nothing. */
-function parseBody<Body>(schema: z.ZodType<Body>, { body }: Reply): Body {
+function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
   const parsed = schema.safeParse(body);
   if (!parsed.success) throw new ApiError('unavailable');
   return parsed.data;
@@ -73,9 +50,11 @@ export function createCoachApi({ network, coachServerUrl }: Services, token?: st
     if (body) headers['content-type'] = 'application/json';
 
     const request = { method, headers, body: JSON.stringify(body) };
-    const reply = await exchange(network, coachServerUrl + path, request);
-    if (!reply.isSuccess) throw new ApiError(parseBody(errorReplySchema, reply).code);
-    return parseBody(replySchema, reply);
+    const reply = await fetchJson(network, coachServerUrl + path, request).catch(() => {
+      throw new ApiError('unavailable');
+    });
+    if (!reply.isSuccess) throw new ApiError(parseBody(errorReplySchema, reply.body).code);
+    return parseBody(replySchema, reply.body);
   }
 
   return {

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { SwitchChoice } from '../../domain/coaching/sharing';
 import { skipBackoff } from '../../storage/log/coaching/account';
 import {
@@ -31,7 +33,8 @@ export async function setSharing(services: Services, choice: SwitchChoice): Prom
     else await turnOff(log, choice);
     await skipBackoff(log);
   });
-  await queueSummaries(services);
+  // The choice is saved, and the next refresh makes up for a failure here.
+  await queueSummaries(services).catch(noop);
   startFlush(services);
 }
 

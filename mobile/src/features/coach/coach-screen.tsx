@@ -41,6 +41,7 @@ function WithCoaching(): ReactNode {
     topics: ['coaching', 'workouts'],
     read: (services) => readCoaching(services, today),
   });
+  const isSignedIn = query.data?.isExpired === false;
   const openSignIn = (): void => setIsSigningIn(true);
 
   function closeAndSync(): void {
@@ -50,7 +51,7 @@ function WithCoaching(): ReactNode {
 
   return (
     <Screen pullToRefresh={sync.pullToRefresh}>
-      <Header title="Coach" right={query.data && sync.hasFailed && <NotConnected />} />
+      <Header title="Coach" right={sync.hasFailed && isSignedIn && <NotConnected />} />
       <Loaded query={query}>
         {(coaching) =>
           coaching ? (

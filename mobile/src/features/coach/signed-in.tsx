@@ -39,7 +39,7 @@ export function SignedIn({ coaching, onJoined, onSignIn }: SignedInProps): React
         </Section>
       )}
       {!isExpired && <JoinForm isFirstCoach={!isJoined} onJoined={onJoined} />}
-      <AccountSection coaching={coaching} />
+      <AccountSection email={coaching.email} />
     </>
   );
 }

@@ -1,26 +1,28 @@
 import type { ReactNode } from 'react';
 
 import { deleteAccount, signOut } from '../../../actions/coaching/account';
-import type { Coaching } from '../../../actions/coaching/read-coaching';
 import type { Services } from '../../../actions/services';
+import { readCoaches } from '../../../storage/log/coaching/links';
+import { readWaitingCounts } from '../../../storage/log/coaching/waiting';
 import { formatCount } from '../../../ui/format-number';
 import { ListGroup } from '../../../ui/list-group';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { useAction } from '../../shell/use-action';
 
-function signOutWarning({ coaches, outbox }: Coaching): string | null {
-  const left = coaches.filter((coach) => coach.status === 'left');
+async function readSignOutWarning({ log }: Services): Promise<string | null> {
+  const left = (await readCoaches(log)).filter((coach) => coach.status === 'left');
   if (left.length > 0) {
     const names = left.map((coach) => coach.coachDisplayName).join(' and ');
     return `Your request to leave ${names} has not been sent yet. If you sign out now, you stay joined and what you shared is not erased.`;
   }
-  if (outbox.waiting === 0) return null;
-  return `${formatCount(outbox.waiting, 'update')} still waiting to be sent will be dropped. Your workouts stay on this phone.`;
+  const { waiting } = await readWaitingCounts(log);
+  if (waiting === 0) return null;
+  return `${formatCount(waiting, 'update')} still waiting to be sent will be dropped. Your workouts stay on this phone.`;
 }
 
-async function askAndSignOut(services: Services, coaching: Coaching): Promise<void> {
-  const warning = signOutWarning(coaching);
+async function askAndSignOut(services: Services): Promise<void> {
+  const warning = await readSignOutWarning(services);
   const isConfirmed = await services.dialogs.confirm({
     title: 'Sign out?',
     message: warning ?? 'Sharing stops. You stay joined, and your workouts stay on this phone.',
@@ -41,13 +43,13 @@ async function askAndDeleteAccount(services: Services): Promise<void> {
   if (isConfirmed) await deleteAccount(services);
 }
 
-export function AccountSection({ coaching }: { coaching: Coaching }): ReactNode {
+export function AccountSection({ email }: { email: string }): ReactNode {
   const signingOut = useAction('Couldn’t sign out', askAndSignOut);
   const deleting = useAction('Couldn’t delete your account', askAndDeleteAccount);
   return (
-    <Section title="Account" footnote={`Signed in as ${coaching.email}`}>
+    <Section title="Account" footnote={`Signed in as ${email}`}>
       <ListGroup>
-        <ListRow icon="log-out-outline" title="Sign out" onPress={() => signingOut.run(coaching)} />
+        <ListRow icon="log-out-outline" title="Sign out" onPress={signingOut.run} />
         <ListRow
           icon="trash-outline"
           title="Delete account"

@@ -65,7 +65,7 @@ export function CoachCard({ coach }: { coach: Coach }): ReactNode {
       {status !== 'left' &&
         SHARED_KINDS.map((kind) => (
           <ShareSwitch
-            key={kind}
+            key={`${kind}-${status}`}
             coachId={coachId}
             kind={kind}
             isOn={coach[SWITCH_FIELDS[kind]]}
