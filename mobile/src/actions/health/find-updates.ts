@@ -5,6 +5,7 @@ import type { SampleType } from '../../domain/health/samples';
 import type { SyncState } from '../../domain/health/sync-plan';
 import { utcDayOf } from '../../domain/health/utc-days';
 import type { HealthChanges } from '../../ports/health-store';
+import { hasSampleEarlierThatDay } from '../../storage/cache/earlier-samples';
 import { readSyncStates } from '../../storage/cache/sync-states';
 import type { Services } from '../services';
 
@@ -21,36 +22,65 @@ export interface Update {
   nextState: SyncState;
 }
 
+/**
+ * The first UTC day that the store shows whole, or null if it shows none. Health Connect can hide
+ * or clear out older samples from the middle of a day, and the cache then knows that day better.
+ */
+async function findEarliestDay(
+  { healthStore, cache }: Services,
+  type: SampleType,
+): Promise<number | null> {
+  const earliestMs = await healthStore.readEarliestMs(type);
+  if (earliestMs === null) return null;
+  const day = utcDayOf(earliestMs);
+  return (await hasSampleEarlierThatDay(cache, type, earliestMs)) ? day + 1 : day;
+}
+
+/** Hidden days would read as empty, and be emptied in the cache. The last week is never hidden. */
+function withoutHiddenDays(days: number[], earliestDay: number, today: number): number[] {
+  return days.filter((day) => day >= earliestDay || day >= today - SETTLING_DAYS);
+}
+
 /** The token is taken before anything is read, so no change can fall between the two. */
 async function startAfresh(services: Services, type: SampleType): Promise<Update | null> {
   const { healthStore, clock } = services;
-  const earliestMs = await healthStore.readEarliestMs(type);
-  if (earliestMs === null) return null;
+  const earliestDay = await findEarliestDay(services, type);
+  if (earliestDay === null) return null;
 
   const sinceMs = clock.nowMs() - SETTLING_DAYS * MS_PER_DAY;
   const changeToken = await healthStore.takeChangeToken(type, sinceMs);
-  const tomorrow = utcDayOf(clock.nowMs()) + 1;
-  const readFromDay = tomorrow - FIRST_READ_DAYS;
-  const nextState = { type, changeToken, earliestDay: utcDayOf(earliestMs), readFromDay };
-  return { type, days: range(readFromDay, tomorrow), nextState };
+  const today = utcDayOf(clock.nowMs());
+  const readFromDay = today + 1 - FIRST_READ_DAYS;
+  return {
+    type,
+    days: withoutHiddenDays(range(readFromDay, today + 1), earliestDay, today),
+    nextState: { type, changeToken, earliestDay, readFromDay },
+  };
+}
+
+/** When older samples come into view, the days that were passed over as hidden need reading. */
+function withEarliestDay(state: SyncState, earliestDay: number): SyncState {
+  if (earliestDay >= state.earliestDay) return { ...state, earliestDay };
+  return { ...state, earliestDay, readFromDay: Math.max(state.readFromDay, state.earliestDay + 1) };
 }
 
 async function followChanges(
-  { healthStore, clock }: Services,
+  services: Services,
   state: SyncState,
   { nextToken, changedAtMs, hasDeletions }: HealthChanges,
 ): Promise<Update | null> {
   // The old token is kept: a new one, given while access is withdrawn, could skip hidden samples.
   if (changedAtMs.length === 0 && !hasDeletions) return null;
-  const earliestMs = await healthStore.readEarliestMs(state.type);
-  if (earliestMs === null) return null;
+  const earliestDay = await findEarliestDay(services, state.type);
+  if (earliestDay === null) return null;
 
-  const today = utcDayOf(clock.nowMs());
+  const today = utcDayOf(services.clock.nowMs());
   const recentDays = range(hasDeletions ? today - SETTLING_DAYS : today, today + 1);
+  const days = uniq([...changedAtMs.map(utcDayOf), ...recentDays]);
   return {
     type: state.type,
-    days: uniq([...changedAtMs.map(utcDayOf), ...recentDays]),
-    nextState: { ...state, changeToken: nextToken, earliestDay: utcDayOf(earliestMs) },
+    days: withoutHiddenDays(days, earliestDay, today),
+    nextState: { ...withEarliestDay(state, earliestDay), changeToken: nextToken },
   };
 }
 
