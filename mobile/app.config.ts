@@ -74,7 +74,8 @@ const config: ExpoConfig = {
     ],
     'react-native-health-connect',
     'expo-background-task',
-    'expo-notifications',
+    // Android draws only the outline of a notification's icon, and the app's own would be a blank.
+    ['expo-notifications', { icon: './assets/splash-icon.png' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-widgets', iosWidgetOptions(appId)],
     ['react-native-android-widget', androidWidgetOptions()],

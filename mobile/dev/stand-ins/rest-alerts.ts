@@ -2,17 +2,25 @@ import type { RestAlerts } from '../../src/ports/rest-alerts';
 
 export interface StandInRestAlerts extends RestAlerts {
   dueAtMs(): number | null;
+  /** As on Android, that is settled when the alert is scheduled. */
+  isExact(): boolean;
 }
 
-export function createStandInRestAlerts(): StandInRestAlerts {
-  let dueAtMs: number | null = null;
+/** Its user allows exact alarms when shown the switch. */
+export function createStandInRestAlerts({ allowsExactAlarms = true } = {}): StandInRestAlerts {
+  let alert: { dueAtMs: number; isExact: boolean } | null = null;
   return {
-    dueAtMs: () => dueAtMs,
+    dueAtMs: () => alert?.dueAtMs ?? null,
+    isExact: () => alert?.isExact ?? false,
     async schedule(endsAtMs) {
-      dueAtMs = endsAtMs;
+      alert = { dueAtMs: endsAtMs, isExact: allowsExactAlarms };
     },
     async cancel() {
-      dueAtMs = null;
+      alert = null;
+    },
+    mayComeLate: () => !allowsExactAlarms,
+    async openAlarmSettings() {
+      allowsExactAlarms = true;
     },
   };
 }

@@ -7,6 +7,12 @@ import type { RestAlerts } from '../ports/rest-alerts';
 
 type Notifications = typeof ExpoNotifications;
 
+/** Without them, expo-notifications sets an alarm that Android is free to delay. */
+export interface ExactAlarms {
+  areAllowed(): boolean;
+  openSettings(): Promise<void>;
+}
+
 /** Scheduling under an identifier that is in use replaces that notification, on both phones. */
 const ALERT_ID = 'rest-over';
 const CHANNEL_ID = 'rest-timer';
@@ -30,8 +36,14 @@ async function obtainPermission(notifications: Notifications): Promise<boolean> 
 }
 
 /** No notification handler is set, so nothing shows while the app is in front and buzzes itself. */
-export function createRestAlerts(notifications: Notifications, clock: Clock): RestAlerts {
+export function createRestAlerts(
+  notifications: Notifications,
+  clock: Clock,
+  exactAlarms?: ExactAlarms,
+): RestAlerts {
   return {
+    mayComeLate: () => exactAlarms?.areAllowed() === false,
+    openAlarmSettings: async () => exactAlarms?.openSettings(),
     async schedule(endsAtMs, nextUp) {
       if (!(await obtainPermission(notifications))) return;
 

@@ -3,4 +3,8 @@ export interface RestAlerts {
   /** Replaces any earlier alert. */
   schedule(endsAtMs: number, nextUp: string): Promise<void>;
   cancel(): Promise<void>;
+  /** From Android 14, the system may delay an alert until the user allows exact alarms. */
+  mayComeLate(): boolean;
+  /** Shows the system's switch for that, and ends when the user comes back. */
+  openAlarmSettings(): Promise<void>;
 }

@@ -6,7 +6,7 @@ import { createRestAlerts } from '../../src/adapters/rest-alerts';
 /** Stands in for expo-notifications on a phone whose user gives that answer to the prompt. */
 function phoneWhoseUser({ allows, answersAfterMs = 0 }) {
   const clock = createStandInClock('1970-01-01T00:00:00Z', 'UTC');
-  const phone = { prompts: 0, channels: new Set(), scheduled: new Map() };
+  const phone = { prompts: 0, channels: new Set(), scheduled: new Map(), allowsAlarms: false };
   const permission = () => ({
     granted: allows && phone.prompts > 0,
     canAskAgain: phone.prompts === 0,
@@ -25,7 +25,11 @@ function phoneWhoseUser({ allows, answersAfterMs = 0 }) {
     cancelScheduledNotificationAsync: async (id) => phone.scheduled.delete(id),
     dismissNotificationAsync: async () => {},
   };
-  return { phone, alerts: createRestAlerts(notifications, clock) };
+  const exactAlarms = {
+    areAllowed: () => phone.allowsAlarms,
+    openSettings: async () => (phone.allowsAlarms = true),
+  };
+  return { phone, alerts: createRestAlerts(notifications, clock, exactAlarms) };
 }
 
 const secondsDue = (phone) => [...phone.scheduled.values()].map(({ trigger }) => trigger.seconds);
@@ -67,4 +71,11 @@ test('only Android gets a channel', async () => {
   const { phone, alerts } = phoneWhoseUser({ allows: true });
   await alerts.schedule(90_000, 'Squat');
   expect([...phone.channels]).toEqual(Platform.OS === 'android' ? ['rest-timer'] : []);
+});
+
+test('alerts may come late until the user allows exact alarms', async () => {
+  const { alerts } = phoneWhoseUser({ allows: true });
+  expect(alerts.mayComeLate()).toBe(true);
+  await alerts.openAlarmSettings();
+  expect(alerts.mayComeLate()).toBe(false);
 });

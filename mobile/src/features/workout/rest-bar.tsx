@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { useServices } from '../shell/services-context';
+import { RestAlertOffer } from './rest-alert-offer';
 import { useCountdown } from './use-timers';
 
 export function RestBar({ rest }: { rest: Rest }): ReactNode {
@@ -37,6 +38,7 @@ export function RestBar({ rest }: { rest: Rest }): ReactNode {
           <Chip label="Skip" onPress={() => stopRest(services)} />
         </Row>
       </Row>
+      <RestAlertOffer />
     </Column>
   );
 }
