@@ -1,9 +1,11 @@
 import { memoize } from 'es-toolkit';
 
+import { APPLE_HEALTH_WORDING } from '../../src/adapters/healthkit/healthkit-store';
 import { SAMPLE_TYPES, type HealthSample, type SampleType } from '../../src/domain/health/samples';
 import {
   HealthStoreBusyError,
   type HealthStore,
+  type HealthStoreWording,
   type HealthWorkout,
 } from '../../src/ports/health-store';
 import type { Athlete } from '../athlete/athlete';
@@ -15,6 +17,8 @@ export interface StandInHealthOptions {
   athlete?: Athlete;
   birthYear?: number;
   isAccessRefused?: boolean;
+  /** Which phone's store it passes for. */
+  wording?: HealthStoreWording;
 }
 
 export interface StandInHealthStore extends HealthStore {
@@ -38,7 +42,7 @@ interface Token {
 }
 
 export function createStandInHealthStore(options: StandInHealthOptions = {}): StandInHealthStore {
-  const { athlete } = options;
+  const { athlete, wording = APPLE_HEALTH_WORDING } = options;
   const shelfOf = memoize<(type: SampleType) => SampleShelf>(createSampleShelf);
   const listeners: (() => void)[] = [];
   const state = { isLocked: false, areWritesFailing: false, tokenGeneration: 0 };
@@ -64,8 +68,7 @@ export function createStandInHealthStore(options: StandInHealthOptions = {}): St
   }
 
   const store: StandInHealthStore = {
-    name: 'Apple Health',
-    accessSteps: 'In Settings, open Health, then Data Access & Devices, then Baseline.',
+    ...wording,
     requestAccess: async () => {},
     openSettings: async () => {},
     readBirthYear: async () => options.birthYear ?? null,

@@ -12,9 +12,9 @@ export interface HealthWorkout {
 
 export interface HealthChanges {
   nextToken: string;
-  /** An instant on each UTC day on which a new or changed sample starts. Repeats are fine. */
+  /** An instant on each UTC day on which a new or changed sample starts. More are fine. */
   changedAtMs: number[];
-  /** The stores do not say when a deleted sample was taken. */
+  /** Whether a sample may be gone from a day. The stores do not say from which. */
   hasDeletions: boolean;
 }
 
@@ -38,11 +38,14 @@ export interface HealthReader {
   readChanges(type: SampleType, token: string): Promise<HealthChanges | null>;
 }
 
-export interface HealthStore extends HealthReader {
-  /** As screens name it, such as "Apple Health". */
+export interface HealthStoreWording {
+  /** As screens name it: "Apple Health" or "Health Connect". */
   name: string;
   /** Where the user finds the access switches. */
   accessSteps: string;
+}
+
+export interface HealthStore extends HealthReader, HealthStoreWording {
   requestAccess(): Promise<void>;
   openSettings(): Promise<void>;
   readBirthYear(): Promise<number | null>;

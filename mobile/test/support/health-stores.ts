@@ -1,4 +1,5 @@
 import { createStandInHealthStore } from '../../dev/stand-ins/health-store';
+import { createFakeHealthConnectStore } from './fake-health-connect';
 import { createFakeHealthKitStore } from './fake-healthkit';
 import { syncAll } from './health';
 import { onboardedApp } from './services';
@@ -11,6 +12,7 @@ import { onboardedApp } from './services';
 export const HEALTH_STORES = [
   ['the stand-in', createStandInHealthStore],
   ['HealthKit', createFakeHealthKitStore],
+  ['Health Connect', createFakeHealthConnectStore],
 ];
 
 export async function appSyncedThrough(createStore, samples) {

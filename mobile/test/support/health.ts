@@ -1,12 +1,11 @@
 import { range } from 'es-toolkit';
 
 import { WATCH } from '../../dev/athlete/sources';
-import { createStandInHealthStore } from '../../dev/stand-ins/health-store';
 import { syncHistory } from '../../src/actions/health/sync-history';
 import { syncRecent } from '../../src/actions/health/sync-recent';
 import { addDays, datesIn, daysEndingOn } from '../../src/domain/calendar';
 import { readDayScores, readScoreValues } from '../../src/storage/cache/scores';
-import { onboardedApp, TODAY } from './services';
+import { onboardedApp, standInHealthStore, TODAY } from './services';
 
 export const YESTERDAY = addDays(TODAY, -1);
 export const RING = { id: 'ring', familyId: 'ring', name: 'Ring' };
@@ -73,7 +72,7 @@ export async function syncAll(services) {
 
 /** An onboarded app that has read and scored those samples. */
 export async function syncedApp(samples, givenParts = {}) {
-  const healthStore = createStandInHealthStore({ samples });
+  const healthStore = standInHealthStore({ samples });
   const services = await onboardedApp({ healthStore, ...givenParts });
   await syncAll(services);
   return services;

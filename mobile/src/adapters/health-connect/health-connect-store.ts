@@ -1,12 +1,18 @@
 import type { SampleType } from '../../domain/health/samples';
 import type { Clock } from '../../ports/clock';
-import type { HealthStore } from '../../ports/health-store';
+import type { HealthStore, HealthStoreWording } from '../../ports/health-store';
 import { askForAccess, connect, readUnlessRefused } from './access';
 import type { HealthConnect } from './library';
 import { EXPIRED_TOKEN, readChanges, takeChangeToken } from './read-changes';
 import { readEarliestMs, readSamples } from './read-samples';
 import { HEALTH_CONNECT_TYPES } from './record-types';
 import { deleteWorkout, saveWorkout } from './workouts';
+
+export const HEALTH_CONNECT_WORDING: HealthStoreWording = {
+  name: 'Health Connect',
+  accessSteps:
+    'In Health Connect, open App permissions. Let Baseline read, and your wearable’s app write.',
+};
 
 /**
  * The library never lists the history permission as granted, so `seesHistory` asks Android itself.
@@ -34,9 +40,7 @@ export function createHealthConnectStore(
   }
 
   return {
-    name: 'Health Connect',
-    accessSteps:
-      'In Health Connect, open App permissions. Let Baseline read, and your wearable’s app write.',
+    ...HEALTH_CONNECT_WORDING,
     requestAccess: () => whenConnected(() => askForAccess(healthConnect)),
     openSettings: () => whenConnected(async () => healthConnect.openHealthConnectSettings()),
     // Health Connect holds no date of birth, and never tells an app that samples have arrived.

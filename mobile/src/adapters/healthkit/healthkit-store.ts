@@ -1,5 +1,5 @@
 import type { SampleType } from '../../domain/health/samples';
-import type { HealthStore } from '../../ports/health-store';
+import type { HealthStore, HealthStoreWording } from '../../ports/health-store';
 import { askForAccess, availableTypes, queryIfAsked } from './access';
 import { deliverInBackground } from './background-delivery';
 import { identifierOf } from './identifiers';
@@ -7,6 +7,11 @@ import type { HealthKit } from './library';
 import { readChanges, takeChangeToken, tokenWithoutAnchor } from './read-changes';
 import { readEarliestMs, readSamples } from './read-samples';
 import { deleteWorkout, saveWorkout } from './workouts';
+
+export const APPLE_HEALTH_WORDING: HealthStoreWording = {
+  name: 'Apple Health',
+  accessSteps: 'In Settings, open Health, then Data Access & Devices, then Baseline.',
+};
 
 async function readBirthYear(healthKit: HealthKit): Promise<number | null> {
   // HealthKit rejects when the user has refused to share it, and then the user types it instead.
@@ -30,8 +35,7 @@ export function createHealthKitStore(
   }
 
   return {
-    name: 'Apple Health',
-    accessSteps: 'In Settings, open Health, then Data Access & Devices, then Baseline.',
+    ...APPLE_HEALTH_WORDING,
     openSettings,
     async requestAccess() {
       await askForAccess(healthKit);
