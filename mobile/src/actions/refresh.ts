@@ -5,27 +5,23 @@ import type { Services } from './services';
 import { updateWidgets } from './widgets/update-widgets';
 import { copyWorkoutsToHealthStore } from './workouts/copy-to-health-store';
 
-const STEPS = {
-  readHealthStore: syncRecent,
-  syncGoogleHealth,
-  copyWorkoutsToHealthStore,
-  updateWidgets,
-} satisfies Record<string, (services: Services) => Promise<unknown>>;
+/** Fails only if reading the health store does. The other steps stay due for the next refresh. */
+export async function refreshOnPhone(services: Services): Promise<void> {
+  const otherSteps = Promise.allSettled([
+    copyWorkoutsToHealthStore(services),
+    updateWidgets(services),
+  ]);
+  await syncRecent(services).finally(() => otherSteps);
+}
 
-export type RefreshFailures = Partial<Record<keyof typeof STEPS | 'syncCoaching', Error>>;
+/** Never fails: each service keeps its own state for its screen. */
+export async function refreshOnline(services: Services): Promise<void> {
+  // Google goes first, so that a coach is sent a Recovery that includes its HRV.
+  await Promise.allSettled([syncGoogleHealth(services)]);
+  await Promise.allSettled([syncCoaching(services)]);
+}
 
-/**
- * Brings everything up to date, with or without a screen. The steps run side by side, so one that
- * is slow or fails does not hold up the others.
- */
-export async function refresh(services: Services): Promise<RefreshFailures> {
-  const failures: Record<string, Error> = {};
-  await Promise.all(
-    Object.entries(STEPS).map(([name, step]) =>
-      step(services).catch((error: Error) => (failures[name] = error)),
-    ),
-  );
-  // Last, so that scores worked out in a background wake leave in that same wake.
-  await syncCoaching(services).catch((error: Error) => (failures.syncCoaching = error));
-  return failures;
+/** Brings everything up to date without any screen. A step that fails does not stop the others. */
+export async function refresh(services: Services): Promise<void> {
+  await refreshOnPhone(services).finally(() => refreshOnline(services));
 }

@@ -2,6 +2,7 @@ import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { eraseDeletedRows } from '../../storage/erase-deleted-rows';
 import { emptyLog } from '../../storage/log/empty-log';
 import { TOPICS } from '../changes';
+import { abandonGoogleHealth } from '../google-health/disconnect-google-health';
 import { clearHealthCache } from '../health/clear-health-cache';
 import type { Services } from '../services';
 import { clearWidgets } from '../widgets/update-widgets';
@@ -11,6 +12,7 @@ import { removeSecrets } from './remove-secrets';
 /** Leaves the health store alone. Resetting the settings returns the app to onboarding. */
 export async function deleteLocalData(services: Services): Promise<void> {
   // The log goes late, so that after a failure the user is still in Settings to try again.
+  await abandonGoogleHealth(services);
   await removeSecrets(services);
   await services.files.clearTemporary();
   await clearHealthCache(services);

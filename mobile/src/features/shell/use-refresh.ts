@@ -3,13 +3,20 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { syncHistory } from '../../actions/health/sync-history';
-import { refresh, type RefreshFailures } from '../../actions/refresh';
+import { refreshOnline, refreshOnPhone } from '../../actions/refresh';
+import type { Services } from '../../actions/services';
 import { useServices } from './services-context';
 import { useToday } from './use-today';
 
 interface Refresh {
-  recent: UseQueryResult<RefreshFailures>;
+  recent: UseQueryResult;
   history: UseQueryResult;
+}
+
+/** The same steps as in the background, but no screen waits for a slow server. */
+async function refreshForScreens(services: Services): Promise<'done'> {
+  await refreshOnPhone(services).finally(() => void refreshOnline(services));
+  return 'done';
 }
 
 /**
@@ -20,7 +27,7 @@ export function useRefresh(): Refresh {
   const services = useServices();
   const recent = useQuery({
     queryKey: ['refresh', useToday()],
-    queryFn: () => refresh(services),
+    queryFn: () => refreshForScreens(services),
     gcTime: 0,
   });
   const history = useQuery({

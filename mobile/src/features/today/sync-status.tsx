@@ -23,7 +23,7 @@ interface SyncStatusProps {
 export function SyncStatus({ history, lacksData }: SyncStatusProps): ReactNode {
   const storeName = useServices().healthStore.name;
   const refresh = useRefresh();
-  const failure = refresh.recent.data?.readHealthStore ?? refresh.history.error;
+  const failure = refresh.recent.error ?? refresh.history.error;
 
   if (failure) {
     return (
