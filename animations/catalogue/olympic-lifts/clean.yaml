@@ -59,8 +59,8 @@
         - Stand up fast and pull your elbows high.
         - Turn the bar onto your shoulders without bending your knees again.
 
-- primary: [glutes, hamstrings, traps]
-  secondary: [quads, lower_back, calves, front_delts, forearms]
+- primary: [glutes, quads, traps]
+  secondary: [hamstrings, lower_back, calves, front_delts, forearms]
   logging: weight_reps
   equipment: barbell
   steps:

@@ -56,6 +56,6 @@
       setup: Hold two dumbbells in front of your thighs and hinge until they reach your knees.
     sumo-deadlift-high-pull:
       name: Sumo Deadlift High Pull
-      aliases: [Deadlift High Pull, SDHP]
+      aliases: [SDHP]
       secondary: [hamstrings, quads, side_delts, upper_back, biceps, adductors]
       setup: Stand wide and crouch to take a narrow grip on the bar on the floor.

@@ -63,8 +63,8 @@
         - Dip and drive, then punch yourself down under the bar.
         - Catch it on locked arms in a full squat and stand.
 
-- primary: [glutes, hamstrings, traps]
-  secondary: [quads, lower_back, front_delts, side_delts, calves]
+- primary: [glutes, quads, traps]
+  secondary: [hamstrings, lower_back, front_delts, side_delts, calves]
   logging: weight_reps
   equipment: barbell
   steps:

@@ -19,7 +19,7 @@
     deficit-pike-push-up:
       name: Deficit Pike Push-Up
       aliases: [Parallette Pike Push-Up]
-      setup: Hold two parallettes with your feet on the floor and your hips high.
+      setup: Hold two parallettes with your feet on a low box and your hips high.
     handstand-push-up:
       name: Handstand Push-Up
       aliases: [Wall Handstand Push-Up, Strict Handstand Push-Up, HSPU]
@@ -45,9 +45,9 @@
       bodyWeightShare: 1
     kipping-handstand-push-up:
       name: Kipping Handstand Push-Up
-      setup: Kick up to a handstand with your heels on a wall and a pad under your head.
+      setup: Kick up to a handstand with your heels on a wall, over a mat.
       secondary: [side_delts, traps, serratus, glutes, quads]
       bodyWeightShare: 1
       steps:
-        - Lower your head gently to the pad and draw your knees toward your chest.
+        - Lower your head gently to the mat and draw your knees toward your chest.
         - Kick your legs up as you press to straight arms.

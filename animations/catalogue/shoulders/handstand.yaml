@@ -32,7 +32,7 @@
     wall-walk:
       name: Wall Walk
       aliases: [Wall Climb]
-      setup: Lie face down with your feet against a wall and push up onto your hands.
+      setup: Start in a push-up position with your feet against a wall.
       logging: body_weight
       bodyWeightShare: 0.9
       steps:

@@ -91,11 +91,6 @@
       aliases: [Single-Arm Dumbbell Rear Delt Raise]
       setup: Hinge forward with one hand on a bench and a dumbbell hanging from the other.
       equipment: dumbbell
-    single-arm-machine-reverse-fly:
-      name: Single-Arm Machine Reverse Fly
-      aliases: [Sideways Reverse Pec Deck]
-      setup: Sit side-on in the machine and reach across your chest for the handle.
-      equipment: machine
     powell-raise:
       name: Powell Raise
       aliases: [Side-Lying Rear Delt Raise]

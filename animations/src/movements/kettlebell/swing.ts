@@ -1,17 +1,54 @@
-import { sharedKettlebell } from '../../gear/hand-weights';
-import { arms, camera } from '../../vocabulary/joints';
+import type { Value } from '../../body/pose';
+import { cuppedDumbbell, kettlebells, sharedKettlebell } from '../../gear/hand-weights';
+import { bendsTo, form, getsAbove, straightensTo } from '../../vocabulary/form';
+import { adjustArms, arms, camera } from '../../vocabulary/joints';
 import { hinge } from '../../vocabulary/leg-actions';
 import { stance } from '../../vocabulary/positions';
-import type { Movements } from '../../vocabulary/recipe';
-import { reversed } from '../../vocabulary/timing';
+import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
+import { loadIn, right } from '../../vocabulary/sides';
+import { atEnd, atStart, bothSides, frozenAt, phases, reversed } from '../../vocabulary/timing';
+import { sumoHighPull } from '../olympic-lifts/pull';
+import { backswing, HANDLE_HEIGHT_M, hipsSnapped, oneBell, twoBells } from './bell-path';
+
+/** The arms stay low until the hips have driven, then float up to `top` degrees. */
+const swingTo = (top = 88): Recipe => [
+  stance(0.5, 15),
+  hinge(68, 42),
+  reversed,
+  arms({ plumb: true, raise: [-24, 20, top], elbow: 5 }),
+  camera(115),
+];
+
+const palmDown = (out: Value): Step => adjustArms({ out, rotate: -40, turn: 45, wrist: 14 });
+
+const handOver: Recipe = [
+  swingTo(),
+  reversed,
+  palmDown(0.03),
+  right(adjustArms({ raise: [86, 30, -35], out: [0.05, 0.36, 0.45], hand: 'relaxed' })),
+  kettlebells,
+  loadIn('left'),
+  bothSides,
+];
+
+const elbowBack = arms({ raise: 88, plane: 88, elbow: 112, rotate: -2, wrist: 14, protract: -12 });
 
 export const movements: Movements = {
-  'kettlebell-swing': [
-    stance(0.5, 15),
-    hinge(68, 42),
-    reversed,
-    arms({ plumb: true, raise: [-24, 20, 88], elbow: 5 }),
+  'kettlebell-swing': [swingTo(), sharedKettlebell],
+  'single-arm-kettlebell-swing': [swingTo(), palmDown([0.04, 0.12]), oneBell, camera(115)],
+  'double-kettlebell-swing': [swingTo(), palmDown([0.09, 0.1, 0.18]), twoBells, camera(125, 18)],
+  'dumbbell-swing': [swingTo(), cuppedDumbbell],
+  'alternating-kettlebell-swing': handOver,
+  'american-kettlebell-swing': [
+    swingTo(),
+    phases(atStart, frozenAt(0.5), atEnd, [atEnd, adjustArms({ raise: 170 })]),
     sharedKettlebell,
-    camera(115),
   ],
+  'kettlebell-high-pull': [
+    phases(backswing, hipsSnapped, elbowBack),
+    oneBell,
+    form(bendsTo('hip', 60), straightensTo('hip'), getsAbove('leftElbow', 'leftShoulder', -0.05)),
+    camera(125),
+  ],
+  'kettlebell-sumo-high-pull': [sumoHighPull(HANDLE_HEIGHT_M), sharedKettlebell],
 };

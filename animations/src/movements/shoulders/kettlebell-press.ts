@@ -1,9 +1,62 @@
-import { kettlebells } from '../../gear/hand-weights';
-import { shoulderPress } from '../../vocabulary/arm-actions';
+import { bottomsUpKettlebells, gobletKettlebell, kettlebells } from '../../gear/hand-weights';
 import { halfKneeling } from '../../vocabulary/floor-positions';
-import type { Movements } from '../../vocabulary/recipe';
-import { oneArm } from '../../vocabulary/sides';
+import { bendsTo, form, getsAbove, straightensTo } from '../../vocabulary/form';
+import { adjustArms, arms, camera, lean, neck, pin, spine } from '../../vocabulary/joints';
+import { stance } from '../../vocabulary/positions';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { left, oneArm } from '../../vocabulary/sides';
+import { strides } from '../../vocabulary/timing';
+import { twoHandPress } from './dumbbell-shoulder-press';
+import { zSit } from './postures';
+
+/** From the rack, with the fist at the collarbone, and up on an upright forearm. */
+export const pressFromRack: Recipe = [
+  arms({
+    raise: [26, 88, 176],
+    plane: [12, 40, 55],
+    rotate: [-18, 38, 55],
+    elbow: [138, 92, 5],
+    turn: [10, 0, 15],
+  }),
+  form(bendsTo('elbow', 120), straightensTo('elbow'), getsAbove('leftHand', 'head', 0.35)),
+];
+
+const singlePress: Recipe = [pressFromRack, kettlebells, oneArm, camera(52, 22)];
+
+const bottomsUpPress: Recipe = [
+  pressFromRack,
+  arms({ raise: [48, 176], plane: [15, 35], rotate: [15, 35], elbow: [126, 5], wrist: 12 }),
+  bottomsUpKettlebells,
+  oneArm,
+  camera(55),
+];
+
+const sidePress: Recipe = [
+  singlePress,
+  stance(0.56, 18),
+  adjustArms({ plumb: true }),
+  left(adjustArms({ raise: [32, 88, 178], plane: 65, rotate: [50, 65] })),
+  lean({ roll: [-2, -18], pitch: [0, 10] }),
+  spine({ side: [-4, -18], twist: [5, 15] }),
+  neck({ twist: [15, 45], bend: [0, -15] }),
+  pin('hips', { left: [0.05, 0.13], forward: [0.02, -0.03] }),
+  camera(12),
+];
+
+const seesawPress: Recipe = [
+  pressFromRack,
+  arms({ raise: [26, 176], plane: [20, 55], rotate: [-4, 60], elbow: [138, 5], turn: 10 }),
+  strides(2.4),
+];
 
 export const movements: Movements = {
-  'half-kneeling-kettlebell-press': [halfKneeling, shoulderPress, kettlebells, oneArm],
+  'kettlebell-overhead-press': singlePress,
+  'half-kneeling-kettlebell-press': [halfKneeling, singlePress],
+  'kettlebell-z-press': [zSit(25), singlePress],
+  'kettlebell-bottoms-up-press': bottomsUpPress,
+  'half-kneeling-bottoms-up-press': [halfKneeling, bottomsUpPress],
+  'kettlebell-side-press': sidePress,
+  'double-kettlebell-overhead-press': [pressFromRack, kettlebells, camera(30, 20)],
+  'kettlebell-seesaw-press': [seesawPress, kettlebells, camera(30, 20)],
+  'two-hand-kettlebell-press': [twoHandPress, gobletKettlebell, camera(50)],
 };

@@ -1,0 +1,64 @@
+import { kettlebells } from '../../gear/hand-weights';
+import { adjustArms, adjustLegs, arms, camera } from '../../vocabulary/joints';
+import { hinge } from '../../vocabulary/leg-actions';
+import { stance } from '../../vocabulary/positions';
+import type { Recipe } from '../../vocabulary/recipe';
+import { loadIn, right } from '../../vocabulary/sides';
+import { atEnd, atStart, frozenAt } from '../../vocabulary/timing';
+import type { PressGrip } from '../olympic-lifts/grips';
+import { overWeight } from '../olympic-lifts/stages';
+import { pressFromRack } from '../shoulders/kettlebell-press';
+
+// The places that a kettlebell passes through, as phases for the ballistic lifts.
+
+export const KETTLEBELL_PRESS_GRIP: PressGrip = {
+  load: kettlebells,
+  racked: [pressFromRack, atStart],
+  driven: [pressFromRack, frozenAt(0.5)],
+  lockedOut: [pressFromRack, atEnd, adjustArms({ plumb: true })],
+};
+
+/** The height of the handle when the bell stands on the floor. */
+export const HANDLE_HEIGHT_M = 0.25;
+
+const longArm = (raise: number, out = 0.09): Recipe =>
+  arms({ plumb: true, raise, out, elbow: 6, rotate: -40, turn: 45, wrist: 14 });
+
+export const backswing: Recipe = [hinge(68, 42), atEnd, longArm(-24)];
+export const hipsSnapped: Recipe = [hinge(68, 42), frozenAt(0.15), longArm(32, 0.11)];
+
+/** Hanging still between the legs, with the handle `height` metres up. */
+export const deadHang = (height: number, pitch: number): Recipe => [
+  overWeight(height, pitch),
+  longArm(0, 0.03),
+];
+
+/** The elbow stays by the ribs, so that the bell climbs close to the body. */
+export const elbowTucked = arms({ raise: 14, plane: 25, elbow: 78, rotate: -22, turn: 30 });
+
+/** The elbow leads, so that the hand can punch through at the top. */
+export const elbowLeading = arms({
+  raise: 100,
+  plane: 62,
+  elbow: 88,
+  rotate: -30,
+  turn: 0,
+  wrist: 14,
+});
+
+/** Straight up the front of the body, for a lift with no swing. */
+export const zippedUp: Recipe = [
+  adjustLegs({ heel: 12 }),
+  arms({ raise: 58, plane: 70, elbow: 88, rotate: -58, turn: 15, wrist: 50, shrug: 10 }),
+];
+
+/** The free arm is held out of the way. */
+export const oneBell: Recipe = [
+  stance(0.56, 16),
+  kettlebells,
+  loadIn('left'),
+  right(arms({ raise: 28, plane: 105, elbow: 14, hand: 'relaxed' })),
+  camera(106, 10),
+];
+
+export const twoBells: Recipe = [stance(0.68, 20), kettlebells, camera(106, 10)];

@@ -1,0 +1,29 @@
+import { band } from '../../gear/bands';
+import { cable } from '../../gear/cables';
+import { dumbbells } from '../../gear/hand-weights';
+import { form, moves, staysStill } from '../../vocabulary/form';
+import { arms, camera } from '../../vocabulary/joints';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { loadIn, right } from '../../vocabulary/sides';
+import { rotationAtSide } from './external-rotation';
+import { onSideOnBench, otherHandOnHip } from './postures';
+
+const standingRotation: Recipe = [rotationAtSide(50, -50), otherHandOnHip, camera(140, 22)];
+
+/** The lower arm lies on the bench just ahead of the ribs, and its forearm lifts to the belly. */
+const lowerArmRotation: Recipe = [
+  right(arms({ raise: 42, plane: -12, elbow: 88, rotate: [0, -75] })),
+  loadIn('right'),
+  form(staysStill('rightElbow'), moves('rightHand', 0.25)),
+];
+
+export const movements: Movements = {
+  'cable-internal-rotation': [standingRotation, cable('left', 'level')],
+  'band-internal-rotation': [standingRotation, band('left', 'level')],
+  'side-lying-dumbbell-internal-rotation': [
+    onSideOnBench,
+    lowerArmRotation,
+    dumbbells,
+    camera(320, 16),
+  ],
+};
