@@ -22,7 +22,7 @@
     dumbbell-good-morning:
       name: Dumbbell Good Morning
       equipment: dumbbell
-      setup: Stand hip-width and hug a dumbbell to your upper chest.
+      setup: Stand hip-width and hold one end of a dumbbell at your chest.
     band-good-morning:
       name: Band Good Morning
       equipment: band

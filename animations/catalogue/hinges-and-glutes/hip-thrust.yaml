@@ -14,7 +14,7 @@
       name: Machine Hip Thrust
       aliases: [Glute Drive]
       equipment: machine
-      setup: Lean on the back pad, fasten the belt across your hips and plant your feet.
+      setup: Lean on the back pad, lower the lever's pad onto your hips and plant your feet.
     dumbbell-hip-thrust:
       name: Dumbbell Hip Thrust
       equipment: dumbbell

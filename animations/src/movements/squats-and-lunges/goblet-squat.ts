@@ -1,9 +1,30 @@
-import { gobletDumbbell, gobletKettlebell } from '../../gear/hand-weights';
+import { cable } from '../../gear/cables';
+import { point } from '../../space';
 import { handsAtChest } from '../../vocabulary/holds';
+import { camera, lean, pin } from '../../vocabulary/joints';
 import { squat } from '../../vocabulary/leg-actions';
-import type { Movements } from '../../vocabulary/recipe';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { chestDumbbell, chestKettlebell, chestLandmine } from './carried-loads';
+import { heelsOnWedges } from './underfoot';
+
+/** Leans into the bar at the top and sits back from it, as its end swings through an arc. */
+export const landmineSquat: Recipe = [
+  squat(),
+  lean({ pitch: [13, 22] }),
+  pin('hips', { forward: [0.14, -0.22] }),
+  chestLandmine,
+];
 
 export const movements: Movements = {
-  'dumbbell-goblet-squat': [squat(28), handsAtChest, gobletDumbbell],
-  'kettlebell-goblet-squat': [squat(28), handsAtChest, gobletKettlebell],
+  'dumbbell-goblet-squat': [squat(28), chestDumbbell],
+  'kettlebell-goblet-squat': [squat(28), chestKettlebell],
+  'heel-elevated-goblet-squat': [squat(16, 130), heelsOnWedges, chestDumbbell, camera(55)],
+  'cable-goblet-squat': [
+    squat(24),
+    pin('hips', { forward: [-0.03, -0.22] }),
+    handsAtChest,
+    cable('front', 'low', 'v', point(0, 0, 0.5)),
+    camera(62),
+  ],
+  'landmine-squat': landmineSquat,
 };

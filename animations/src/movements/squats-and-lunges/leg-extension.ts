@@ -1,25 +1,79 @@
+import { band } from '../../gear/bands';
+import { benchUnder } from '../../gear/benches';
+import { cable } from '../../gear/cables';
 import { fixedHandles } from '../../gear/handholds';
+import { dumbbellBetween } from '../../gear/loose-loads';
 import { leverPad } from '../../gear/machines';
-import { bendsTo, form, staysStill, straightensTo } from '../../vocabulary/form';
-import { handsBesideSeat } from '../../vocabulary/holds';
-import { camera, legs, pin } from '../../vocabulary/joints';
+import { point } from '../../space';
+import { bendsTo, form, keeps, staysStill, straightensTo } from '../../vocabulary/form';
+import { handsBesideSeat, handsOnHips } from '../../vocabulary/holds';
+import { adjustLegs, camera, feet, hands, lean, legs, pin } from '../../vocabulary/joints';
 import { onBench } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { oneLeg, right } from '../../vocabulary/sides';
+import { left, oneLeg, right } from '../../vocabulary/sides';
 import { atStart } from '../../vocabulary/timing';
 
-const legExtension: Recipe = [
-  onBench(76),
-  pin('hips', { up: 0.66 }),
+const kneeExtension: Recipe = [
   legs({ plumb: true, hip: 90, knee: [98, 5] }),
   handsBesideSeat,
-  fixedHandles,
-  leverPad('shin', 'front'),
   form(bendsTo('knee', 85), straightensTo('knee', 10), staysStill('knees')),
   camera(52, 14),
+];
+
+/** Leaning on the back pad of a machine's seat, which is too high for the feet to reach the floor. */
+export const inMachineSeat: Recipe = [
+  onBench(76),
+  pin('hips', { up: 0.66 }),
+  handsBesideSeat,
+  fixedHandles,
+];
+
+/** On the end of a flat bench, leaning back on hands that grip its edges. */
+export const onBenchEnd: Recipe = [
+  pin('hips', { up: 0.67 }),
+  lean({ pitch: -12 }),
+  hands({
+    from: 'room',
+    out: 0.19,
+    up: 0.55,
+    forward: -0.22,
+    thumb: 'forward',
+    elbowToward: { out: 0.3, forward: -1 },
+  }),
+  benchUnder('seat', 'along', point(0, 0, -0.25)),
+];
+
+const legExtension: Recipe = [inMachineSeat, kneeExtension, leverPad('shin', 'front')];
+
+const standingLegExtension: Recipe = [
+  left(legs({ plumb: true, hip: 55, knee: [95, 6] })),
+  pin('hips', { left: -0.06 }),
+  handsOnHips,
+  oneLeg,
+  form(bendsTo('knee', 85), straightensTo('knee', 10), staysStill('leftKnee')),
+  camera(62),
+];
+
+const terminalKneeExtension: Recipe = [
+  left(feet({ knee: [40, 2] })),
+  right(feet({ forward: -0.3, heel: 26 })),
+  pin('hips', { forward: -0.03 }),
+  handsOnHips,
+  oneLeg,
+  form(keeps('knee', 0, 45), straightensTo('knee', 5)),
+  camera(65),
 ];
 
 export const movements: Movements = {
   'machine-leg-extension': legExtension,
   'single-leg-extension': [legExtension, oneLeg, right(atStart)],
+  'dumbbell-leg-extension': [
+    kneeExtension,
+    onBenchEnd,
+    adjustLegs({ spread: -2, knee: [88, 5] }),
+    dumbbellBetween('toes'),
+  ],
+  'band-leg-extension': [kneeExtension, onBenchEnd, band('behind', 'low', 'ankle')],
+  'standing-cable-leg-extension': [standingLegExtension, cable('behind', 'low', 'ankle')],
+  'band-terminal-knee-extension': [terminalKneeExtension, band('front', 'level', 'knee')],
 };

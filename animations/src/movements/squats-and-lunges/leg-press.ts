@@ -1,42 +1,63 @@
-import type { Vector3 } from 'three';
-import type { Body } from '../../body/body';
-import { soleOf } from '../../body/leg';
-import { load } from '../../gear/gear';
 import { fixedHandles } from '../../gear/handholds';
-import { beams, box, disc, onFloor } from '../../gear/shapes';
-import { about, LEFT, moved, point } from '../../space';
-import { bendsTo, form, straightensTo } from '../../vocabulary/form';
+import { about, LEFT, point, turned } from '../../space';
+import { bendsTo, form, staysStill, straightensTo } from '../../vocabulary/form';
 import { handsBesideSeat } from '../../vocabulary/holds';
-import { camera, feet } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
-import type { Movements } from '../../vocabulary/recipe';
+import { adjustLegs, camera, feet } from '../../vocabulary/joints';
+import { onBench, stance } from '../../vocabulary/positions';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { oneLeg, right } from '../../vocabulary/sides';
+import { angledSled, levelSled, verticalSled } from './leg-press-machines';
 
-const RAIL = point(0, 1, 1).normalize();
+const HIP_HEIGHT_M = 0.55;
+/** From the hips to the platform, with the legs almost straight and then bent. */
+const PRESS_RANGE_M = [0.935, 0.61];
 
-/** The platform follows the soles up two rails. */
-const legPressSled = load('machine leg press', ({ body, start }) => {
-  const platformAt = (posed: Body): Vector3 => moved(soleOf(posed.legs.left).setX(0), RAIL, 0.02);
-  const sides = [-1, 1].flatMap((side) => {
-    const rail = moved(platformAt(start), point(side * 0.42, -0.2, 0.2));
-    const [bottom, top] = [moved(rail, RAIL, -0.55), moved(rail, RAIL, 0.75)];
-    const carriage = moved(platformAt(body), point(side * 0.42, -0.1, 0.24));
-    return [
-      beams(onFloor(bottom), bottom, top, onFloor(top), onFloor(bottom)),
-      disc(moved(carriage, LEFT, side * 0.09), LEFT, 0.2, 0.09),
-      beams(carriage, moved(platformAt(body), RAIL, 0.05)),
-    ];
-  });
-  return [box(platformAt(body), [0.72, 0.04, 0.5], 'trim', about(LEFT, -135)), ...sides];
-});
-
-export const movements: Movements = {
-  'machine-leg-press': [
-    onBench(32),
-    feet({ out: 0.17, up: [1.25, 1.02], forward: [0.63, 0.4], tilt: 135, toeOut: 12 }),
+/** Presses along a line `slope` degrees up from level, with the heels `heelRise` metres above it. */
+function pressAlong(slope: number, heelRise: number): Recipe {
+  const heels = PRESS_RANGE_M.map((distance) =>
+    turned(point(0, heelRise, Math.sqrt(distance ** 2 - heelRise ** 2)), about(LEFT, -slope)),
+  );
+  return [
+    feet({
+      out: 0.17,
+      up: heels.map(({ y }) => HIP_HEIGHT_M + y),
+      forward: heels.map(({ z }) => z),
+      tilt: 90 + slope,
+      toeOut: 12,
+    }),
     handsBesideSeat,
     fixedHandles,
-    legPressSled,
-    form(bendsTo('knee', 90), straightensTo('knee', 30)),
-    camera(105, 18),
-  ],
+    form(bendsTo('knee', 90), straightensTo('knee', 30), staysStill('hips')),
+  ];
+}
+
+/** `footRise` is how far above the middle of the platform the feet are. */
+const legPress = (footRise = 0): Recipe => [
+  onBench(32),
+  pressAlong(45, 0.09 + footRise / 2),
+  angledSled(footRise),
+  camera(112, 8),
+];
+const seatedLegPress: Recipe = [
+  onBench(60),
+  pressAlong(0, 0.1),
+  adjustLegs({ forward: [0.98, 0.62] }),
+  levelSled,
+  camera(98, 20),
+];
+
+/** From over the shoulder, where the feet can be seen on the platform. */
+const showingFeet = camera(136, 12);
+const rightFootDown: Recipe = [right(feet({ out: 0.22, forward: 0.32 })), oneLeg];
+
+export const movements: Movements = {
+  'machine-leg-press': legPress(),
+  'seated-leg-press': seatedLegPress,
+  'wide-stance-leg-press': [legPress(), stance(0.58, 28), showingFeet],
+  'narrow-stance-leg-press': [legPress(), stance(0.15, 4), showingFeet],
+  'high-foot-leg-press': [legPress(0.14), showingFeet],
+  'low-foot-leg-press': [legPress(-0.12), showingFeet],
+  'vertical-leg-press': [onBench(0), pressAlong(90, 0.03), verticalSled, camera(112, 8)],
+  'single-leg-press': [legPress(), rightFootDown],
+  'seated-single-leg-press': [seatedLegPress, rightFootDown],
 };

@@ -1,0 +1,68 @@
+import { straps } from '../../gear/bands';
+import { barbell, barbellInElbows, landmine } from '../../gear/bars';
+import {
+  dumbbells,
+  gobletDumbbell,
+  gobletKettlebell,
+  kettlebells,
+  sharedKettlebell,
+} from '../../gear/hand-weights';
+import { supportPole } from '../../gear/handholds';
+import { armsHanging, barOnBack, frontRack, gripWidth, handsAtChest } from '../../vocabulary/holds';
+import { adjustArms, arms, camera, hands } from '../../vocabulary/joints';
+import type { Recipe } from '../../vocabulary/recipe';
+import { right } from '../../vocabulary/sides';
+
+// A hold together with its load, to follow any squat, lunge or step.
+
+export const backBarbell: Recipe = [barOnBack, barbell];
+export const frontBarbell: Recipe = [frontRack, barbell];
+export const sideDumbbells: Recipe = [armsHanging, dumbbells];
+export const sideKettlebells: Recipe = [armsHanging, adjustArms({ raise: 13 }), kettlebells];
+export const chestDumbbell: Recipe = [handsAtChest, gobletDumbbell];
+export const chestKettlebell: Recipe = [handsAtChest, gobletKettlebell];
+export const chestLandmine: Recipe = [handsAtChest, landmine(), camera(62)];
+export const handsClasped: Recipe = [handsAtChest, gripWidth(0.06)];
+
+/** The wrists give, so that the bell hangs plumb from arms that slope forward. */
+export const hangingKettlebell: Recipe = [adjustArms({ wrist: 16 }), sharedKettlebell];
+
+/** Fists under the chin and elbows tucked, so that each bell lies on a forearm. */
+export const chestRackedKettlebells: Recipe = [
+  hands({
+    from: 'chest',
+    out: 0.12,
+    up: 0.02,
+    forward: 0.22,
+    palm: 'in',
+    elbowToward: { out: 0.25, up: -1, forward: 0.3 },
+  }),
+  kettlebells,
+];
+
+export const zercherBarbell: Recipe = [
+  arms({ raise: 30, elbow: 118, rotate: -18, turn: -50 }),
+  barbellInElbows,
+];
+
+export const fistsAtShoulders = arms({ raise: 24, plane: 45, elbow: 142, rotate: 20, turn: 40 });
+
+/** The right hand on an upright that stands `forward` metres ahead of zero. */
+export function holdingPole(forward: number, up = 1.15): Recipe {
+  return [right(hands({ from: 'room', out: 0.36, up, forward, palm: 'in' })), supportPole];
+}
+
+/** The handles start `forward` metres ahead of zero and swing down on taut straps. */
+export function holdingStraps(forward: number): Recipe {
+  return [
+    hands({
+      from: 'room',
+      out: 0.18,
+      up: [1.25, 1.1],
+      forward: [forward, forward + 0.17],
+      palm: 'in',
+    }),
+    straps(0.9),
+    camera(62),
+  ];
+}

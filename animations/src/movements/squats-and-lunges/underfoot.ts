@@ -1,0 +1,54 @@
+import type { Vector3 } from 'three';
+import { landmark } from '../../body/landmarks';
+import type { Landmark } from '../../body/landmarks';
+import { soleOf } from '../../body/leg';
+import { lowest } from '../../figure/regions';
+import { prop } from '../../gear/gear';
+import { box, disc } from '../../gear/shapes';
+import { moved, point, turned, UP } from '../../space';
+import { adjustLegs } from '../../vocabulary/joints';
+import type { Recipe, Step } from '../../vocabulary/recipe';
+
+export const LOW_STEP_M = 0.1;
+
+/** A wooden step standing on the floor. `top` is the middle of its upper face. */
+export function woodenStep(top: Vector3, width = 0.55, depth = 0.42): Step {
+  return prop('step', () => [box(top.clone().setY(top.y / 2), [width, top.y, depth], 'wood')]);
+}
+
+/** Both feet on one platform. */
+export function onPlatform(height = LOW_STEP_M): Recipe {
+  return [adjustLegs({ up: height }), woodenStep(point(0, height, 0.08), 0.6)];
+}
+
+/** Each foot on its own step, `out` metres from the midline. */
+export function onTwoSteps(out: number, height = LOW_STEP_M): Recipe {
+  return [
+    adjustLegs({ up: height }),
+    [out, -out].map((across) => woodenStep(point(across, height, 0.06), 0.34)),
+  ];
+}
+
+/** A sloping board under each working heel, which the pose has already lifted. */
+export const heelWedges = prop('wedges', ({ start, workingLegs }) =>
+  workingLegs.flatMap((side) => {
+    const leg = start.legs[side];
+    const base = lowest(start, `${side}Foot`);
+    const underSole = (forward: number): Vector3 =>
+      moved(soleOf(leg), turned(point(0, -0.014, forward), leg.tip));
+    const rear = underSole(-0.14);
+    return [
+      box(underSole(-0.06), [0.2, 0.024, 0.24], 'wood', leg.tip),
+      box(rear.clone().setY((base + rear.y) / 2), [0.19, rear.y - base, 0.07], 'wood'),
+    ];
+  }),
+);
+
+export const heelsOnWedges: Recipe = [adjustLegs({ out: 0.13, toeOut: 10, heel: 20 }), heelWedges];
+
+/** A disc that follows a landmark along the floor. */
+export function sliderUnder(name: Landmark): Step {
+  return prop(`slider under ${name}`, ({ body }) => [
+    disc(landmark(body, name).setY(0.004), UP, 0.11, 0.012, 'band'),
+  ]);
+}
