@@ -15,7 +15,7 @@ export function Disclosure({ states }: { states: ReadState[] }): ReactNode {
   return (
     <Section
       title="What Baseline reads"
-      footnote="These are read from your Google account, also in the background, and kept only on this phone. They are never shared or used for ads, and no health data is sent to Google. Disconnecting removes them."
+      footnote="These are read from your Google account, in the background too, and stay on this phone until you disconnect. Scores can be shared with a coach if you choose. These readings never are, and no health data is sent to Google."
     >
       <ListGroup>
         {GOOGLE_KINDS.map((kind) => {

@@ -35,27 +35,35 @@ async function askAndDisconnect(services: Services): Promise<void> {
   );
 }
 
-function Buttons({ signIn, status }: { signIn: GoogleSignIn; status: GoogleStatus }): ReactNode {
-  const { isConnected, problem } = status;
-  const connect = useAction('Couldn’t connect', connectGoogleHealth);
+function Connection({ signIn, status }: { signIn: GoogleSignIn; status: GoogleStatus }): ReactNode {
+  const { isConnected, problem, states } = status;
+  const connect = useAction('Couldn’t connect', (services) =>
+    connectGoogleHealth(services, signIn),
+  );
   const disconnect = useAction('Couldn’t disconnect', askAndDisconnect);
-  const canSignIn = !isConnected || needsReconnection(problem) || problem === 'not_granted';
+  const offersReconnection =
+    isConnected && (needsReconnection(problem) || problem === 'not_granted');
   return (
     <>
-      {canSignIn && (
-        <Button
-          label={isConnected ? 'Reconnect' : 'Agree and connect'}
-          isBusy={connect.isRunning}
-          isDisabled={disconnect.isRunning}
-          onPress={() => connect.run(signIn)}
-        />
+      <ConnectionNotice status={status} />
+      {offersReconnection && (
+        <Button label="Reconnect" isBusy={connect.isRunning} onPress={connect.run} />
       )}
-      {isConnected && (
+      <Disclosure states={states} />
+      {isConnected ? (
         <Button
           label="Disconnect"
           variant="destructive"
           isBusy={disconnect.isRunning}
+          isDisabled={connect.isRunning}
           onPress={disconnect.run}
+        />
+      ) : (
+        <Button
+          label="Agree and connect"
+          isBusy={connect.isRunning}
+          isDisabled={disconnect.isRunning}
+          onPress={connect.run}
         />
       )}
     </>
@@ -70,13 +78,7 @@ export function GoogleHealthScreen(): ReactNode {
       <Header title="Google Health" />
       {googleSignIn ? (
         <Loaded query={status}>
-          {(data) => (
-            <>
-              <ConnectionNotice status={data} />
-              <Disclosure states={data.states} />
-              <Buttons signIn={googleSignIn} status={data} />
-            </>
-          )}
+          {(data) => <Connection signIn={googleSignIn} status={data} />}
         </Loaded>
       ) : (
         <EmptyState

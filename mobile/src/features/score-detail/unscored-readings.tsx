@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, round } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import type { UnscoredVital } from '../../domain/recovery/unscored-vitals';
@@ -14,12 +14,18 @@ import { useServices } from '../shell/services-context';
 
 const DEGREE_SYMBOLS: Record<TemperatureUnit, string> = { celsius: '°C', fahrenheit: '°F' };
 
+/** A bare "0 °C" would read as a temperature, and not as no change. */
+function formatTemperatureChange(changeCelsius: number, unit: TemperatureUnit): string {
+  const change = round(fromCelsiusChange(changeCelsius, unit), 1);
+  return `${change === 0 ? '±' : ''}${formatSigned(change, 1)} ${DEGREE_SYMBOLS[unit]}`;
+}
+
 function formatReading(kind: UnscoredVital['kind'], value: number, unit: TemperatureUnit): string {
   switch (kind) {
     case 'spo2':
       return `${formatNumber(value, 1)}%`;
     case 'skin_temp_delta':
-      return `${formatSigned(fromCelsiusChange(value, unit), 1)} ${DEGREE_SYMBOLS[unit]}`;
+      return formatTemperatureChange(value, unit);
     case 'azm':
       return `${formatNumber(value)} min`;
   }

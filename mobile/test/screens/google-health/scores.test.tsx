@@ -42,7 +42,7 @@ describe('unscored readings', () => {
 
   test.each([
     ['recovery', 'Blood oxygen 94.5%, usual 97%, From Google Health'],
-    ['recovery', 'Skin temperature +0.5 °C, usual 0 °C, From Google Health'],
+    ['recovery', 'Skin temperature +0.5 °C, usual ±0 °C, From Google Health'],
     ['strain', 'Active Zone Minutes 45 min, usual 20 min, From Google Health'],
   ])('%s shows “%s”', async (kind, name) => {
     const { services } = await connectedApp({ days });
