@@ -7,6 +7,7 @@ import type { Device } from '../ports/device';
 import { phoneClock } from './clock';
 import { phoneDatabases } from './databases';
 import { phoneDialogs } from './dialogs';
+import { phoneExactAlarms } from './exact-alarms';
 import { bundledExerciseMedia } from './exercise-media';
 import { phoneFiles } from './files';
 import { createGoogleSignIn } from './google-sign-in';
@@ -31,7 +32,7 @@ export const phoneDevice: Device = {
   network: phoneNetwork,
   newId: randomUUID,
   restActivity: phoneRestActivity,
-  restAlerts: createRestAlerts(Notifications, phoneClock),
+  restAlerts: createRestAlerts(Notifications, phoneClock, phoneExactAlarms),
   secrets: phoneSecrets,
   temperatureUnit: () => getLocales()[0].temperatureUnit ?? 'celsius',
   widgets: phoneWidgets,
