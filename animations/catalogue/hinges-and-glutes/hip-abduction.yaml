@@ -49,7 +49,6 @@
       setup: Hold the rails and set the roller against the outside of one thigh.
     standing-side-leg-raise:
       name: Standing Side Leg Raise
-      aliases: [Lateral Leg Raise]
       logging: body_weight
       bodyWeightShare: 0.15
       equipment: body_weight
