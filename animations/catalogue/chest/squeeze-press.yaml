@@ -17,7 +17,7 @@
     svend-press:
       name: Svend Press
       aliases: [Plate Squeeze Svend Press, Standing Plate Pinch Press]
-      setup: Stand with two small plates pressed between your palms at your chest.
+      setup: Stand with a small plate pressed between your palms at your chest.
       equipment: plate
     lying-plate-press:
       name: Lying Plate Press

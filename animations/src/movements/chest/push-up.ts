@@ -1,33 +1,124 @@
-import { benchUnder } from '../../gear/benches';
-import { boxUnder } from '../../gear/supports';
-import { highPlank, palmsDown } from '../../vocabulary/floor-positions';
-import { bendsTo, form, keeps, straightensTo } from '../../vocabulary/form';
-import { adjustArms, adjustLegs, restOn, tip } from '../../vocabulary/joints';
-import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { bandRoundBack, footStraps, rings, straps } from '../../gear/bands';
+import { ballUnder, wall } from '../../gear/supports';
+import { palmsDown } from '../../vocabulary/floor-positions';
+import { gripWidth, overhand } from '../../vocabulary/holds';
+import { adjustArms, camera, legs, neck, tip } from '../../vocabulary/joints';
+import type { Movements } from '../../vocabulary/recipe';
+import { left, right } from '../../vocabulary/sides';
+import { hold, phases } from '../../vocabulary/timing';
+import {
+  BOTTOM_PITCH,
+  declinePushUp,
+  feetRaised,
+  FULL_PUSH,
+  handsRaised,
+  inclinePushUp,
+  kneePushUp,
+  onFists,
+  palmOnMedicineBall,
+  palmsAt,
+  plankAt,
+  plankTop,
+  pushUp,
+  TOP_PITCH,
+} from './push-up-parts';
+import {
+  bandUnderHips,
+  handBlocks,
+  medicineBallUnderHand,
+  pushUpHandles,
+  upturnedBalanceTrainer,
+} from './push-up-props';
 
-/** The body tips about the toes while the hands stay put. */
-const pushUp: Recipe = [
-  highPlank,
-  palmsDown({ out: 0.32, flare: 45, protract: [8, -10] }),
-  tip([0, 15]),
-  adjustLegs({ toes: [66, 80] }),
-  form(bendsTo('elbow', 90), straightensTo('elbow'), keeps('hip', 0, 15)),
-];
+const pointedFeet = legs({ ankle: 45 });
 
 export const movements: Movements = {
   'push-up': pushUp,
-  'incline-push-up': [
-    pushUp,
-    restOn('feet', ['hands', 0.45]),
-    adjustArms({ forward: 0.2 }),
-    adjustLegs({ toes: [46, 60] }),
-    benchUnder('hands', 'across'),
+  'decline-push-up': declinePushUp,
+  'knee-push-up': kneePushUp,
+  'incline-push-up': inclinePushUp,
+  'wall-push-up': [
+    plankAt([15, 27]),
+    legs({ ankle: [-15, -25] }),
+    neck({ bend: [-4, -18] }),
+    palmsDown({
+      out: 0.4,
+      up: -0.08,
+      reachForward: 0.995,
+      palm: 'forward',
+      fingers: { out: 1, up: 0.45 },
+      flare: 25,
+    }),
+    wall('front', 'hands'),
+    camera(80, 2),
   ],
-  'decline-push-up': [
+  'wide-push-up': [
     pushUp,
-    restOn(['feet', 0.4], 'hands'),
-    tip([0, 12]),
-    adjustLegs({ ankle: -20 }),
-    boxUnder('feet'),
+    adjustArms({ out: 0.5, forward: 0.1, flare: 65 }),
+    tip([0, 12.5]),
+    camera(38, 14),
   ],
+  'deficit-push-up': [pushUp, handsRaised(0.12), gripWidth(0.74), tip([0, 17.5]), handBlocks],
+  'parallette-push-up': [pushUp, onFists(0.29), handsRaised(0.1), tip([0, 16.5]), pushUpHandles],
+  'knuckle-push-up': [pushUp, onFists(0.27)],
+  'fingertip-push-up': [
+    pushUp,
+    adjustArms({ hand: 0.2, palm: { up: -1, forward: -0.8 }, fingers: 'forward' }),
+  ],
+  'staggered-push-up': [
+    plankAt([71.7, BOTTOM_PITCH]),
+    left(palmsAt({ forward: 1.18, out: 0.36, fingers: { out: 1, forward: 0.5 }, flare: 15 })),
+    right(palmsAt({ forward: 1.58 })),
+  ],
+  'reverse-grip-push-up': [
+    pushUp,
+    adjustArms({ out: 0.33, forward: -0.25, fingers: { out: 0.7, forward: -1 }, flare: 10 }),
+    tip([0, 13]),
+  ],
+  'single-leg-push-up': [pushUp, left(legs({ hip: -22, ankle: 25 })), FULL_PUSH],
+  'banded-push-up': [pushUp, bandRoundBack, camera(62, 14)],
+  'band-assisted-push-up': [pushUp, bandUnderHips],
+  'ring-push-up': [pushUp, onFists(0.3), handsRaised(0.15), rings],
+  'suspension-chest-press': [
+    pushUp,
+    onFists(0.33),
+    handsRaised(0.62),
+    overhand,
+    adjustArms({ forward: 0.38, flare: 55 }),
+    tip([0, 17]),
+    straps(-0.6),
+    camera(58),
+  ],
+  'suspension-push-up': [pushUp, feetRaised(0.3), pointedFeet, footStraps],
+  'stability-ball-push-up': [
+    pushUp,
+    handsRaised(0.46),
+    adjustArms({ out: 0.21, palm: { out: -0.8, up: -1 }, fingers: { out: 0.5, forward: 1 } }),
+    tip([0, 13]),
+    ballUnder('hands'),
+  ],
+  'stability-ball-decline-push-up': [
+    pushUp,
+    feetRaised(0.52),
+    legs({ ankle: 60 }),
+    ballUnder('feet'),
+  ],
+  'balance-trainer-push-up': [pushUp, onFists(0.3), handsRaised(0.19), upturnedBalanceTrainer],
+  'uneven-push-up': [
+    plankAt([TOP_PITCH, 81]),
+    palmsAt(),
+    right(palmOnMedicineBall),
+    medicineBallUnderHand,
+    camera(30),
+  ],
+  'hand-release-push-up': [
+    plankTop,
+    phases(
+      palmsAt({ out: 0.34 }),
+      [plankAt(79), palmsAt({ out: 0.34 })],
+      [plankAt(87.5), palmsAt({ out: 0.34, protract: -8 })],
+      [plankAt(87.5), palmsAt({ out: 0.38, up: 0.11, hand: 0.05, protract: -18 })],
+    ),
+  ],
+  'push-up-hold': [pushUp, adjustArms({ out: 0.27, flare: 25 }), tip([0, 14]), hold],
 };
