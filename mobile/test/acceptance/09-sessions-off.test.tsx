@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { finishBenchWorkout } from '../support/coach-screens';
+import { finishBenchWorkout, isSessionsSwitchOn } from '../support/coach-screens';
 import { coachedApp, sentItems } from '../support/coaching';
 import { openApp, tap } from '../support/screens';
 
 test('Check 9: with the sessions switch off, a finished workout is neither queued nor sent', async () => {
   const services = await coachedApp();
   await openApp(services, '/coach');
-  expect(screen.getByRole('switch', { name: 'Training sessions' })).not.toBeChecked();
+  expect(isSessionsSwitchOn()).toBe(false);
 
   await finishBenchWorkout();
 
