@@ -2,7 +2,7 @@ import type { Vector3 } from 'three';
 import { gripOf, thumbOf } from '../../body/hand';
 import { landmark } from '../../body/landmarks';
 import type { Value } from '../../body/pose';
-import { barbell, barbellShapes, lightBarbell, smithMachine } from '../../gear/bars';
+import { barbell, lightBarbell, smithMachine } from '../../gear/bars';
 import { heldAt, load, loadedArms, prop } from '../../gear/gear';
 import { disc, post, rod } from '../../gear/shapes';
 import { BACK, FORWARD, LEFT, moved, point, UP } from '../../space';
@@ -12,6 +12,7 @@ import { adjustArms, camera, hands, lean, neck, pin, spine } from '../../vocabul
 import { onBench, seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { hold } from '../../vocabulary/timing';
+import { swissBar } from '../chest/specialty-bars';
 import { zSit } from './postures';
 
 const LOG_RADIUS_M = 0.115;
@@ -59,19 +60,6 @@ const parallelGripPress = (forward: Value): Recipe => [
   headThrough,
 ];
 
-const swissBar = load('barbell swiss', (view) => {
-  const across = thumbOf(view.body.arms.left);
-  const at = (sideways: number, edge: number): Vector3 =>
-    moved(heldAt(view), LEFT, sideways).addScaledVector(across, edge * 0.085);
-  const [, ...sleeves] = barbellShapes(heldAt(view));
-  return [
-    sleeves,
-    [-1, 1].map((edge) => rod(at(-0.45, edge), at(0.45, edge), 0.014)),
-    [-1, 1].map((end) => rod(at(end * 0.45, 0), at(end * 0.65, 0), 0.016)),
-    [-0.45, -0.26, -0.12, 0.12, 0.26, 0.45].map((rung) => rod(at(rung, -1), at(rung, 1), 0.014)),
-  ];
-});
-
 /** Each handle sits in a cut-out between the middle of the log and one end. */
 const log = load('log', (view) => {
   const at = (sideways: number): Vector3 => moved(heldAt(view), LEFT, sideways);
@@ -108,7 +96,7 @@ export const movements: Movements = {
     camera(22, 22),
   ],
   'barbell-z-press': [zSit(), frontPress, barbell, camera(30, 18)],
-  'swiss-bar-overhead-press': [parallelGripPress([0.22, 0.23, 0]), swissBar, camera(30, 28)],
+  'swiss-bar-overhead-press': [parallelGripPress([0.22, 0.23, 0]), swissBar(), camera(30, 28)],
   'log-press': [
     parallelGripPress([0.24, 0.25, 0]),
     spine({ bend: [-10, -8, 0] }),
