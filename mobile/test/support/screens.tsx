@@ -39,11 +39,6 @@ export async function typeInto(label, text) {
   await settle();
 }
 
-export async function setSwitch(name, isOn) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
-  await settle();
-}
-
 export async function openTab(title) {
   fireEvent.press(screen.getByLabelText(`${title} tab`));
   await settle();
