@@ -39,11 +39,11 @@ async function obtainPermission(notifications: Notifications): Promise<boolean> 
 export function createRestAlerts(
   notifications: Notifications,
   clock: Clock,
-  exactAlarms?: ExactAlarms,
+  exactAlarms: ExactAlarms,
 ): RestAlerts {
   return {
-    mayComeLate: () => exactAlarms?.areAllowed() === false,
-    openAlarmSettings: async () => exactAlarms?.openSettings(),
+    mayComeLate: () => !exactAlarms.areAllowed(),
+    openAlarmSettings: () => exactAlarms.openSettings(),
     async schedule(endsAtMs, nextUp) {
       if (!(await obtainPermission(notifications))) return;
 
