@@ -1,0 +1,198 @@
+import { barbell, trapBar } from '../../gear/bars';
+import { dumbbells } from '../../gear/hand-weights';
+import { mat } from '../../gear/supports';
+import { kneeling } from '../../vocabulary/floor-positions';
+import { bendsTo, form, getsAbove, keeps, moves } from '../../vocabulary/form';
+import { armsForward, armsHanging, barOnBack, handsAtChest } from '../../vocabulary/holds';
+import {
+  adjustArms,
+  adjustLegs,
+  arms,
+  camera,
+  feet,
+  lean,
+  legs,
+  neck,
+  pin,
+  spine,
+  travel,
+} from '../../vocabulary/joints';
+import { splitSquat } from '../../vocabulary/leg-actions';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { left, right } from '../../vocabulary/sides';
+import { atEnd, atStart, cycle, oneWay, phases, strides, wave } from '../../vocabulary/timing';
+import { limbsSwapped } from '../cardio/limbs-swapped';
+import {
+  armsSwungBack,
+  armsSwungUp,
+  crouched,
+  jumpForm,
+  landed,
+  loaded,
+  onLeftLeg,
+  onTiptoe,
+  springingUp,
+  tucked,
+  upright,
+} from './jump-phases';
+
+/** Up from `bottom` through `rising` to `peak`, `height` off the floor, and down the same way. */
+function jumpOnTheSpot(bottom: Recipe, rising: Recipe, peak: Recipe, height: number): Recipe {
+  return [
+    phases(bottom, rising, [peak, travel({ up: height })], rising, bottom),
+    cycle(1.4),
+    jumpForm(height),
+  ];
+}
+
+/** With the arms left free for a load. */
+function squatJump(knee: number, pitch: number, height: number): Recipe {
+  return [
+    feet({
+      out: 0.17,
+      toeOut: 14,
+      knee: [8, knee * 0.6, knee, knee * 0.7, 6, 6, 10, knee * 0.55],
+      heel: [0, 0, 0, 0, 34, 34, 24, 0],
+    }),
+    lean({ pitch: [3, pitch * 0.7, pitch, pitch * 0.75, 3, 2, 4, pitch * 0.6] }),
+    neck({ bend: [0, -12, -18, -12, 0, 0, 0, -10] }),
+    travel({
+      up: [0, 0, 0, 0, 0, 0, 0, 0, 0.2, 0.8, 1, 0.75, 0, 0, 0, 0].map((share) => share * height),
+    }),
+    cycle(1.7),
+    jumpForm(height),
+    camera(52),
+  ];
+}
+
+const kneesToChest: Recipe = [
+  legs({ plumb: true, hip: 112, knee: 125, spread: 5, ankle: 20 }),
+  lean({ pitch: 6 }),
+  spine({ bend: 12 }),
+  armsForward,
+];
+
+const feetTogether = adjustLegs({ out: 0.09, toeOut: 6 });
+const handsByShins: Recipe = [
+  crouched(112),
+  lean({ pitch: 44 }),
+  feetTogether,
+  armsHanging,
+  adjustArms({ hand: 'flat' }),
+];
+const starOpening: Recipe = [onTiptoe, feetTogether, arms({ raise: 55, plane: 80, hand: 'flat' })];
+const star: Recipe = [
+  legs({ spread: 34, ankle: 35 }),
+  arms({ raise: 132, plane: 88, rotate: 70, hand: 'flat' }),
+];
+
+const lungeArms: Recipe = [
+  left(arms({ raise: -35, elbow: 80, out: 0.28 })),
+  right(arms({ raise: 40, elbow: 90, out: 0.24 })),
+];
+const lungeBottom: Recipe = [splitSquat, atEnd, lungeArms];
+const lungeTop: Recipe = [splitSquat, atStart, lungeArms, travel({ up: 0.04 })];
+const legsPassing: Recipe = [
+  crouched(30),
+  adjustLegs({ heel: 30, out: 0.12 }),
+  arms({ elbow: 85, out: 0.27 }),
+  pin('hips'),
+  travel({ up: 0.16 }),
+];
+
+const sittingBack: Recipe = [
+  kneeling,
+  adjustLegs({ hip: 50, knee: 142, spread: 5 }),
+  lean({ pitch: 42 }),
+  neck({ bend: -22 }),
+  armsSwungBack,
+];
+const hipsSnapped: Recipe = [kneeling, armsForward, travel({ up: 0.1 })];
+
+function bounce(height: number): Recipe {
+  return [
+    feet({ out: 0.11, knee: [26, 8, 6, 6, 8], heel: [8, 34, 30, 30, 30] }),
+    travel({ up: [0, 0, height * 0.8, height, height * 0.8, 0] }),
+    arms({ raise: wave(2, 14, 0.45), elbow: 85, out: 0.27 }),
+    cycle(0.66),
+    form(keeps('knee', 0, 35), moves('leftAnkle', height)),
+    camera(112),
+  ];
+}
+
+const powerSkip: Recipe = [
+  legs({
+    plumb: true,
+    hip: [-8, -4, 6, -10, 55, 98, 75, 22, 22, -4],
+    knee: [6, 8, 24, 35, 95, 100, 75, 22, 40, 8],
+    ankle: [36, 24, -14, 10, 0, -5, 0, 0, -18, 26],
+  }),
+  arms({ raise: wave(25, 75), elbow: 80, out: 0.27 }),
+  pin('hips'),
+  travel({ up: [0.26, 0.14, 0, 0, 0.12, 0.26, 0.14, 0, 0, 0.12] }),
+  strides(1.7),
+  form(getsAbove('leftKnee', 'hips'), getsAbove('leftHand', 'head')),
+];
+
+export const movements: Movements = {
+  'jump-squat': [squatJump(112, 38, 0.26), handsAtChest],
+  'dumbbell-jump-squat': [
+    squatJump(95, 34, 0.2),
+    armsHanging,
+    adjustArms({ raise: 14 }),
+    dumbbells,
+  ],
+  'barbell-jump-squat': [squatJump(88, 30, 0.15), barOnBack, barbell, camera(35)],
+  'trap-bar-jump': [squatJump(85, 40, 0.16), armsHanging, trapBar(), camera(35)],
+  'vertical-jump': [
+    phases(
+      [upright, armsSwungUp],
+      [crouched(35), armsForward],
+      loaded,
+      springingUp,
+      [onTiptoe, armsSwungUp, travel({ up: 0.42 })],
+      [springingUp, travel({ up: 0.05 })],
+      landed,
+    ),
+    cycle(1.8),
+    jumpForm(0.4),
+    camera(60),
+  ],
+  'tuck-jump': [
+    jumpOnTheSpot([crouched(65), armsSwungBack], [onTiptoe, armsForward], kneesToChest, 0.85),
+    camera(62),
+  ],
+  'star-jump': [jumpOnTheSpot(handsByShins, starOpening, star, 0.38), camera(22)],
+  'jumping-lunge': [
+    phases(
+      lungeBottom,
+      lungeTop,
+      legsPassing,
+      [lungeTop, limbsSwapped],
+      [lungeBottom, limbsSwapped],
+      [lungeTop, limbsSwapped],
+      legsPassing,
+      lungeTop,
+    ),
+    cycle(1.8),
+    form(bendsTo('knee', 85), moves('leftAnkle', 0.8)),
+    camera(64),
+  ],
+  'kneeling-jump': [
+    phases(
+      [sittingBack, lean({ pitch: 12 }), neck({ bend: -5 }), armsForward],
+      sittingBack,
+      hipsSnapped,
+      [tucked, travel({ up: 0.2 })],
+      [landed, crouched(112)],
+      landed,
+    ),
+    mat,
+    oneWay,
+    form(moves('hips', 0.25), moves('ankles', 0.4)),
+    camera(108),
+  ],
+  'pogo-jump': bounce(0.13),
+  'single-leg-hop': [bounce(0.1), onLeftLeg],
+  'power-skip': [powerSkip, camera(68)],
+};
