@@ -30,8 +30,8 @@
       setup: Put one palm on a wall behind you with your arm straight and turn away from it.
     sleeper-stretch:
       name: Sleeper Stretch
-      primary: [rotator_cuff]
-      secondary: [rear_delts]
+      primary: [rotator_cuff, rear_delts]
+      secondary: []
       setup: Lie on your side with your bottom elbow bent in front of you and ease that palm toward the floor.
     behind-the-back-shoulder-stretch:
       name: Behind-the-Back Shoulder Stretch

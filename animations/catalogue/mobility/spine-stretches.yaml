@@ -52,6 +52,8 @@
     knees-to-chest-stretch:
       name: Knees-to-Chest Stretch
       aliases: [Lower Back Stretch]
+      primary: [lower_back, glutes]
+      secondary: []
       setup: Lie on your back and lift both knees.
       steps:
         - Hug them to your chest and hold.
