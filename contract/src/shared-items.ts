@@ -84,3 +84,11 @@ export const sharedItemSchema = z.discriminatedUnion('kind', [
 ]);
 export type SharedItem = z.infer<typeof sharedItemSchema>;
 export type SharedKind = SharedItem['kind'];
+
+/** `GET /links/:coachId/copies` tells the athlete what that coach has of theirs. */
+export const coachCopiesSchema = z.object({
+  sessionKeys: z.array(z.string()),
+  summaries: z.array(dailySummarySchema),
+  lastVersion: z.int().describe('The highest version of any item or removal, or 0.'),
+});
+export type CoachCopies = z.infer<typeof coachCopiesSchema>;

@@ -17,6 +17,7 @@ test('OpenAPI lists every call with the credential that it needs', async () => {
     'get /coach/shared coachKey',
     'get /health',
     'get /links athleteToken',
+    'get /links/{coachId}/copies athleteToken',
     'get /plans athleteToken',
     'patch /links/{coachId} athleteToken',
     'post /auth/request',

@@ -4,8 +4,9 @@ import { flushAtOnce } from '../../src/actions/coaching/flush-outbox';
 import { readCoaching } from '../../src/actions/coaching/read-coaching';
 import { COACHING_TURN } from '../../src/actions/coaching/session';
 import { todayOn } from '../../src/actions/today';
+import { deleteWorkout } from '../../src/actions/workouts/revise-workout';
 import { createFakeCoachServer, SAM, SERVER_URL, SIGN_IN_CODE } from './fake-coach-server';
-import { logWorkout } from './logging';
+import { correct, logWorkout } from './logging';
 import { onboardedApp } from './services';
 import { aSet } from './workouts';
 
@@ -42,6 +43,7 @@ export async function turn(services, kind, isOn, { coachId } = SAM) {
 export async function coachedApp(sharedKinds = [], givenParts = {}) {
   const services = await signedInApp(givenParts);
   await joinCoach(services, SAM.inviteCode);
+  await flushEnded(services);
   for (const kind of sharedKinds) await turn(services, kind, true);
   services.server.calls = [];
   return services;
@@ -52,6 +54,16 @@ export async function train(services, weightKg = 100) {
   const { id } = await logWorkout(services, [aSet(weightKg, 5)]);
   await flushEnded(services);
   return id;
+}
+
+export async function rename(services, id, title) {
+  await correct(services, id, { title });
+  await flushEnded(services);
+}
+
+export async function remove(services, id) {
+  await deleteWorkout(services, id);
+  await flushEnded(services);
 }
 
 export function reconnect(services) {
@@ -80,6 +92,15 @@ export function sharedWorkoutIds(services, coach = SAM) {
 /** Every item that reached the server, stored or not. */
 export function sentItems({ server }) {
   return server.calls.filter((call) => call.path === '/shared').map((call) => call.body);
+}
+
+const TABLES = ['coachAccount', 'coachLinks', 'shareSwitches', 'outbox', 'coachCopies', 'plans'];
+
+export async function coachingRows({ log }) {
+  const rows = await Promise.all(
+    TABLES.map((table) => log.selectFrom(table).selectAll().execute()),
+  );
+  return rows.flat();
 }
 
 export function coachTab(services) {

@@ -54,6 +54,16 @@ function changeSwitches(link, body) {
     : refusal('link_ended');
 }
 
+function listCopies(link) {
+  const items = Object.values(link?.items ?? {});
+  const kept = (kind) => items.filter((item) => item.kind === kind && item.payload);
+  return success({
+    sessionKeys: kept('session').map((item) => item.key),
+    summaries: kept('summary').map((item) => item.payload),
+    lastVersion: Math.max(0, ...items.map((item) => item.version)),
+  });
+}
+
 function pageOfPlans({ plans }, since) {
   const page = plans.slice(since, since + PLANS_PER_PAGE);
   const cursor = since + page.length;
@@ -65,6 +75,7 @@ function answerAthlete(account, { method, path, body }) {
   if (resource === 'join') return join(account, body);
   if (resource === 'shared') return share(account, body);
   if (resource === 'plans') return pageOfPlans(account, Number(argument));
+  if (path.endsWith('/copies')) return listCopies(account.links[argument]);
   if (method === 'GET') return success({ links: Object.values(account.links) });
   if (method === 'PATCH') return changeSwitches(account.links[argument], body);
   account.links = omit(account.links, [argument]);

@@ -7,6 +7,7 @@ import {
 } from '@baseline/contract/links';
 import { pageQuerySchema } from '@baseline/contract/paging';
 import { planPageSchema } from '@baseline/contract/plans';
+import { coachCopiesSchema } from '@baseline/contract/shared-items';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { refuseDeletedAccount, requireAthleteToken } from '../http/callers';
 import { ApiError } from '../http/errors';
@@ -16,6 +17,7 @@ import type { Services } from '../services';
 import { redeemInvite } from '../storage/invites';
 import { changeSwitches, endLink, listLinks } from '../storage/links';
 import { readPlanPage } from '../storage/plans';
+import { readCopies } from '../storage/shared-items';
 import { deleteUser } from '../storage/users';
 
 export const athleteRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
@@ -66,6 +68,15 @@ export const athleteRoutes: FastifyPluginAsyncZod<Services> = async (app, servic
       await endLink(database, userId, params.coachId);
       return reply.status(204).send(null);
     },
+  });
+
+  app.get('/links/:coachId/copies', {
+    schema: {
+      summary: 'See what a coach has of mine',
+      params: linkParamsSchema,
+      response: { 200: coachCopiesSchema, ...REFUSALS },
+    },
+    handler: ({ userId, params }) => readCopies(database, userId, params.coachId),
   });
 
   app.get('/plans', {

@@ -1,6 +1,6 @@
 import type { ReceivedItem, ReceivedPage } from '@baseline/contract/coach';
 import type { PageQuery } from '@baseline/contract/paging';
-import type { SharedItem } from '@baseline/contract/shared-items';
+import type { CoachCopies, DailySummary, SharedItem } from '@baseline/contract/shared-items';
 import { CompiledQuery, sql } from 'kysely';
 import type { Database } from '../database/connect';
 import { toPage } from './pages';
@@ -20,6 +20,29 @@ export async function storeItem(
   const [row] = (await database.executeQuery<{ outcome: StoreOutcome }>(query)).rows;
   if (!row) throw new Error('store_shared_item gave no row.');
   return row.outcome;
+}
+
+export async function readCopies(
+  database: Database,
+  userId: string,
+  coachId: string,
+): Promise<CoachCopies> {
+  const items = database
+    .selectFrom('shared_items')
+    .where(({ and }) => and({ user_id: userId, coach_id: coachId }));
+  const kept = items.where('payload', 'is not', null).orderBy('key');
+  const sessions = await kept.where('kind', '=', 'session').select('key').execute();
+  const summaries = await kept
+    .where('kind', '=', 'summary')
+    .select('payload')
+    .$castTo<{ payload: DailySummary }>()
+    .execute();
+  const last = await items.select('version').orderBy('version', 'desc').limit(1).executeTakeFirst();
+  return {
+    sessionKeys: sessions.map((session) => session.key),
+    summaries: summaries.map((summary) => summary.payload),
+    lastVersion: last?.version ?? 0,
+  };
 }
 
 /**

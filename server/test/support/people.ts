@@ -27,6 +27,7 @@ export async function newAthlete(email = `${randomUUID()}@example.com`) {
     join: async (coach) => api.post('/join', { code: await coach.invite() }),
     leave: (coach) => api.delete(`/links/${coach.coachId}`),
     links: async () => (await api.get('/links')).body.links,
+    copiesAt: async (coach) => (await api.get(`/links/${coach.coachId}/copies`)).body,
     plans: async () => (await api.get('/plans')).body.plans,
     setSwitches: (coach, change) => api.patch(`/links/${coach.coachId}`, change),
     shareSession: (coach, changes = {}) =>

@@ -7,7 +7,11 @@ import {
   type LinkList,
 } from '@baseline/contract/links';
 import { planPageSchema, type PlanPage } from '@baseline/contract/plans';
-import type { SharedItem } from '@baseline/contract/shared-items';
+import {
+  coachCopiesSchema,
+  type CoachCopies,
+  type SharedItem,
+} from '@baseline/contract/shared-items';
 import { z } from 'zod';
 
 import { SWITCH_FIELDS, type SwitchChoice } from '../../domain/coaching/sharing';
@@ -25,6 +29,7 @@ export interface CoachApi {
   listLinks(): Promise<LinkList>;
   setSwitch(choice: SwitchChoice): Promise<CoachLink>;
   leave(coachId: string): Promise<void>;
+  listCopies(coachId: string): Promise<CoachCopies>;
   listPlans(since: number): Promise<PlanPage>;
   share(item: SharedItem): Promise<void>;
   deleteAccount(): Promise<void>;
@@ -65,6 +70,7 @@ export function createCoachApi({ network, coachServerUrl }: Services, token?: st
     setSwitch: ({ coachId, kind, isOn }) =>
       call('PATCH', `/links/${coachId}`, coachLinkSchema, { [SWITCH_FIELDS[kind]]: isOn }),
     leave: (coachId) => call('DELETE', `/links/${coachId}`, noContentSchema),
+    listCopies: (coachId) => call('GET', `/links/${coachId}/copies`, coachCopiesSchema),
     listPlans: (since) => call('GET', `/plans?since=${since}`, planPageSchema),
     share: (item) => call('POST', '/shared', noContentSchema, item),
     deleteAccount: () => call('DELETE', '/account', noContentSchema),

@@ -1,5 +1,6 @@
 import { toSharedSession } from '../../domain/coaching/shared-session';
 import { isShared } from '../../storage/log/coaching/copies';
+import { noteDeletedWorkout } from '../../storage/log/coaching/deleted-workouts';
 import { queueItem, queueRemoval } from '../../storage/log/coaching/outbox';
 import { readSwitchesThatAreOn } from '../../storage/log/coaching/switches';
 import type { Log } from '../../storage/log/log';
@@ -13,6 +14,8 @@ import type { HistoryChange } from '../workouts/history-change';
 export async function queueWorkout(log: Log, { before, after }: HistoryChange): Promise<void> {
   const workout = after ?? before;
   if (!workout || workout.importId !== null) return;
+  if (!after) await noteDeletedWorkout(log, workout.id);
+
   const switches = await readSwitchesThatAreOn(log, 'session');
   if (switches.length === 0) return;
 

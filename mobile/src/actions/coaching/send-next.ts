@@ -16,6 +16,7 @@ import type { Services } from '../services';
 import type { CoachApi } from './api';
 import { hasCode } from './api-error';
 import { changeCoaching } from './change-coaching';
+import { checkCopies } from './check-copies';
 
 async function sendLeave(services: Services, api: CoachApi, coachId: string): Promise<void> {
   await api.leave(coachId);
@@ -63,14 +64,15 @@ export async function sendChoices(services: Services, api: CoachApi): Promise<vo
 }
 
 /**
- * Sends one choice or, if none is waiting, one item. False means that nothing was waiting. It reads
- * the log afresh each time, so a switch that goes off during a flush stops the very next item.
+ * Sends one choice, or else one item, or else checks copies. False means that nothing was due. It
+ * reads the log afresh each time, so a switch that goes off during a flush stops the very next item.
  */
 export async function sendNext(services: Services, api: CoachApi): Promise<boolean> {
   if (await sendNextChoice(services, api)) return true;
 
   const nowMs = services.clock.nowMs();
   const entry = await services.log.transaction().execute((log) => startNextAttempt(log, nowMs));
-  if (entry) await sendItem(services, api, entry);
-  return entry !== null;
+  if (!entry) return checkCopies(services, api);
+  await sendItem(services, api, entry);
+  return true;
 }

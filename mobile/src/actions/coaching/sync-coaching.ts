@@ -4,6 +4,7 @@ import { savePlanPage } from '../../storage/log/coaching/plans';
 import type { Services } from '../services';
 import type { CoachApi } from './api';
 import { changeCoaching } from './change-coaching';
+import { checkCopies } from './check-copies';
 import { flushOutbox } from './flush-outbox';
 import { queueSummaries } from './queue-summaries';
 import { sendChoices } from './send-next';
@@ -25,6 +26,7 @@ function syncLinksAndPlans(services: Services): Promise<void> {
     // The server has just answered, so an Off or a Leave need not sit out a backoff.
     await sendChoices(services, api);
     await fetchPlans(services, api);
+    await checkCopies(services, api);
   });
 }
 

@@ -1,37 +1,43 @@
 import type { DailySummary } from '@baseline/contract/shared-items';
+import { partition } from 'es-toolkit';
 
 import type { LocalDate } from '../calendar';
 
+/** A day whose scores differ from the phone's record of what a coach was given. */
 export interface SummaryChange {
-  date: LocalDate;
-  /** JSON. Null when the date no longer has any score. */
-  payload: string | null;
+  summary: DailySummary;
+  isOnRecord: boolean;
+  /** The summary on record has a Sleep or a Recovery. */
+  replacesWearableScore: boolean;
 }
 
-function payloadOf({ date, sleep, recovery, strain }: DailySummary): string | null {
-  const hasScore = (sleep ?? recovery ?? strain) !== null;
-  return hasScore ? JSON.stringify({ date, sleep, recovery, strain }) : null;
+export interface DueSummaries {
+  summaries: DailySummary[];
+  /** The coach has a day that is not on record, so only the server knows whether it changed. */
+  needsCopyCheck: boolean;
 }
 
-function isFromWearable(payload: string): boolean {
-  const { sleep, recovery }: DailySummary = JSON.parse(payload);
-  return (sleep ?? recovery) !== null;
+export function hasScore({ sleep, recovery, strain }: DailySummary): boolean {
+  return (sleep ?? recovery ?? strain) !== null;
 }
 
 /**
- * The summaries that differ from what the coach was given. While the health cache is being rebuilt,
- * its scores lack readings, so they replace no summary that was made from a wearable's.
+ * While the health cache is being rebuilt, its scores lack readings, so they replace no summary
+ * that was made from a wearable's.
  */
-export function findSummaryChanges(
-  summaries: DailySummary[],
-  sharedPayloads: Map<LocalDate, string>,
+export function chooseDueSummaries(
+  changes: SummaryChange[],
+  sentDates: Set<LocalDate>,
   isHealthDataComplete: boolean,
-): SummaryChange[] {
-  return summaries
-    .map((summary) => ({ date: summary.date, payload: payloadOf(summary) }))
-    .filter(({ date, payload }) => {
-      const shared = sharedPayloads.get(date) ?? null;
-      if (payload === shared) return false;
-      return shared === null || isHealthDataComplete || !isFromWearable(shared);
-    });
+): DueSummaries {
+  const [certain, uncertain] = partition(
+    changes,
+    (change) => change.isOnRecord || !sentDates.has(change.summary.date),
+  );
+  return {
+    summaries: certain
+      .filter((change) => isHealthDataComplete || !change.replacesWearableScore)
+      .map((change) => change.summary),
+    needsCopyCheck: uncertain.length > 0,
+  };
 }

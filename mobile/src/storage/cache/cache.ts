@@ -18,6 +18,8 @@ export interface CacheTables extends RescoreTables {
   healthDays: { date: LocalDate; hasNight: 0 | 1; dayJson: string };
   bodyMeans: BodyMean;
   scores: DayScoreValues & { scoresJson: string };
+  /** What was last queued for each coach. It is here so that no backup carries the scores. */
+  sharedSummaries: DayScoreValues & { coachId: string };
 }
 
 /** The database of what was read from wearables, or a transaction on it. */

@@ -5,7 +5,7 @@ import type { CacheTables } from './cache';
  * Raise it with any change to these tables, to the JSON in them or to how scores are worked out.
  * The cache has no migrations: one of another version is started afresh.
  */
-export const CACHE_VERSION = 3;
+export const CACHE_VERSION = 4;
 
 const COLUMNS: Record<keyof CacheTables, string> = {
   syncStates: `
@@ -45,6 +45,13 @@ const COLUMNS: Record<keyof CacheTables, string> = {
     recovery integer,
     strain integer,
     scoresJson text not null`,
+  sharedSummaries: `
+    coachId text not null,
+    date text not null,
+    sleep integer,
+    recovery integer,
+    strain integer,
+    primary key (coachId, date)`,
   rescoreRequests: `
     id integer primary key autoincrement,
     fromDate text not null`,

@@ -7,6 +7,7 @@ import { MS_PER_HOUR } from '../../../src/domain/durations';
 import {
   aPlan,
   coachedApp,
+  coachingRows,
   coachTab,
   EMAIL,
   sentItems,
@@ -17,15 +18,6 @@ import {
 } from '../../support/coaching';
 import { SAM } from '../../support/fake-coach-server';
 import { restartApp } from '../../support/services';
-
-const TABLES = ['coachAccount', 'coachLinks', 'shareSwitches', 'outbox', 'coachCopies', 'plans'];
-
-async function coachingRows({ log }) {
-  const rows = await Promise.all(
-    TABLES.map((table) => log.selectFrom(table).selectAll().execute()),
-  );
-  return rows.flat();
-}
 
 /** Online again, with one workout due to be sent. */
 async function appWithQueuedWorkout() {

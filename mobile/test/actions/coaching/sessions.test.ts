@@ -1,11 +1,12 @@
 import { joinCoach } from '../../../src/actions/coaching/coaches';
-import { deleteWorkout } from '../../../src/actions/workouts/revise-workout';
 import {
   coachedApp,
   coachHas,
   flushEnded,
   onShare,
   reconnect,
+  remove,
+  rename,
   sentItems,
   sharedWorkoutIds,
   train,
@@ -15,16 +16,6 @@ import { KIM, refusal } from '../../support/fake-coach-server';
 import { correct } from '../../support/logging';
 import { TODAY } from '../../support/services';
 import { aWorkout, storeWorkouts } from '../../support/workouts';
-
-async function rename(services, id, title) {
-  await correct(services, id, { title });
-  await flushEnded(services);
-}
-
-async function remove(services, id) {
-  await deleteWorkout(services, id);
-  await flushEnded(services);
-}
 
 test('a shared workout is its title, times and sets, without notes or body weight', async () => {
   const services = await coachedApp(['session']);

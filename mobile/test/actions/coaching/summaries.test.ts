@@ -3,7 +3,16 @@ import { refresh } from '../../../src/actions/refresh';
 import { deleteWorkout } from '../../../src/actions/workouts/revise-workout';
 import { addDays } from '../../../src/domain/calendar';
 import { MS_PER_DAY } from '../../../src/domain/durations';
-import { coachedApp, coachHas, flushEnded, sentItems, train, turn } from '../../support/coaching';
+import {
+  coachedApp,
+  coachHas,
+  coachingRows,
+  flushEnded,
+  reconnect,
+  sentItems,
+  train,
+  turn,
+} from '../../support/coaching';
 import { night, ordinaryNights, scoresOn, syncAll } from '../../support/health';
 import { TODAY } from '../../support/services';
 
@@ -72,4 +81,29 @@ test('rebuilding the health cache sends the coach no half-made scores', async ()
   await syncAll(services);
   await refresh(services);
   expect(sentItems(services)).toHaveLength(121);
+});
+
+test('once a summary is sent, the log holds none of its scores', async () => {
+  const services = await coachedApp(['summary']);
+  services.healthStore.add(night(TODAY));
+  await refresh(services);
+  expect(JSON.stringify(await coachingRows(services))).not.toContain('sleep');
+});
+
+test('a score that changes after the health cache was lost still reaches the coach', async () => {
+  const services = await coachedApp(['summary']);
+  await train(services);
+  await clearHealthCache(services);
+  await train(services, 300);
+  expect(coachHas(services, 'summary')[TODAY].strain).toBe((await scoresOn(services)).strain.value);
+});
+
+test('today’s summary, dropped from the queue by Off, is sent when the switch goes on', async () => {
+  const services = await coachedApp(['summary']);
+  services.network.goOffline();
+  await train(services);
+  await turn(services, 'summary', false);
+  await turn(services, 'summary', true);
+  await reconnect(services);
+  expect(Object.keys(coachHas(services, 'summary'))).toEqual([TODAY]);
 });

@@ -44,7 +44,7 @@ test('Off during a flush stops the next item', async () => {
 test('Off while On is still on its way reaches the server too', async () => {
   const services = await coachedApp();
   services.server.intercept = async ({ body }, answer) => {
-    if (body.shareSessions) await setSharing(services, SESSIONS_OFF);
+    if (body?.shareSessions) await setSharing(services, SESSIONS_OFF);
     return answer();
   };
   await turn(services, 'session', true);

@@ -39,12 +39,12 @@ export function skipBackoff(log: Log): Promise<void> {
 }
 
 /** A time, so that a new phone's versions beat the old one's. It rises even if the clock goes back. */
-export async function takeVersion(log: Log, nowMs: number): Promise<number> {
+export async function takeVersion(log: Log, earliestMs: number): Promise<number> {
   const { lastVersion } = await log
     .selectFrom('coachAccount')
     .select('lastVersion')
     .executeTakeFirstOrThrow();
-  const version = Math.max(nowMs, lastVersion + 1);
+  const version = Math.max(earliestMs, lastVersion + 1);
   await updateAccount(log, { lastVersion: version });
   return version;
 }

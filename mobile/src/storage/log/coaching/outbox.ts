@@ -57,7 +57,7 @@ export async function startNextAttempt(log: Log, nowMs: number): Promise<OutboxE
 export async function markSent(log: Log, { id, item }: OutboxEntry): Promise<void> {
   await log.deleteFrom('outbox').where('id', '=', id).execute();
   if (item.payload === null) await removeCopy(log, item);
-  else await confirmCopy(log, item, JSON.stringify(item.payload));
+  else await confirmCopy(log, item);
 }
 
 /** It stays listed, and is tried again only if it changes or the user asks. */

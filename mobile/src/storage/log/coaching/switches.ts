@@ -19,6 +19,10 @@ export function readSwitchesThatAreOn(log: Log, kind: SharedKind): Promise<Switc
     .execute();
 }
 
+export async function isSwitchOn(log: Log, { coachId, kind }: SwitchId): Promise<boolean> {
+  return (await readSwitchesThatAreOn(log, kind)).some((other) => other.coachId === coachId);
+}
+
 export async function readUnsentSwitches(log: Log): Promise<SwitchChoice[]> {
   const rows = await log
     .selectFrom('shareSwitches')

@@ -21,6 +21,8 @@ interface LinkRow {
   coachDisplayName: string;
   joinedAt: string;
   status: LinkStatus;
+  /** The server has yet to be asked what this coach has. */
+  isCopyCheckDue: Generated<Flag>;
 }
 
 interface SwitchRow extends SwitchId {
@@ -41,8 +43,8 @@ interface OutboxRow extends ItemId {
 }
 
 interface CopyRow extends ItemId {
-  /** What the server last confirmed. Null if it was sent and no reply came. */
-  payload: string | null;
+  /** 0 if it was sent and no reply came. */
+  isConfirmed: Generated<Flag>;
 }
 
 export interface CoachingTables {
@@ -52,7 +54,9 @@ export interface CoachingTables {
   /** Only an active link has switches. */
   shareSwitches: SwitchRow;
   outbox: OutboxRow;
-  /** What each coach has, or may have. */
+  /** Which items each coach has, or may have. A summary's scores are kept in the health cache. */
   coachCopies: CopyRow;
+  /** It outlives a sign-out, so that a coach's copy can still be removed later. */
+  deletedWorkouts: { workoutId: string };
   plans: { id: string; coachId: string; scheduledDate: LocalDate; details: string };
 }

@@ -1,4 +1,5 @@
-// Every row hangs from the account's, so none can outlive a sign-out or pass to another account.
+// Every row about a coach hangs from the account's, so none can outlive a sign-out or pass to
+// another account.
 export const CREATE_COACHING = [
   `create table coachAccount (
     onlyRow integer not null unique default 1 check (onlyRow = 1),
@@ -14,7 +15,8 @@ export const CREATE_COACHING = [
     userId text not null references coachAccount (userId) on delete cascade,
     coachDisplayName text not null,
     joinedAt text not null,
-    status text not null
+    status text not null,
+    isCopyCheckDue integer not null default 1
   )`,
   `create table shareSwitches (
     coachId text not null references coachLinks (coachId) on delete cascade,
@@ -40,10 +42,11 @@ export const CREATE_COACHING = [
     coachId text not null,
     kind text not null,
     key text not null,
-    payload text,
+    isConfirmed integer not null default 0,
     primary key (coachId, kind, key),
     foreign key (coachId, kind) references shareSwitches on delete cascade
   )`,
+  `create table deletedWorkouts (workoutId text primary key)`,
   `create table plans (
     id text primary key,
     coachId text not null references coachLinks (coachId) on delete cascade,
