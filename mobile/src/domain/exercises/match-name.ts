@@ -11,7 +11,7 @@ interface KnownName extends NameParts {
   name: string;
 }
 
-const knownNamesByMovement = once(() => {
+export const knownNamesByMovement = once(() => {
   const knownNames = [...catalogueNames()].flatMap(([exercise, names]) =>
     names.map((name): KnownName => ({ exercise, name, ...splitName(inUsualWords(name)) })),
   );

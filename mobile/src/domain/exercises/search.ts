@@ -1,8 +1,9 @@
 import { once, uniq } from 'es-toolkit';
 
-import { catalogueNames, loadCatalogue } from './catalogue';
+import { loadCatalogue } from './catalogue';
 import { MUSCLES, type Equipment, type Exercise, type Muscle } from './exercise';
 import { matchName } from './match-name';
+import { MUSCLE_WORDS, searchEntryOf, type SearchEntry } from './search-index';
 import { plainName } from './words';
 
 export interface SearchFilters {
@@ -13,23 +14,13 @@ export interface SearchFilters {
 
 export type ExerciseSearch = (filters: SearchFilters) => Exercise[];
 
-/** In these texts a space comes before each word, so that a search can match where words start. */
-interface Entry {
-  exercise: Exercise;
-  names: string[];
-  namesAndMuscles: string;
-}
-
-const MUSCLE_WORDS = new Map(MUSCLES.map((muscle) => [muscle, plainName(muscle)]));
-
-function toEntry(exercise: Exercise): Entry {
-  const plainNames = catalogueNames().get(exercise) ?? [plainName(exercise.name)];
-  const equipment = exercise.equipment.replace('_', ' ');
-  // Neighbouring words also stand joined, for a half-typed "pulld" or "deadl".
-  const names = plainNames.map((name) => ` ${name.replace(/ (?=(\S+))/g, '$1 ')} ${equipment}`);
-  const muscles = exercise.primaryMuscles.map((muscle) => MUSCLE_WORDS.get(muscle)).join(' ');
-  return { exercise, names, namesAndMuscles: `${names.join('')} ${muscles}` };
-}
+const MUSCLE_GROUPS = new Map<string, Muscle[]>([
+  ['arms', ['biceps', 'triceps', 'forearms']],
+  ['back', ['lats', 'upper_back', 'lower_back', 'traps']],
+  ['core', ['abs', 'obliques']],
+  ['legs', ['quads', 'hamstrings', 'glutes', 'calves', 'adductors', 'abductors']],
+  ['shoulders', ['front_delts', 'side_delts', 'rear_delts', 'rotator_cuff']],
+]);
 
 /** Among the lifts that are not common, a shorter name tends to be a more basic one. */
 const commonestFirst = once(() => {
@@ -39,18 +30,28 @@ const commonestFirst = once(() => {
   return [...catalogue].sort((first, second) => place(first) - place(second));
 });
 
-function findByText(entries: Entry[], text: string): Exercise[] {
+/** Empty unless the whole text names a muscle or a group of them. */
+function musclesNamed(text: string): Muscle[] {
   const plain = plainName(text);
-  const wordStarts = plain.split(' ').map((word) => ` ${word}`);
+  const group = MUSCLE_GROUPS.get(text.trim().toLowerCase());
+  return group ?? MUSCLES.filter((muscle) => MUSCLE_WORDS.get(muscle) === plain);
+}
+
+function findByText(entries: SearchEntry[], text: string): Exercise[] {
+  const wordStarts = plainName(text)
+    .split(' ')
+    .map((word) => ` ${word}`);
   const related = wordStarts.reduce(
     (remaining, start) => remaining.filter((entry) => entry.namesAndMuscles.includes(start)),
     entries,
   );
   const hasEveryWord = (name: string): boolean => wordStarts.every((start) => name.includes(start));
-  const muscle = MUSCLES.find((each) => MUSCLE_WORDS.get(each) === plain);
-  const closest = related.filter(({ exercise, names }) =>
-    muscle ? exercise.primaryMuscles.includes(muscle) : names.some(hasEveryWord),
-  );
+  const muscles = musclesNamed(text);
+  const isNamed = (muscle: Muscle): boolean => muscles.includes(muscle);
+  const closest =
+    muscles.length > 0
+      ? entries.filter(({ exercise }) => exercise.primaryMuscles.some(isNamed))
+      : related.filter(({ names }) => names.some(hasEveryWord));
   const found = closest.concat(related).map((entry) => entry.exercise);
   const exact = matchName(text);
   return uniq(exact ? [exact, ...found] : found);
@@ -62,7 +63,7 @@ function findByText(entries: Entry[], text: string): Exercise[] {
  */
 export function createExerciseSearch(ownExercises: Exercise[]): ExerciseSearch {
   const exercises = uniq([...ownExercises, ...commonestFirst()]);
-  const entries = once(() => exercises.map(toEntry));
+  const entries = once(() => exercises.map(searchEntryOf));
   return ({ text, muscle, equipment }) =>
     (text.trim() === '' ? exercises : findByText(entries(), text)).filter(
       (exercise) =>

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRef, useState, type Ref } from 'react';
+import { useEffect, useRef, useState, type Ref } from 'react';
 
 import type { Exercise } from '../../domain/exercises/exercise';
 import {
@@ -8,6 +8,7 @@ import {
   type ExerciseSearch,
   type SearchFilters,
 } from '../../domain/exercises/search';
+import { indexCatalogue } from '../../domain/exercises/search-index';
 import { readOwnExercises } from '../../storage/log/library/own-exercises';
 import { useStored } from '../shell/use-stored';
 
@@ -27,6 +28,12 @@ export function useExerciseSearch(initialText: string): SearchState {
     topics: ['exercises', 'workouts'],
     read: async ({ log }) => createExerciseSearch(await readOwnExercises(log)),
   });
+  // Once the list is drawn, so that it happens while the screen slides in.
+  useEffect(() => {
+    if (!query.isSuccess) return;
+    const timer = setTimeout(indexCatalogue, 0);
+    return () => clearTimeout(timer);
+  }, [query.isSuccess]);
 
   function changeFilters(change: Partial<SearchFilters>): void {
     setFilters({ ...filters, ...change });

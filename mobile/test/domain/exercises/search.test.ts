@@ -19,6 +19,7 @@ test.each([
   ['ohp', 'barbell-overhead-press'],
   ['squat', 'barbell-squat'],
   ['deadl', 'barbell-deadlift'],
+  ['rd', 'barbell-romanian-deadlift'],
   ['pulld', 'lat-pulldown'],
   ['curl ham dumb', 'dumbbell-hammer-curl'],
   ['farmer’s walk', 'dumbbell-farmers-carry'],
@@ -26,6 +27,16 @@ test.each([
   ['', 'barbell-bench-press'],
 ])('“%s” finds %s first', (text, id) => {
   expect(firstIdFor(text)).toBe(id);
+});
+
+test.each([
+  ['shoulders', 'dumbbell-lateral-raise'],
+  ['back', 'lat-pulldown'],
+  ['legs', 'barbell-squat'],
+  ['arms', 'dumbbell-curl'],
+  ['core', 'plank'],
+])('the muscle group “%s” finds %s', (text, id) => {
+  expect(search({ text })).toContain(findInCatalogue(id));
 });
 
 test('the user’s own lifts come before the common ones', () => {
