@@ -33,6 +33,14 @@ async function inLineWithHistory(log: Log, exercise: Exercise): Promise<Exercise
   return { ...exercise, logging: stored.logging, bodyWeightShare: stored.bodyWeightShare };
 }
 
+/** The running workout has its own copy of how the exercise is logged. */
+function refuseChangeMidWorkout({ activeWorkout }: Services, { id, logging }: Exercise): void {
+  const running = activeWorkout.getState().workout?.exercises ?? [];
+  if (running.some((draft) => draft.exerciseId === id && draft.logging !== logging)) {
+    throw new UserError('To change how it is logged, first remove it from the running workout.');
+  }
+}
+
 /** Creates the exercise or, given an id, changes that one. */
 export async function saveCustomExercise(
   services: Services,
@@ -41,6 +49,7 @@ export async function saveCustomExercise(
 ): Promise<Exercise> {
   const drafted = toCustomExercise(id ?? services.newId(), exerciseDraftSchema.parse(draft));
   const exercise = await inLineWithHistory(services.log, drafted);
+  refuseChangeMidWorkout(services, exercise);
   await services.log.transaction().execute(async (transaction) => {
     await refuseTakenName(transaction, exercise);
     if (id === undefined) await insertCustomExercises(transaction, [exercise]);

@@ -3,6 +3,7 @@ import {
   restoreCustomExercise,
   saveCustomExercise,
 } from '../../../src/actions/exercises/custom-exercises';
+import { startWorkout } from '../../../src/actions/workouts/start-workout';
 import { findInCatalogue } from '../../../src/domain/exercises/catalogue';
 import { readExerciseDetail } from '../../../src/storage/log/library/exercise-detail';
 import { readOwnExercises } from '../../../src/storage/log/library/own-exercises';
@@ -40,6 +41,23 @@ test('a removed exercise can be restored', async () => {
   await restoreCustomExercise(services, exercise);
 
   expect(await readOwnExercises(services.log)).toEqual([exercise]);
+});
+
+test('editing a removed exercise does not restore it', async () => {
+  const exercise = await createExercise(services);
+  await removeCustomExercise(services, exercise);
+  await saveCustomExercise(services, { ...exercise, name: 'Old Press' }, exercise.id);
+
+  expect(await readOwnExercises(services.log)).toEqual([]);
+});
+
+test('how it is logged cannot change while the running workout has it', async () => {
+  const exercise = await createExercise(services);
+  await startWorkout(services, { exercises: [{ exerciseId: exercise.id }] });
+
+  await expect(
+    saveCustomExercise(services, { ...exercise, logging: 'assisted' }, exercise.id),
+  ).rejects.toThrow('remove it from the running workout');
 });
 
 test('a name that the library has is refused', async () => {

@@ -3,7 +3,7 @@ import { insertRows } from '../../insert-rows';
 import type { Log } from '../log';
 import type { CustomExerciseRow } from './tables';
 
-function toColumns(exercise: Exercise): Omit<CustomExerciseRow, 'importId'> {
+function toColumns(exercise: Exercise): Omit<CustomExerciseRow, 'importId' | 'isRemoved'> {
   return {
     id: exercise.id,
     name: exercise.name,
@@ -13,7 +13,6 @@ function toColumns(exercise: Exercise): Omit<CustomExerciseRow, 'importId'> {
     logging: exercise.logging,
     bodyWeightShare: exercise.bodyWeightShare,
     animationKey: exercise.animationKey,
-    isRemoved: 0,
   };
 }
 
@@ -22,7 +21,11 @@ export async function insertCustomExercises(
   exercises: Exercise[],
   importId: string | null = null,
 ): Promise<void> {
-  const rows = exercises.map((exercise) => ({ ...toColumns(exercise), importId }));
+  const rows = exercises.map((exercise): CustomExerciseRow => ({
+    ...toColumns(exercise),
+    isRemoved: 0,
+    importId,
+  }));
   await insertRows(log, 'customExercises', rows);
 }
 
