@@ -49,3 +49,7 @@ export function formatRecord(kind: RecordKind, value: number, unit: WeightUnit):
   if (kind === 'longestSeconds') return formatStopwatch(value);
   return formatWeight(value, unit, kind === 'heaviestKg' ? 2 : 1);
 }
+
+export function formatRestTime(restSeconds: number): string {
+  return restSeconds === 0 ? 'off' : formatStopwatch(restSeconds);
+}

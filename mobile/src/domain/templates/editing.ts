@@ -3,10 +3,10 @@ import { z } from 'zod';
 import type { Exercise } from '../exercises/exercise';
 import { UserError } from '../user-error';
 import type { DraftExercise } from '../workouts/draft';
-import { newDraftExercise } from '../workouts/new-draft';
+import { newDraftExercise, newDraftSet } from '../workouts/new-draft';
 import type { OutlineExercise } from '../workouts/outline';
 import { hasInvalidText } from '../workouts/set-edits';
-import { NO_VALUES } from '../workouts/workout';
+import { NO_VALUES, withoutWarmUps } from '../workouts/workout';
 import type { TemplateItem } from './template';
 
 const THREE_OPEN_SETS = [{}, {}, {}];
@@ -26,6 +26,11 @@ export function toEditable(
     ...draft,
     sets: draft.sets.map((set) => ({ ...set, ...set.planned, planned: NO_VALUES })),
   };
+}
+
+export function repeatLastSet(exercise: DraftExercise, id: string): DraftExercise {
+  const lastSet = withoutWarmUps(exercise.sets).at(-1);
+  return { ...exercise, sets: [...exercise.sets, lastSet ? { ...lastSet, id } : newDraftSet(id)] };
 }
 
 function toItem({ exerciseId, restSeconds, superset, sets }: DraftExercise): TemplateItem {

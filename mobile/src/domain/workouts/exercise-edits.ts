@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { dropWhile, partition, takeWhile } from 'es-toolkit';
 
 import type { DraftExercise, DraftSet } from './draft';
 import { previousSets } from './ghosts';
@@ -26,6 +26,18 @@ export function addSet(exercise: DraftExercise, setId: string): DraftExercise {
   };
 }
 
+/** Puts the new ones after the warm-ups that the exercise already opens with. */
+function withWarmUps(sets: DraftSet[], warmUps: DraftSet[]): DraftSet[] {
+  return [...takeWhile(sets, isWarmUp), ...warmUps, ...dropWhile(sets, isWarmUp)];
+}
+
+export function addWarmUp(exercise: DraftExercise, setId: string): DraftExercise {
+  return {
+    ...exercise,
+    sets: withWarmUps(exercise.sets, [newDraftSet(setId, { kind: 'warmup' })]),
+  };
+}
+
 export function removeSet(exercise: DraftExercise, setId: string): DraftExercise {
   return { ...exercise, sets: exercise.sets.filter((set) => set.id !== setId) };
 }
@@ -49,5 +61,5 @@ export function copyLastTime(
     .filter((source) => !previous.includes(source))
     .map((source) => fillFrom(newDraftSet(newId(), { kind: source.kind }), source));
   const [warmUps, others] = partition(added, isWarmUp);
-  return { ...exercise, sets: [...warmUps, ...filled, ...others] };
+  return { ...exercise, sets: withWarmUps([...filled, ...others], warmUps) };
 }

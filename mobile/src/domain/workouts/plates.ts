@@ -3,15 +3,18 @@ import { round, sum } from 'es-toolkit';
 import type { Equipment } from '../exercises/exercise';
 import type { WeightUnit } from '../units';
 
-export const PLATE_LOADED_EQUIPMENT: Equipment[] = [
-  'barbell',
-  'ez_bar',
-  'trap_bar',
-  'smith_machine',
-];
+/** Like every weight here, the bars are in the gym's own unit. */
+export const BARS = { kg: [10, 15, 20, 25], lb: [25, 35, 45, 55] };
 
-/** The usual bar comes first. Like every weight here, they are in the gym's own unit. */
-export const BARS = { kg: [20, 15, 10, 25], lb: [45, 35, 25, 55] } as const;
+export type BarWeight = Record<WeightUnit, number>;
+
+/** For the equipment that is loaded with plates. */
+export const USUAL_BARS: Partial<Record<Equipment, BarWeight>> = {
+  barbell: { kg: 20, lb: 45 },
+  ez_bar: { kg: 10, lb: 25 },
+  trap_bar: { kg: 25, lb: 55 },
+  smith_machine: { kg: 10, lb: 25 },
+};
 
 const PLATES = { kg: [25, 20, 15, 10, 5, 2.5, 1.25], lb: [45, 35, 25, 10, 5, 2.5] };
 

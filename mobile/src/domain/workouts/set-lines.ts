@@ -13,10 +13,11 @@ import { isWarmUp, NO_VALUES, type LoggedSet, type SetKind, type SetValues } fro
 /** What earlier workouts say about an exercise. */
 export interface ExercisePast {
   lastSets: LoggedSet[];
+  lastNotes: string;
   bests: Bests;
 }
 
-export const NO_PAST: ExercisePast = { lastSets: [], bests: NO_BESTS };
+export const NO_PAST: ExercisePast = { lastSets: [], lastNotes: '', bests: NO_BESTS };
 
 /** All that one row of the set table shows. */
 export interface SetLine {

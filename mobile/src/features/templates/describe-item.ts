@@ -4,8 +4,7 @@ import type { WeightUnit } from '../../domain/units';
 import { withoutWarmUps } from '../../domain/workouts/workout';
 import type { ItemWithExercise } from '../../storage/log/library/templates';
 import { formatCount } from '../../ui/format-number';
-import { formatSet } from '../../ui/format-set';
-import { formatRestTime } from '../workout/table/rest-time-sheet';
+import { formatRestTime, formatSet } from '../../ui/format-set';
 
 /** As in "2 warm-ups · 3 sets of 100 × 5". */
 function describeSets(item: ItemWithExercise, unit: WeightUnit): string {

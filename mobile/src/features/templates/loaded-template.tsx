@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { readTemplate, type TemplateWithExercises } from '../../storage/log/library/templates';
+import type { TemplateWithExercises } from '../../storage/log/library/templates';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../shell/loaded';
-import { useStored } from '../shell/use-stored';
+import { useTemplate } from './use-template';
 
 interface LoadedTemplateProps {
   children(template: TemplateWithExercises): ReactNode;
@@ -14,11 +14,7 @@ interface LoadedTemplateProps {
 /** Reads the template that the route names. */
 export function LoadedTemplate({ children }: LoadedTemplateProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useStored({
-    key: ['template', id],
-    topics: ['templates', 'exercises'],
-    read: ({ log }) => readTemplate(log, id),
-  });
+  const query = useTemplate(id);
   const notFound = (
     <EmptyState icon="trash-outline" title="Template not found" message="It has been deleted.">
       <Button label="Browse templates" onPress={() => router.dismissTo('/templates')} />

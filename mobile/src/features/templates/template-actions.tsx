@@ -37,6 +37,7 @@ export function TemplateActions({ template }: { template: Template }): ReactNode
       <ListRow
         icon="copy-outline"
         title={isBuiltIn ? 'Duplicate to edit' : 'Duplicate template'}
+        isBusy={duplicate.isRunning}
         onPress={duplicate.run}
       />
       {!isBuiltIn && (

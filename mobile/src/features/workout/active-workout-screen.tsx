@@ -8,11 +8,12 @@ import { MAX_NOTES_LENGTH } from '../../domain/workouts/workout';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
+import { HeaderButton } from '../../ui/header-button';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { useServices } from '../shell/services-context';
 import { createEditor, type Editor } from './table/editor';
-import { ExerciseList } from './table/exercise-list';
+import { ExerciseBlocks } from './table/exercise-blocks';
 import { useActiveWorkout } from './use-active-workout';
 import { useDiscardWorkout, useFinishWorkout } from './use-end-workout';
 import { WorkoutDock } from './workout-dock';
@@ -25,33 +26,27 @@ function createActiveEditor(services: Services): Editor {
   return { ...editor, startRest: (draftExerciseId) => startRest(services, draftExerciseId) };
 }
 
-function FinishButton(): ReactNode {
-  const finish = useFinishWorkout();
+function NoWorkout(): ReactNode {
   return (
-    <Button label="Finish" variant="plain" isDisabled={finish.isRunning} onPress={finish.run} />
+    <EmptyState
+      icon="barbell-outline"
+      title="No workout is running"
+      message="Start one from Workouts."
+    >
+      <Button label="Go to Workouts" onPress={() => router.dismissTo('/workouts')} />
+    </EmptyState>
   );
 }
 
-function Logger(): ReactNode {
+function Logger({ onDiscard }: { onDiscard(): void }): ReactNode {
   const services = useServices();
   const editor = useMemo(() => createActiveEditor(services), [services]);
-  const discard = useDiscardWorkout();
   const workout = useActiveWorkout((state) => state.workout);
-  if (!workout) {
-    return (
-      <EmptyState
-        icon="barbell-outline"
-        title="No workout is running"
-        message="Start one from Workouts."
-      >
-        <Button label="Go to Workouts" onPress={() => router.dismissTo('/workouts')} />
-      </EmptyState>
-    );
-  }
+  if (!workout) return null;
   return (
     <>
       <WorkoutHeading workout={workout} />
-      <ExerciseList
+      <ExerciseBlocks
         exercises={workout.exercises}
         startedAtMs={workout.startedAtMs}
         bodyWeightKg={workout.bodyWeightKg}
@@ -64,19 +59,25 @@ function Logger(): ReactNode {
         maxLength={MAX_NOTES_LENGTH}
         multiline
       />
-      <Button label="Discard workout" variant="destructive" onPress={discard.run} />
+      <Button label="Discard workout" variant="destructive" onPress={onDiscard} />
     </>
   );
 }
 
 export function ActiveWorkoutScreen(): ReactNode {
-  const isRunning = useActiveWorkout((state) => state.workout !== null);
+  const hasWorkout = useActiveWorkout((state) => state.workout !== null);
+  const isEmpty = useActiveWorkout((state) => state.workout?.exercises.length === 0);
+  const finish = useFinishWorkout();
+  const discard = useDiscardWorkout();
+  // The workout is gone a moment before the screen is, and the empty state must not flash by.
+  const isEnding = finish.isRunning || discard.isRunning;
+  const finishButton = (
+    <HeaderButton label="Finish" isDisabled={isEmpty || isEnding} onPress={finish.run} />
+  );
   return (
     <>
-      <Header title="Workout" right={isRunning && <FinishButton />} />
-      <Screen>
-        <Logger />
-      </Screen>
+      <Header title="Workout" right={hasWorkout && finishButton} />
+      <Screen>{hasWorkout || isEnding ? <Logger onDiscard={discard.run} /> : <NoWorkout />}</Screen>
       <WorkoutDock />
     </>
   );

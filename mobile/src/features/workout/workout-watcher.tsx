@@ -44,8 +44,8 @@ function useAskAboutForgottenWorkout(isInFront: boolean): void {
 
   const askIfForgotten = useEffectEvent(() => {
     const { workout } = activeWorkout.getState();
-    if (!workout || !isForgotten(workout, clock.nowMs()) || askedAboutId.current === workout.id)
-      {return;}
+    if (!workout || !isForgotten(workout, clock.nowMs())) return;
+    if (askedAboutId.current === workout.id) return;
 
     askedAboutId.current = workout.id;
     const doneCount = countSets(doneExercises(workout.exercises));

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { reviseWorkout } from '../../actions/workouts/revise-workout';
@@ -12,16 +11,15 @@ import {
 } from '../../domain/workouts/revision';
 import { durationMinOf, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/workouts/workout';
 import type { NamedWorkout } from '../../storage/log/workouts/workout-reports';
-import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 import { Header } from '../../ui/header';
+import { HeaderButton } from '../../ui/header-button';
 import { Screen } from '../../ui/screen';
 import { useServices } from '../shell/services-context';
 import { useAction } from '../shell/use-action';
-import { useDiscardGuard } from '../shell/use-discard-guard';
 import { confirmLeavingOut } from '../workout/confirm-leaving-out';
-import { createEditor } from '../workout/table/editor';
-import { ExerciseList } from '../workout/table/exercise-list';
+import { ExerciseBlocks } from '../workout/table/exercise-blocks';
+import { useUnsavedExercises } from '../workout/table/use-unsaved-exercises';
 import { LoadedWorkout } from './loaded-workout';
 import { StartFields } from './start-fields';
 
@@ -29,11 +27,6 @@ const SAVE_FAILED = 'Couldn’t save the workout';
 
 function WorkoutForm({ workout }: { workout: NamedWorkout }): ReactNode {
   const { dialogs, newId } = useServices();
-  const [original] = useState(() =>
-    workout.exercises.map((exercise) => reopenExercise(exercise, newId)),
-  );
-  const [exercises, setExercises] = useState(original);
-  const [editor] = useState(() => createEditor(setExercises));
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(detailsSchemaFor(workout)),
     mode: 'onTouched',
@@ -45,18 +38,15 @@ function WorkoutForm({ workout }: { workout: NamedWorkout }): ReactNode {
       durationMin: String(durationMinOf(workout) ?? ''),
     },
   });
+  const { exercises, editor, isLeaving, leave } = useUnsavedExercises(
+    () => workout.exercises.map((exercise) => reopenExercise(exercise, newId)),
+    formState.isDirty,
+  );
 
-  const [isSaved, setIsSaved] = useState(false);
   const save = useAction(SAVE_FAILED, async (services, details: WorkoutDetails) => {
     if (!(await confirmLeavingOut(dialogs, exercises, 'Save'))) return;
-    await reviseWorkout(services, workout.id, { ...details, exercises }, () => setIsSaved(true));
+    await reviseWorkout(services, workout.id, { ...details, exercises }, leave);
   });
-  useDiscardGuard((formState.isDirty || exercises !== original) && !isSaved);
-  // Leaving has to wait for the render that lifts the guard.
-  useEffect(() => {
-    if (isSaved) router.back();
-  }, [isSaved]);
-
   const submit = handleSubmit(
     (details) => save.run(details),
     // The field at fault may be scrolled out of view.
@@ -66,7 +56,9 @@ function WorkoutForm({ workout }: { workout: NamedWorkout }): ReactNode {
     <>
       <Header
         title="Edit workout"
-        right={<Button label="Save" variant="plain" isDisabled={save.isRunning} onPress={submit} />}
+        right={
+          <HeaderButton label="Save" isDisabled={save.isRunning || isLeaving} onPress={submit} />
+        }
       />
       <FormField control={control} name="title" label="Workout name" maxLength={MAX_TITLE_LENGTH} />
       <StartFields control={control} />
@@ -76,8 +68,9 @@ function WorkoutForm({ workout }: { workout: NamedWorkout }): ReactNode {
         label="Duration"
         unit="min"
         inputMode="numeric"
+        enterKeyHint="done"
       />
-      <ExerciseList
+      <ExerciseBlocks
         exercises={exercises}
         startedAtMs={workout.startedAtMs}
         bodyWeightKg={workout.bodyWeightKg}

@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { readMilestonesEarnedBy } from '../../storage/log/progress/milestones';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
+import { HeaderButton } from '../../ui/header-button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useStored } from '../shell/use-stored';
 import { LoadedWorkout } from './loaded-workout';
+import { UpdateTemplateButton } from './update-template-button';
 import { useSaveAsTemplate } from './use-save-as-template';
 import { WorkoutExercises } from './workout-exercises';
 import { WorkoutOverview } from './workout-overview';
@@ -41,9 +43,7 @@ export function SummaryScreen(): ReactNode {
     <Screen>
       <Header
         title="Workout saved"
-        right={
-          <Button label="Done" variant="plain" onPress={() => router.dismissTo('/workouts')} />
-        }
+        right={<HeaderButton label="Done" onPress={() => router.dismissTo('/workouts')} />}
       />
       <LoadedWorkout>
         {(workout) => (
@@ -51,6 +51,9 @@ export function SummaryScreen(): ReactNode {
             <WorkoutOverview workout={workout} />
             <NewMilestones workoutId={workout.id} />
             <WorkoutRecords workout={workout} />
+            {workout.templateId !== null && (
+              <UpdateTemplateButton templateId={workout.templateId} workout={workout} />
+            )}
             <WorkoutExercises workout={workout} />
             <SaveAsTemplateButton workoutId={workout.id} />
           </>

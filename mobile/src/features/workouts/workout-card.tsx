@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,6 +28,11 @@ interface WorkoutCardProps {
 export function WorkoutCard({ workout, today, onRepeat }: WorkoutCardProps): ReactNode {
   const { unit } = useSettings();
   const durationMin = durationMinOf(workout);
+  const volumeKg = volumeKgOf(workout);
+  const totals = compact([
+    durationMin !== null && formatDuration(durationMin),
+    volumeKg > 0 && formatWeight(volumeKg, unit, 0),
+  ]);
   const hiddenCount = workout.exercises.length - EXERCISES_SHOWN;
   return (
     <Card>
@@ -52,10 +58,7 @@ export function WorkoutCard({ workout, today, onRepeat }: WorkoutCardProps): Rea
       </Touchable>
       <Row>
         <Column grow>
-          <Text variant="strong">
-            {durationMin !== null && `${formatDuration(durationMin)} · `}
-            {formatWeight(volumeKgOf(workout), unit, 0)}
-          </Text>
+          <Text variant="strong">{totals.join(' · ')}</Text>
         </Column>
         <Button
           label="Repeat"

@@ -125,6 +125,11 @@ describe('Copy last', () => {
     ]);
   });
 
+  test('puts a missing warm-up after the one that is there', () => {
+    const lastSets = [aSet(40, 10, WARM_UP), aSet(70, 3, WARM_UP), aSet(100, 5)];
+    expect(copy([aDraftSet(WARM_UP), aDraftSet()], lastSets)).toEqual([40, 70, 100]);
+  });
+
   test('leaves ticked sets alone', () => {
     expect(copy([aDraftSet({ ...aSet(105, 5), isDone: true })], [aSet(100, 5)])).toEqual([105]);
   });

@@ -88,3 +88,28 @@ test('deleting a template asks first', async () => {
   await tap('Delete');
   expect(await ownTemplates()).toEqual([]);
 });
+
+test('saving with no name says so, since the field may be out of view', async () => {
+  await tap('New template');
+  await tap('Save');
+
+  expect(screen.getByText('Give it a name at the top first.')).toBeOnTheScreen();
+});
+
+test('a finished workout can update the template that it came from', async () => {
+  await beginTemplate();
+  await tap('Barbell Squat');
+  await tap('Save');
+  await tap('Start Monday');
+  await typeInto('Barbell Squat set 1 weight', '105');
+  await typeInto('Barbell Squat set 1 reps', '5');
+  await tap('Barbell Squat set 1 done', 'checkbox');
+  await tap('Finish');
+  await tap('Finish');
+  await tap('Update template');
+  await tap('Update');
+
+  expect(await ownTemplates()).toMatchObject([
+    { name: 'Monday', items: [{ sets: [{ weightKg: 105, reps: 5 }] }] },
+  ]);
+});

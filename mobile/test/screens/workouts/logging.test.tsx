@@ -71,6 +71,12 @@ test('the ticking of the timer redraws no row', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('1:25');
 });
 
+test('the number pad leads from weight to reps, and closes after reps', async () => {
+  await openPlannedWorkout(await onboardedApp());
+  expect(benchField(1, 'weight')).toHaveProp('enterKeyHint', 'next');
+  expect(benchField(1, 'reps')).toHaveProp('enterKeyHint', 'done');
+});
+
 test('a half-typed decimal stays as it was typed', async () => {
   await openPlannedWorkout(await onboardedApp());
   await typeIntoBench(1, 'weight', '82,');

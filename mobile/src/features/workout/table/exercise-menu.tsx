@@ -10,6 +10,8 @@ import {
   supersetWithNext,
 } from '../../../domain/workouts/arrangement';
 import type { DraftExercise } from '../../../domain/workouts/draft';
+import { addWarmUp } from '../../../domain/workouts/exercise-edits';
+import { replaceExercise } from '../../../domain/workouts/replacement';
 import type { MenuItem } from '../../../ports/dialogs';
 import { formatCount } from '../../../ui/format-number';
 import { IconButton } from '../../../ui/icon-button';
@@ -19,8 +21,9 @@ import { useServices } from '../../shell/services-context';
 import { useAction } from '../../shell/use-action';
 import type { Editor } from './editor';
 
-interface ExerciseMenuProps {
+export interface ExerciseMenuProps {
   exercise: DraftExercise;
+  /** Its entry in the library, once that has been read. */
   entry: Exercise | undefined;
   index: number;
   isLast: boolean;
@@ -37,17 +40,17 @@ export function ExerciseMenu({
   onAddNotes,
 }: ExerciseMenuProps): ReactNode {
   const { id, name, sets, superset } = exercise;
-  const { dialogs } = useServices();
+  const { dialogs, newId } = useServices();
   const [sheet, setSheet] = useState<'howTo' | 'replace' | null>(null);
   const close = (): void => setSheet(null);
 
   const replace = useAction(
     'Couldn’t replace the exercise',
-    async (services, picked: Exercise[]) => {
-      const kinds = sets.map(({ kind }) => ({ kind }));
-      const outlines = picked.map((choice) => ({ exerciseId: choice.id, superset, sets: kinds }));
-      const [replacement] = await draftExercises(services, outlines);
-      if (replacement) editor.changeExercise(id, () => replacement);
+    async (services, [picked]: [Exercise, ...Exercise[]]) => {
+      const [drafted] = await draftExercises(services, [{ exerciseId: picked.id }]);
+      if (!drafted) return;
+      const replacement = replaceExercise(exercise, drafted);
+      editor.changeExercise(id, () => replacement);
     },
   );
 
@@ -55,11 +58,11 @@ export function ExerciseMenu({
     return { label, onPress: () => editor.changeExercises(change) };
   }
 
-  function losingSets(label: string, proceed: () => void): MenuItem {
+  function askingIfTicked(label: string, fateOfSets: string, proceed: () => void): MenuItem {
     const doneCount = sets.filter((set) => set.isDone).length;
     const question = {
       title: `${label} ${name}?`,
-      message: `Its ${formatCount(doneCount, 'ticked set')} will be lost.`,
+      message: `Its ${formatCount(doneCount, 'ticked set')} ${fateOfSets}.`,
       confirmLabel: label,
       isDestructive: true,
     };
@@ -73,15 +76,17 @@ export function ExerciseMenu({
 
   function showMenu(): void {
     const remove = (): void => editor.changeExercises((all) => removeExercise(all, id));
+    const warmUp = (): void => editor.changeExercise(id, (current) => addWarmUp(current, newId()));
     const items = compact<MenuItem | false | undefined>([
       { label: 'How to', onPress: () => setSheet('howTo') },
       onAddNotes && { label: 'Add notes', onPress: onAddNotes },
+      { label: 'Add warm-up set', onPress: warmUp },
       !isLast && arranging('Superset with next', (all) => supersetWithNext(all, index)),
       superset !== null && arranging('Leave superset', (all) => leaveSuperset(all, id)),
       index > 0 && arranging('Move up', (all) => moveExercise(all, id, index - 1)),
       !isLast && arranging('Move down', (all) => moveExercise(all, id, index + 1)),
-      losingSets('Replace', () => setSheet('replace')),
-      { ...losingSets('Remove', remove), isDestructive: true },
+      askingIfTicked('Replace', 'will count for the new exercise', () => setSheet('replace')),
+      { ...askingIfTicked('Remove', 'will be lost', remove), isDestructive: true },
     ]);
     dialogs.showMenu({ title: name, items });
   }

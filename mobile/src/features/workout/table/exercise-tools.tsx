@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { DraftExercise } from '../../../domain/workouts/draft';
 import { copyLastTime } from '../../../domain/workouts/exercise-edits';
-import { PLATE_LOADED_EQUIPMENT } from '../../../domain/workouts/plates';
+import { USUAL_BARS } from '../../../domain/workouts/plates';
 import type { SetLine } from '../../../domain/workouts/set-lines';
 import type { LoggedSet } from '../../../domain/workouts/workout';
 import { Chip } from '../../../ui/chip';
@@ -10,7 +10,7 @@ import { Row } from '../../../ui/layout';
 import { useServices } from '../../shell/services-context';
 import type { Editor } from './editor';
 import { PlatesSheet } from './plates-sheet';
-import { formatRestTime, RestTimeSheet } from './rest-time-sheet';
+import { RestTimeChip } from './rest-time-chip';
 
 interface ExerciseToolsProps {
   exercise: DraftExercise;
@@ -32,28 +32,26 @@ export function ExerciseTools({
   editor,
 }: ExerciseToolsProps): ReactNode {
   const { newId } = useServices();
-  const [sheet, setSheet] = useState<'rest' | 'plates' | null>(null);
+  const [showsPlates, setShowsPlates] = useState(false);
   if (!editor.startRest) return null;
 
-  const close = (): void => setSheet(null);
+  const usualBar = USUAL_BARS[exercise.equipment];
   const copyLast = (): void =>
     editor.changeExercise(exercise.id, (current) => copyLastTime(current, lastSets, newId));
-  const setRest = (restSeconds: number): void =>
-    editor.changeExercise(exercise.id, (current) => ({ ...current, restSeconds }));
   return (
     <>
       <Row wrap style={{ rowGap: 0 }}>
-        <Chip
-          label={`Rest ${formatRestTime(exercise.restSeconds)}`}
-          onPress={() => setSheet('rest')}
-        />
+        <RestTimeChip exercise={exercise} editor={editor} />
         {lastSets.length > 0 && <Chip label="Copy last" onPress={copyLast} />}
-        {PLATE_LOADED_EQUIPMENT.includes(exercise.equipment) && (
-          <Chip label="Plates" onPress={() => setSheet('plates')} />
-        )}
+        {usualBar && <Chip label="Plates" onPress={() => setShowsPlates(true)} />}
       </Row>
-      {sheet === 'rest' && <RestTimeSheet exercise={exercise} onChange={setRest} onClose={close} />}
-      {sheet === 'plates' && <PlatesSheet weightKg={nextWeightKg(lines)} onClose={close} />}
+      {usualBar && showsPlates && (
+        <PlatesSheet
+          weightKg={nextWeightKg(lines)}
+          usualBar={usualBar}
+          onClose={() => setShowsPlates(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { fromKg, type WeightUnit } from '../../../domain/units';
-import { BARS, loadBar } from '../../../domain/workouts/plates';
+import { BARS, loadBar, type BarWeight } from '../../../domain/workouts/plates';
 import { parseField, weightField } from '../../../domain/workouts/set-fields';
 import { Card } from '../../../ui/card';
 import { formatForTyping, formatNumber } from '../../../ui/format-number';
@@ -41,15 +41,15 @@ function LoadedBar({
   );
 }
 
-export function PlatesSheet({
-  weightKg,
-  onClose,
-}: {
+interface PlatesSheetProps {
   weightKg: number | null;
+  usualBar: BarWeight;
   onClose(): void;
-}): ReactNode {
+}
+
+export function PlatesSheet({ weightKg, usualBar, onClose }: PlatesSheetProps): ReactNode {
   const { unit } = useSettings();
-  const [bar, setBar] = useState<number>(BARS[unit][0]);
+  const [bar, setBar] = useState(usualBar[unit]);
   const [text, setText] = useState(
     formatForTyping(weightKg === null ? bar : fromKg(weightKg, unit)),
   );
@@ -70,6 +70,7 @@ export function PlatesSheet({
           error={targetKg === null && text !== '' ? field.rule : undefined}
           onChangeText={setText}
           inputMode="decimal"
+          enterKeyHint="done"
           selectTextOnFocus
         />
         <Column gap="tiny">

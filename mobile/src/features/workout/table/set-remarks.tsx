@@ -11,25 +11,15 @@ import { useSettings } from '../../shell/use-settings';
 
 interface SetRemarksProps {
   previousText: string | null;
-  brokenRules: string[];
   records: Improvement[];
 }
 
 /** What stands under a set's row. Of several records it names the first; the summary has them all. */
-export function SetRemarks({
-  previousText,
-  brokenRules,
-  records: [record],
-}: SetRemarksProps): ReactNode {
+export function SetRemarks({ previousText, records: [record] }: SetRemarksProps): ReactNode {
   const { unit } = useSettings();
-  if (previousText === null && brokenRules.length === 0 && !record) return null;
+  if (previousText === null && !record) return null;
   return (
     <Column gap="tiny" style={styles.remarks}>
-      {brokenRules.map((rule) => (
-        <Text key={rule} role="alert" variant="caption" color="negative">
-          {rule}
-        </Text>
-      ))}
       {previousText !== null && (
         <Text variant="caption" color="textMuted">
           Last time: {previousText}

@@ -3,8 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Equipment, LoggingKind } from '../../../domain/exercises/exercise';
-import type { DraftSet } from '../../../domain/workouts/draft';
-import { tickSet, typeIntoSet } from '../../../domain/workouts/set-edits';
+import { tickSet } from '../../../domain/workouts/set-edits';
 import { fieldsFor } from '../../../domain/workouts/set-fields';
 import type { SetLine } from '../../../domain/workouts/set-lines';
 import { formatSet } from '../../../ui/format-set';
@@ -14,9 +13,10 @@ import { SPACE } from '../../../ui/tokens';
 import { useColors } from '../../../ui/use-colors';
 import { useServices } from '../../shell/services-context';
 import { useSettings } from '../../shell/use-settings';
+import { BrokenRules } from './broken-rules';
 import { columns, useHasPreviousColumn } from './columns';
 import type { Editor } from './editor';
-import { SetInput } from './set-input';
+import { SetInputs } from './set-inputs';
 import { SetKindButton } from './set-kind-button';
 import { SetRemarks } from './set-remarks';
 import { Tick } from './tick';
@@ -37,15 +37,12 @@ function PlainSetRow(props: SetRowProps): ReactNode {
   const colors = useColors();
   const hasPreviousColumn = useHasPreviousColumn();
   const fields = fieldsFor(props, unit);
+  const row = { name, draftExerciseId, editor, set };
   const previousText = previous && formatSet(previous, logging, unit);
-
-  function change(edit: (set: DraftSet) => DraftSet): void {
-    editor.changeSet(draftExerciseId, set.id, edit);
-  }
 
   function toggleDone(): void {
     const toggled = set.isDone ? { ...set, isDone: false } : tickSet(set, fields, ghost);
-    change(() => toggled);
+    editor.changeSet(draftExerciseId, set.id, () => toggled);
     if (!toggled.isDone) return;
     Keyboard.dismiss();
     haptics.tap();
@@ -55,13 +52,7 @@ function PlainSetRow(props: SetRowProps): ReactNode {
   return (
     <View style={[styles.row, set.isDone && { backgroundColor: colors.positiveTint }]}>
       <Row gap="none">
-        <SetKindButton
-          name={name}
-          draftExerciseId={draftExerciseId}
-          editor={editor}
-          set={set}
-          mark={mark}
-        />
+        <SetKindButton {...row} mark={mark} />
         {hasPreviousColumn && (
           <Text
             aria-label={`Last time: ${previousText ?? 'none'}`}
@@ -72,23 +63,11 @@ function PlainSetRow(props: SetRowProps): ReactNode {
             {previousText ?? '–'}
           </Text>
         )}
-        {fields.map((field) => (
-          <SetInput
-            key={field.key}
-            label={`${name} ${field.name}`}
-            field={field}
-            set={set}
-            ghost={ghost}
-            onType={(text) => change((current) => typeIntoSet(current, field, text))}
-          />
-        ))}
+        <SetInputs {...row} fields={fields} ghost={ghost} />
         <Tick label={`${name} done`} isDone={set.isDone} onPress={toggleDone} />
       </Row>
-      <SetRemarks
-        previousText={hasPreviousColumn ? null : previousText}
-        brokenRules={fields.filter(({ key }) => key in set.invalidTexts).map(({ rule }) => rule)}
-        records={records}
-      />
+      <BrokenRules set={set} fields={fields} />
+      <SetRemarks previousText={hasPreviousColumn ? null : previousText} records={records} />
     </View>
   );
 }

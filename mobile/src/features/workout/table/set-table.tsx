@@ -1,40 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import type { DraftExercise } from '../../../domain/workouts/draft';
 import { fieldsFor } from '../../../domain/workouts/set-fields';
 import type { SetLine } from '../../../domain/workouts/set-lines';
 import { Row } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
-import { SPACE } from '../../../ui/tokens';
 import { useSettings } from '../../shell/use-settings';
-import { columnOf, columns, MAX_TABLE_FONT_SCALE, useHasPreviousColumn } from './columns';
+import { columns, useHasPreviousColumn } from './columns';
 import type { Editor } from './editor';
+import { FieldHeadings, Heading } from './headings';
 import { SetRow } from './set-row';
-
-export function Heading({
-  text,
-  column,
-  align,
-}: {
-  text: string;
-  column: ViewStyle;
-  align?: 'center';
-}): ReactNode {
-  return (
-    <View style={column}>
-      <Text
-        variant="axis"
-        color="textMuted"
-        align={align}
-        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-        style={styles.heading}
-      >
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 interface SetTableProps {
   exercise: DraftExercise;
@@ -50,9 +25,7 @@ export function SetTable({ exercise, lines, editor }: SetTableProps): ReactNode 
       <Row aria-hidden gap="none">
         <Heading text="Set" column={columns.button} />
         {hasPreviousColumn && <Heading text="Previous" column={columns.previous} />}
-        {fields.map((field) => (
-          <Heading key={field.key} text={field.heading} column={columnOf(field)} align="center" />
-        ))}
+        <FieldHeadings fields={fields} />
         <View style={columns.button} />
       </Row>
       {lines.map((line) => (
@@ -69,7 +42,3 @@ export function SetTable({ exercise, lines, editor }: SetTableProps): ReactNode 
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { fontWeight: '600', textTransform: 'uppercase', paddingVertical: SPACE.tiny },
-});

@@ -39,8 +39,9 @@ export async function updateActiveWorkout(
   workout: ActiveWorkout,
 ): Promise<void> {
   const details = detailsOf(workout);
-  if (details !== detailsOf(saved))
-    {await log.updateTable('activeWorkout').set({ details }).execute();}
+  if (details !== detailsOf(saved)) {
+    await log.updateTable('activeWorkout').set({ details }).execute();
+  }
 
   for (const [position, exercise] of workout.exercises.entries()) {
     if (exercise === saved.exercises[position]) continue;

@@ -33,10 +33,14 @@ export async function readExerciseFacts(
     const { id, exerciseId } = slot;
     const occurrence = slots.filter((other) => other.exerciseId === exerciseId).indexOf(slot);
     const candidates = lastTimes.filter((lastTime) => lastTime.exerciseId === exerciseId);
-    const lastSets = (candidates[occurrence] ?? candidates[0])?.sets ?? [];
+    const last = candidates[occurrence] ?? candidates[0];
     facts[id] = {
       entry: library.get(exerciseId),
-      past: { lastSets, bests: bests[exerciseId] ?? NO_BESTS },
+      past: {
+        lastSets: last?.sets ?? [],
+        lastNotes: last?.notes ?? '',
+        bests: bests[exerciseId] ?? NO_BESTS,
+      },
     };
   }
   return facts;

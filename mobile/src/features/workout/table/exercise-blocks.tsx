@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { draftExercises } from '../../../actions/workouts/draft-exercises';
 import type { Exercise } from '../../../domain/exercises/exercise';
@@ -6,16 +6,15 @@ import { supersetLetter } from '../../../domain/workouts/arrangement';
 import type { DraftExercise } from '../../../domain/workouts/draft';
 import { NO_PAST } from '../../../domain/workouts/set-lines';
 import { readExerciseFacts } from '../../../storage/log/workouts/exercise-facts';
-import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
-import { ExercisePicker } from '../../exercises/exercise-picker';
 import { Loaded } from '../../shell/loaded';
 import { useAction } from '../../shell/use-action';
 import { useStored } from '../../shell/use-stored';
+import { AddExerciseButton } from './add-exercise-button';
 import type { Editor } from './editor';
 import { ExerciseBlock } from './exercise-block';
 
-interface ExerciseListProps {
+interface ExerciseBlocksProps {
   exercises: DraftExercise[];
   startedAtMs: number;
   bodyWeightKg: number | null;
@@ -23,13 +22,12 @@ interface ExerciseListProps {
 }
 
 /** A workout's exercises with their set tables, for logging it and for correcting it. */
-export function ExerciseList({
+export function ExerciseBlocks({
   exercises,
   startedAtMs,
   bodyWeightKg,
   editor,
-}: ExerciseListProps): ReactNode {
-  const [isPicking, setIsPicking] = useState(false);
+}: ExerciseBlocksProps): ReactNode {
   const slots = exercises.map(({ id, exerciseId }) => ({ id, exerciseId }));
   const query = useStored({
     key: ['exercise-facts', slots, startedAtMs],
@@ -42,14 +40,6 @@ export function ExerciseList({
     editor.changeExercises((current) => [...current, ...added]);
   });
 
-  const addButton = (
-    <Button
-      label="Add exercise"
-      icon="add"
-      variant={exercises.length > 0 ? 'secondary' : 'primary'}
-      onPress={() => setIsPicking(true)}
-    />
-  );
   return (
     <>
       <Loaded query={query}>
@@ -70,23 +60,15 @@ export function ExerciseList({
         }
       </Loaded>
       {exercises.length > 0 ? (
-        addButton
+        <AddExerciseButton onPick={add.run} />
       ) : (
         <EmptyState
           icon="barbell-outline"
           title="Ready when you are"
           message="Add an exercise to log your first set."
         >
-          {addButton}
+          <AddExerciseButton isFirst onPick={add.run} />
         </EmptyState>
-      )}
-      {isPicking && (
-        <ExercisePicker
-          title="Add exercise"
-          canPickSeveral
-          onPick={add.run}
-          onClose={() => setIsPicking(false)}
-        />
       )}
     </>
   );

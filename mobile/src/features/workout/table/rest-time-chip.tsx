@@ -1,36 +1,32 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import type { DraftExercise } from '../../../domain/workouts/draft';
 import { REST_LIMITS_SECONDS, REST_STEP_SECONDS } from '../../../domain/workouts/rest';
-import type { NamedExercise } from '../../../domain/workouts/workout';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
-import { formatStopwatch } from '../../../ui/format-time';
+import { Chip } from '../../../ui/chip';
+import { formatRestTime } from '../../../ui/format-set';
 import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Sheet } from '../../../ui/sheet';
 import { Stepper } from '../../../ui/stepper';
 import { Text } from '../../../ui/text';
+import type { Editor } from './editor';
 
 const USUAL_RESTS_SECONDS = [0, 60, 90, 120, 180];
 
 interface RestTimeSheetProps {
-  exercise: NamedExercise;
+  exercise: DraftExercise;
   onChange(restSeconds: number): void;
   onClose(): void;
 }
 
-export function formatRestTime(restSeconds: number): string {
-  return restSeconds === 0 ? 'off' : formatStopwatch(restSeconds);
-}
-
-export function RestTimeSheet({ exercise, onChange, onClose }: RestTimeSheetProps): ReactNode {
+function RestTimeSheet({ exercise, onChange, onClose }: RestTimeSheetProps): ReactNode {
   return (
     <Sheet title="Rest time" onClose={onClose}>
       <Screen>
         <Card>
-          <Text color="textMuted">
-            After each set of {exercise.name}. It is remembered for next time.
-          </Text>
+          <Text color="textMuted">After each set of {exercise.name}</Text>
           <Stepper
             label="rest time"
             value={exercise.restSeconds}
@@ -49,5 +45,27 @@ export function RestTimeSheet({ exercise, onChange, onClose }: RestTimeSheetProp
         <Button label="Done" onPress={onClose} />
       </Screen>
     </Sheet>
+  );
+}
+
+interface RestTimeChipProps {
+  exercise: DraftExercise;
+  editor: Editor;
+}
+
+export function RestTimeChip({ exercise, editor }: RestTimeChipProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const setRest = (restSeconds: number): void =>
+    editor.changeExercise(exercise.id, (current) => ({ ...current, restSeconds }));
+  return (
+    <>
+      <Chip
+        label={`Rest ${formatRestTime(exercise.restSeconds)}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <RestTimeSheet exercise={exercise} onChange={setRest} onClose={() => setIsOpen(false)} />
+      )}
+    </>
   );
 }

@@ -1,21 +1,33 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { DraftSet } from '../../../domain/workouts/draft';
+import { typeIntoSet } from '../../../domain/workouts/set-edits';
 import { parseField, type SetField } from '../../../domain/workouts/set-fields';
 import type { SetValues } from '../../../domain/workouts/workout';
 import { formatForTyping } from '../../../ui/format-number';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, TYPE } from '../../../ui/tokens';
 import { useColors } from '../../../ui/use-colors';
 import { columnOf, MAX_TABLE_FONT_SCALE } from './columns';
+import type { Editor } from './editor';
 
 const MAX_LENGTH = 8;
+
+// An iPhone's number pad has no return key. Given a hint, React Native puts one above it.
+const NEXT_KEY: TextInputProps = {
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+const DONE_KEY: TextInputProps = { enterKeyHint: 'done' };
 
 interface SetInputProps {
   label: string;
   field: SetField;
   set: DraftSet;
   ghost: SetValues;
+  returnKey: TextInputProps;
   onType(text: string): void;
 }
 
@@ -24,7 +36,7 @@ function textOf(field: SetField, values: SetValues): string {
   return value === null ? '' : formatForTyping(value / field.scale);
 }
 
-export function SetInput({ label, field, set, ghost, onType }: SetInputProps): ReactNode {
+function SetInput({ label, field, set, ghost, returnKey, onType }: SetInputProps): ReactNode {
   const colors = useColors();
   const [typed, setTyped] = useState('');
   const invalidText = set.invalidTexts[field.key];
@@ -47,6 +59,7 @@ export function SetInput({ label, field, set, ghost, onType }: SetInputProps): R
         maxLength={MAX_LENGTH}
         maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
         selectTextOnFocus
+        {...returnKey}
         onChangeText={(newText) => {
           setTyped(newText);
           onType(newText);
@@ -55,6 +68,42 @@ export function SetInput({ label, field, set, ghost, onType }: SetInputProps): R
       />
     </View>
   );
+}
+
+interface SetInputsProps {
+  name: string;
+  draftExerciseId: string;
+  editor: Editor;
+  set: DraftSet;
+  fields: SetField[];
+  ghost: SetValues;
+}
+
+/** The return key leads from a set's first field to its second. RPE is seldom typed, so not to that. */
+export function SetInputs({
+  name,
+  draftExerciseId,
+  editor,
+  set,
+  fields,
+  ghost,
+}: SetInputsProps): ReactNode {
+  return fields.map((field, index) => {
+    const next = fields[index + 1];
+    return (
+      <SetInput
+        key={field.key}
+        label={`${name} ${field.name}`}
+        field={field}
+        set={set}
+        ghost={ghost}
+        returnKey={next && next.key !== 'rpe' ? NEXT_KEY : DONE_KEY}
+        onType={(text) =>
+          editor.changeSet(draftExerciseId, set.id, (current) => typeIntoSet(current, field, text))
+        }
+      />
+    );
+  });
 }
 
 const styles = StyleSheet.create({
