@@ -6,8 +6,7 @@ import { ROW_KIND_KEYWORDS, toKeyword, type RowKind } from './keywords';
 import type { Column, Layout } from './layout';
 import { decimalMarksIn, parseNumber, type DecimalMark } from './numbers';
 import type { Row } from './parse-rows';
-import { quote, RowProblem } from './row-problem';
-import { parseDuration } from './times';
+import { parseDuration, withHours } from './times';
 
 const COLUMNS_WITH_DECIMALS: Column[] = ['weight', 'distance', 'seconds', 'rpe'];
 const AMOUNT_THEN_UNIT = /^(.*\d)\s?(kgs?|lbs?)$/i;
@@ -22,15 +21,14 @@ export interface CellReader {
   weight(row: Row): { amount: number; unit: string };
   duration(row: Row, column: Column): number | null;
   wallTime(row: Row, column: Column): WallTime;
-  kind(row: Row): RowKind;
+  /** Undefined for a label that is not known. */
+  kind(row: Row): RowKind | undefined;
   exerciseName(row: Row): string;
 }
 
-function parseKind(text: string): RowKind {
+function parseKind(text: string): RowKind | undefined {
   const isNumbered = SET_NUMBER.test(text.normalize('NFKC'));
-  const kind = isNumbered ? 'working' : ROW_KIND_KEYWORDS.get(toKeyword(text));
-  if (!kind) throw new RowProblem(`${quote(text)} is not a known kind of set.`);
-  return kind;
+  return isNumbered ? 'working' : ROW_KIND_KEYWORDS.get(toKeyword(text));
 }
 
 function tidyName(text: string): string {
@@ -46,6 +44,11 @@ export function createCellReader({ layout, delimiter }: Table, rows: Row[]): Cel
     return place === undefined ? '' : (row.cells[place]?.trim() ?? '');
   }
 
+  function weightText(row: Row): string {
+    const other = text(row, 'otherWeight');
+    return text(row, 'weight') || (other && `${other} ${layout.otherWeightUnit}`);
+  }
+
   const textsIn = (column: Column): string[] => uniq(rows.map((row) => text(row, column)));
   const findDateOrder = once(() => dateOrderOf(textsIn('start')));
   const findDecimalMark = once((): DecimalMark | null => {
@@ -58,7 +61,10 @@ export function createCellReader({ layout, delimiter }: Table, rows: Row[]): Cel
 
   // A log repeats the same few hundred values, so each is worked out once.
   const numberOf = memoize((cell: string) => (cell ? parseNumber(cell, findDecimalMark) : null));
-  const durationOf = memoize((cell: string) => (cell ? parseDuration(cell) : null));
+  const durationOf = memoize((cell: string) => {
+    if (!cell) return null;
+    return parseDuration(layout.source === 'FitNotes 2' ? withHours(cell) : cell);
+  });
   const weightOf = memoize((cell: string) => {
     const [, amount = cell, unit] = AMOUNT_THEN_UNIT.exec(cell) ?? [];
     return { amount: numberOf(amount) ?? 0, unit };
@@ -70,7 +76,7 @@ export function createCellReader({ layout, delimiter }: Table, rows: Row[]): Cel
     text,
     number: (row, column) => numberOf(text(row, column)),
     weight(row) {
-      const { amount, unit = text(row, 'weightUnit') } = weightOf(text(row, 'weight'));
+      const { amount, unit = text(row, 'weightUnit') } = weightOf(weightText(row));
       return { amount, unit };
     },
     duration: (row, column) => durationOf(text(row, column)),

@@ -1,6 +1,7 @@
 import { fromDayNumber, toDayNumber, type LocalDate } from '../calendar';
 import { MINUTES_PER_DAY, MS_PER_DAY, SECONDS_PER_MINUTE } from '../durations';
 import { UserError } from '../user-error';
+import { MONTH_COUNT, monthNamed } from './month-names';
 import { quote, RowProblem } from './row-problem';
 import { parseClock } from './times';
 
@@ -16,28 +17,15 @@ export interface WallTime {
 export type DateOrder = 'dayFirst' | 'monthFirst';
 type DateParts = [year: number, month: number, day: number];
 
-/** How each month's name starts in English, French, German, Spanish, Italian, Portuguese and Dutch. */
-const MONTH_NAMES = [
-  /^(j[aä]n|ene|gen)/,
-  /^f[eé][bv]/,
-  /^(ma?[aä]r|mr[tz])/,
-  /^a[pvb]r/,
-  /^(ma[yig]|mei)/,
-  /^(jui?n|giu)/,
-  /^(jui?l|lug)/,
-  /^(aug|ao[uû]|ago)/,
-  /^se[pt]/,
-  /^o[ckut]t/,
-  /^nov/,
-  /^d[eéi][cz]/,
-];
-
-const DATE_THEN_CLOCK = /^(.+?)(?:(?:t|,? |,)(\d{1,2}:\d\d.*))?$/;
-const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
+const DATE_THEN_CLOCK = /^(.+?)(?:(?:t|,? |,| at )(\d{1,2}:\d\d.*))?$/;
+const YEAR_FIRST = /^(\d{4})[-/.年년] ?(\d{1,2})[-/.月월] ?(\d{1,2})[.日일]?$/;
+/** Chinese, Japanese and Korean name a month by its number. */
+const DAY_THEN_MONTH_NUMBER = /^(\d{1,2}) (\d{1,2})[月월] (\d{4})$/;
 const YEAR_LAST = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d\d)$/;
 const DAY_THEN_MONTH_NAME = /^(\d{1,2})[-. ]+(?:de )?(\D+)(\d{4}|\d\d)$/;
 const MONTH_NAME_THEN_DAY = /^(\D+) (\d{1,2}),? (\d{4})$/;
-const SPREADSHEET_SERIAL = /^(\d{5})(?:[.,](\d+))?$/;
+/** Days since the spreadsheets' day zero. 30000 fell in 1982. */
+const SPREADSHEET_SERIAL = /^([3-9]\d{4})(?:[.,](\d+))?$/;
 const SPREADSHEET_DAY_ZERO = toDayNumber('1899-12-30');
 const FIRST_YEAR = 1971;
 
@@ -49,14 +37,15 @@ function splitDateAndClock(cell: string): [string, string | undefined] {
 /** Null unless a number over 12 shows which of the two is the day. */
 export function dateOrderOf(cells: string[]): DateOrder | null {
   const dates = cells.map((cell) => YEAR_LAST.exec(splitDateAndClock(cell)[0]) ?? []);
-  const isDayFirst = dates.some(([, first]) => Number(first) > MONTH_NAMES.length);
-  const isMonthFirst = dates.some(([, , , second]) => Number(second) > MONTH_NAMES.length);
+  const isDayFirst = dates.some(([, first]) => Number(first) > MONTH_COUNT);
+  const isMonthFirst = dates.some(([, , , second]) => Number(second) > MONTH_COUNT);
   if (isDayFirst === isMonthFirst) return null;
   return isDayFirst ? 'dayFirst' : 'monthFirst';
 }
 
 function readYearFirst(text: string): DateParts | null {
-  const [, year, month, day] = YEAR_FIRST.exec(text) ?? [];
+  const [, year, month, day] =
+    YEAR_FIRST.exec(text.replace(DAY_THEN_MONTH_NUMBER, '$3-$2-$1')) ?? [];
   return year ? [Number(year), Number(month), Number(day)] : null;
 }
 
@@ -64,7 +53,15 @@ function readMonthName(text: string): DateParts | null {
   const dayFirst = text.replace(MONTH_NAME_THEN_DAY, '$2 $1 $3');
   const [, day, name, year] = DAY_THEN_MONTH_NAME.exec(dayFirst) ?? [];
   if (!name) return null;
-  return [Number(year), MONTH_NAMES.findIndex((start) => start.test(name)) + 1, Number(day)];
+
+  const month = monthNamed(name);
+  // Leaving out only these rows would import the few months that happen to look like English.
+  if (month === null) {
+    throw new UserError(
+      `The month in ${quote(text)} is not one that can be read. Set the other app to English, and export again.`,
+    );
+  }
+  return [Number(year), month, Number(day)];
 }
 
 function readYearLast(text: string, findOrder: () => DateOrder | null): DateParts | null {

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
+import { BACKUP_FORMAT } from '../backup/backup-schema';
 import { UserError } from '../user-error';
 import { layoutByHeadings, type Column, type Layout } from './layout';
 import { layoutOfTranslatedStrong } from './translated-strong';
@@ -44,13 +45,18 @@ function layoutOf(headings: string[], firstRow: string[]): Layout {
   return isInKnownLanguage ? layout : (layoutOfTranslatedStrong(headings, firstRow) ?? layout);
 }
 
+function whyItIsNoExport(opening: string): string {
+  if (opening.trim() === '') return 'The file is empty. Export it again.';
+  return opening.includes(BACKUP_FORMAT)
+    ? 'This is a Baseline backup. Open it with Restore a backup, in Settings.'
+    : 'This is not a workout export from Strong, Hevy or FitNotes. Choose the CSV file that one of them saves.';
+}
+
 /** Finds the row of headings, which a spreadsheet may have moved under a title. */
 export function findTable(fileText: string): Table {
   const text = fileText.replace(/\r\n?/g, '\n');
   const lines = text.slice(0, CHARACTERS_TO_SEARCH).split('\n', LINES_TO_SEARCH);
-  let problem = /\S/.test(text)
-    ? 'This is not a workout export from Strong, Hevy or FitNotes. Choose the CSV file that one of them saves.'
-    : 'The file is empty. Export it again.';
+  let problem = whyItIsNoExport(lines.join('\n'));
 
   for (const [index, line] of lines.entries()) {
     const nextRow = lines.slice(index + 1).find((later) => /[^\s,;]/.test(later)) ?? '';

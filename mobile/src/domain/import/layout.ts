@@ -24,40 +24,54 @@ const HEADINGS = {
   rpe: 'rpe',
 };
 
-export type Column = keyof typeof HEADINGS;
+/** FitNotes 2 has a weight column for each unit, and may fill either. */
+export type Column = keyof typeof HEADINGS | 'otherWeight';
 
 const COLUMNS_BY_HEADING = byKeyword(Object.entries(HEADINGS) as [Column, string][]);
-const HEADING_WITH_UNIT = /^(weight|poids|distance)(?!unit)(.+)$/;
+/** The oldest Strong files have the unit alone as the heading. */
+const WORD_BEFORE_UNIT = /^(weight|poids|distance)/;
+
+type Source = 'Strong' | 'Hevy' | 'FitNotes' | 'FitNotes 2';
 
 export interface Layout {
   /** The app that wrote the file. */
-  source: string;
+  source: Source;
   /** Where each column stands in a row. */
   places: Partial<Record<Column, number>>;
   /** The units that the headings name. */
   weightUnit?: WeightUnit;
+  otherWeightUnit?: WeightUnit;
   metresPerDistance?: number;
 }
 
-function sourceOf(keywords: string[]): string {
+function sourceOf(keywords: string[]): Source {
   if (keywords.includes('exercisetitle')) return 'Hevy';
-  return keywords.includes('exercise') ? 'FitNotes' : 'Strong';
+  if (!keywords.includes('exercise')) return 'Strong';
+  return keywords.includes('kind') ? 'FitNotes 2' : 'FitNotes';
 }
 
-/** Of two columns with one meaning, such as a weight in each unit, the first is read. */
+/** Of two columns with one meaning, the first is read. */
 export function layoutByHeadings(headings: string[]): Layout {
   const keywords = headings.map(toKeyword);
-  const layout: Layout = { source: sourceOf(keywords), places: {} };
+  const places: Layout['places'] = {};
+  const layout: Layout = { source: sourceOf(keywords), places };
   keywords.forEach((keyword, place) => {
-    const [, heading = keyword, unit = ''] = HEADING_WITH_UNIT.exec(keyword) ?? [];
+    const unit = keyword.replace(WORD_BEFORE_UNIT, '');
     const weightUnit = WEIGHT_UNIT_KEYWORDS.get(unit);
     const metres = METRES_BY_KEYWORD.get(unit);
-    const column = COLUMNS_BY_HEADING.get(weightUnit || metres ? heading : keyword);
-    if (!column || column in layout.places) return;
-
-    layout.places[column] = place;
-    layout.weightUnit ??= weightUnit;
-    layout.metresPerDistance ??= metres;
+    const column = COLUMNS_BY_HEADING.get(keyword);
+    if (column) {
+      places[column] ??= place;
+    } else if (metres && places.distance === undefined) {
+      places.distance = place;
+      layout.metresPerDistance = metres;
+    } else if (weightUnit && places.weight === undefined) {
+      places.weight = place;
+      layout.weightUnit = weightUnit;
+    } else if (weightUnit) {
+      places.otherWeight = place;
+      layout.otherWeightUnit = weightUnit;
+    }
   });
   return layout;
 }

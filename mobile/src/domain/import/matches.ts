@@ -6,6 +6,7 @@ import { plainName } from '../exercises/words';
 import type { Lift } from '../workouts/lifting';
 import type { LoggedSet } from '../workouts/workout';
 import type { FileWorkout } from './file-workout';
+import { isUnsureName } from './unsure-names';
 
 /** By the name in the file. Null stands for a custom exercise that the import will create. */
 export type Matches = Map<string, Exercise | null>;
@@ -22,6 +23,7 @@ export function setsByName(workouts: FileWorkout[]): Map<string, LoggedSet[]> {
 
 /** "Row Machine" has the words of a lift. If its sets have distances, it is the other kind. */
 function matchInCatalogue(name: string, sets: LoggedSet[]): Exercise | null {
+  if (isUnsureName(name)) return null;
   const exercise = matchName(name) ?? null;
   return exercise?.logging === 'weight_reps' && loggingOf(sets) === 'distance' ? null : exercise;
 }

@@ -4,6 +4,7 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../durati
 import { quote, RowProblem } from './row-problem';
 
 const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s?(?:([ap])\.?\s?m\.?)?$/;
+const TWO_PART_TIME = /^\d+:\d+$/;
 const HOURS_PER_HALF_DAY = 12;
 
 const AMOUNTS_WITH_UNITS = /^(\d+\s?[^\d\s.,]+\.?\s?)+$/;
@@ -31,9 +32,14 @@ export function parseClock(text: string): number {
   return (hour * MINUTES_PER_HOUR + Number(minutes)) * SECONDS_PER_MINUTE + Number(seconds);
 }
 
+/** For an app that leaves the hours off a short time. */
+export function withHours(text: string): string {
+  return TWO_PART_TIME.test(text) ? `0:${text}` : text;
+}
+
 /** "1h 5m" or "0:02:00", in seconds. */
 export function parseDuration(text: string): number {
-  if (/^\d+:\d+$/.test(text)) {
+  if (TWO_PART_TIME.test(text)) {
     throw new RowProblem(`${quote(text)} could be hours and minutes, or minutes and seconds.`);
   }
   if (text.includes(':')) return parseClock(text);

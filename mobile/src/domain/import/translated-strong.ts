@@ -34,11 +34,31 @@ const WITH_SEMICOLONS: Column[] = [
   'workoutNotes',
 ];
 
-/** Older versions of Strong wrote fewer columns. */
-const ORDERS = [
+const WITH_UNIT_COLUMNS: Column[] = [
+  'start',
+  'title',
+  'exercise',
+  'kind',
+  'weight',
+  'weightUnit',
+  'reps',
+  'rpe',
+  'distance',
+  'distanceUnit',
+  'seconds',
+  'notes',
+  'workoutNotes',
+  'duration',
+];
+
+/** Other versions of Strong wrote fewer columns, or put RPE last. */
+const ORDERS: Column[][] = [
   WITH_SEMICOLONS,
+  [...without(WITH_SEMICOLONS, 'rpe'), 'rpe'],
+  WITH_UNIT_COLUMNS,
   WITH_COMMAS,
   without(WITH_COMMAS, 'rpe'),
+  without(WITH_COMMAS, 'notes', 'workoutNotes'),
   without(WITH_COMMAS, 'duration'),
   without(WITH_COMMAS, 'duration', 'rpe'),
 ];
@@ -61,8 +81,11 @@ export function layoutOfTranslatedStrong(headings: string[], firstRow: string[])
   if (headings.some((heading) => /\d/.test(heading))) return null;
 
   const headingCount = headings.filter((heading) => heading.trim() !== '').length;
-  const fits = (column: Column, place: number): boolean =>
-    CELL_SHAPES[column]?.test(firstRow[place]?.trim() ?? '') ?? true;
+  const rpePlace = headings.map(toKeyword).indexOf('rpe');
+  function fits(column: Column, place: number): boolean {
+    if (place === rpePlace) return column === 'rpe';
+    return CELL_SHAPES[column]?.test(firstRow[place]?.trim() ?? '') ?? true;
+  }
   const order = ORDERS.find((columns) => columns.length === headingCount && columns.every(fits));
   if (!order) return null;
 
@@ -71,6 +94,6 @@ export function layoutOfTranslatedStrong(headings: string[], firstRow: string[])
     source: 'Strong',
     places: Object.fromEntries(order.map((column, place) => [column, place])),
     weightUnit: WEIGHT_UNIT_KEYWORDS.get(toKeyword(unit)),
-    metresPerDistance: order === WITH_SEMICOLONS ? 1 : undefined,
+    metresPerDistance: order.includes('workoutNumber') ? 1 : undefined,
   };
 }

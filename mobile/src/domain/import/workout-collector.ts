@@ -7,8 +7,12 @@ import type { CellReader } from './cell-reader';
 import { SECONDS_PER_DAY, type WallTime } from './dates';
 import type { FileExercise, FileWorkout } from './file-workout';
 import type { Row } from './parse-rows';
+import { readRowKind } from './read-row-kind';
 import { readSet } from './read-set';
 import { RowProblem } from './row-problem';
+
+/** A workout can be left running for months, but a longer one has a mistyped end. */
+const MAX_DURATION_SECONDS = 3650 * SECONDS_PER_DAY;
 
 export interface WorkoutCollector {
   /** Throws a `RowProblem` for a row that has to be left out. */
@@ -28,12 +32,16 @@ function durationSecondsOf(read: CellReader, row: Row, start: WallTime): number 
 function beginWorkout(read: CellReader, row: Row, latestDate: LocalDate): FileWorkout {
   const start = read.wallTime(row, 'start');
   if (start.date > latestDate) throw new RowProblem('Its date is in the future.');
+  const durationSeconds = Math.max(0, durationSecondsOf(read, row, start));
+  if (durationSeconds > MAX_DURATION_SECONDS) {
+    throw new RowProblem('Its workout lasts over ten years.');
+  }
   return {
     ...start,
     firstLine: row.line,
     title: read.text(row, 'title') || UNTITLED,
     notes: '',
-    durationSeconds: Math.max(0, durationSecondsOf(read, row, start)),
+    durationSeconds,
     exercises: [],
   };
 }
@@ -53,8 +61,11 @@ function exerciseIn(workout: FileWorkout, name: string, read: CellReader, row: R
 }
 
 /** Hevy repeats a note on every row, while FitNotes has one for each set. */
-function withNote(notes: string, note: string): string {
-  if (note === '' || `\n${notes}\n`.includes(`\n${note}\n`)) return notes;
+function withNote(notes: string, cell: string): string {
+  if (cell === '') return notes;
+  // Strong and Hevy write a line break as a backslash and an n.
+  const note = cell.replaceAll('\\n', '\n');
+  if (`\n${notes}\n`.includes(`\n${note}\n`)) return notes;
   return notes === '' ? note : `${notes}\n${note}`;
 }
 
@@ -86,7 +97,7 @@ export function createWorkoutCollector(read: CellReader, latestDate: LocalDate):
     const exercise = exerciseIn(workout, firstSpellingOf(name), read, row);
     exercise.notes = withNote(exercise.notes, read.text(row, 'notes'));
 
-    const kind = read.kind(row);
+    const kind = readRowKind(read, row);
     if (kind === 'rest') exercise.restSeconds = restSecondsOf(read, row);
     else if (kind !== 'note') exercise.sets.push(readSet(read, row, kind));
   }

@@ -82,27 +82,6 @@ test('a unit typed beside a weight holds for that weight', async () => {
   expect(sets).toMatchObject([{ weightKg: 100 }, { weightKg: kg(45.36) }]);
 });
 
-test.each([
-  ['strong', 'Datum,Training,Dauer,Übung,Satz,Gewicht,Wdh.,Strecke,Sekunden,Notiz,Notizen,RPE'],
-  [
-    'strong-semicolons',
-    'Nr.;Datum;Training;Dauer (Sek.);Übung;Satz;Gewicht (kg);Wdh.;RPE;Strecke;Sekunden;Notiz;Notizen',
-  ],
-])('%s in any other language is read by the order of its columns', async (name, headings) => {
-  expect(await importIntoNewApp(fixture(name).replace(/.*/, headings))).toEqual(
-    await importIntoNewApp(fixture(name)),
-  );
-});
-
-test('an older translated Strong file has no duration', async () => {
-  const { workouts, sets } = await importIntoNewApp(
-    `Fecha,Rutina,Ejercicio,Serie,Peso,Rep.,Distancia,Segundos,Notas,Notas de rutina,RPE
-2018-05-02 09:00:00,Pierna,Squat (Barbell),1,90,5,0,0,,,`,
-  );
-  expect(sets).toMatchObject([{ weightKg: 90, reps: 5 }]);
-  expect(workouts[0].endedAtMs).toBe(workouts[0].startedAtMs);
-});
-
 test('a summer clock time is the phone’s local time', async () => {
   const { workouts } = await importIntoNewApp(strongCsv([{ Date: '2026-07-01 00:30:00' }]));
   expect(workouts).toMatchObject([

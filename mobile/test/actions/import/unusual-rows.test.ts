@@ -34,6 +34,17 @@ test('sets with distances are not matched to a lift of the same name', async () 
   expect(matches.get('Row Machine')).toBeNull();
 });
 
+test.each(['Shoulder Press', 'bicep curls', 'Deadlift with Bands'])(
+  '%s is not matched, as it does not settle the equipment',
+  async (name) => {
+    const { matches } = await previewText(
+      await onboardedApp(),
+      strongCsv([{ 'Exercise Name': name }]),
+    );
+    expect(matches.get(name)).toBeNull();
+  },
+);
+
 test('two workouts that start in the same minute stay two', async () => {
   const { workouts } = await importIntoNewApp(strongCsv([{}, { 'Workout Name': 'Push' }]));
   expect(workouts.map(({ title }) => title)).toEqual(['Legs', 'Push']);

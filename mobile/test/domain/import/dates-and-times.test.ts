@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { parseWallTime } from '../../../src/domain/import/dates';
 import { parseDuration } from '../../../src/domain/import/times';
 
@@ -13,6 +15,8 @@ test.each([
   '2 mars 2026, 18:05',
   '2. März 2026, 18:05',
   '2 de mar. de 2026, 18:05',
+  '2 Mar 2026 at 18:05',
+  '2026年3月2日 18:05',
   '46083.7534722222',
 ])('%s is five past six on 2 March', (text) => {
   expect(parseWallTime(text, () => 'monthFirst')).toEqual({
@@ -20,6 +24,17 @@ test.each([
     secondOfDay: 18 * 3600 + 5 * 60,
   });
 });
+
+test.each('en fr de es it pt nl sv nb da pl tr ru uk zh ja ko'.split(' '))(
+  'every month is read in the language %s',
+  (language) => {
+    const format = new Intl.DateTimeFormat(language, { month: 'short', timeZone: 'UTC' });
+    const dates = range(1, 13).map((month) => `2026-${String(month).padStart(2, '0')}-05`);
+    const written = dates.map((date) => `5 ${format.format(new Date(date))} 2026, 08:00`);
+
+    expect(written.map((text) => parseWallTime(text, () => null).date)).toEqual(dates);
+  },
+);
 
 test.each([
   ['12:30 AM', 1800],
