@@ -1,27 +1,15 @@
+import type { Services } from '../../src/actions/services';
+import type { LoggedSet } from '../../src/domain/workouts/workout';
 import { readExercisesById } from '../../src/storage/log/library/exercises';
-import type { Log } from '../../src/storage/log/log';
-import { readWorkouts } from '../../src/storage/log/workouts/workouts';
-import type { LoggedSet, Workout } from '../../src/domain/workouts/workout';
-
-const PAGE_SIZE = 500;
+import { readAllWorkouts } from '../../src/storage/log/workouts/all-workouts';
 
 interface DescribedWorkout {
   startedAt: string;
   exercises: { name?: string; isCustom?: boolean; sets: Omit<LoggedSet, 'distanceM'>[] }[];
 }
 
-async function readOldestFirst(log: Log): Promise<Workout[]> {
-  const workouts: Workout[] = [];
-  let page: Workout[];
-  do {
-    page = await readWorkouts(log, PAGE_SIZE, workouts.at(-1));
-    workouts.push(...page);
-  } while (page.length === PAGE_SIZE);
-  return workouts.reverse();
-}
-
-export async function describeWorkouts(log: Log): Promise<DescribedWorkout[]> {
-  const workouts = await readOldestFirst(log);
+export async function describeWorkouts({ log, clock }: Services): Promise<DescribedWorkout[]> {
+  const workouts = await readAllWorkouts(log, clock);
   const exerciseIds = workouts.flatMap(({ exercises }) => exercises.map((done) => done.exerciseId));
   const library = await readExercisesById(log, exerciseIds);
   return workouts.map(({ startedAtMs, exercises }) => ({

@@ -31,7 +31,7 @@ async function main(): Promise<void> {
   const file = await openLogFile({
     name: path.basename(filePath),
     sizeBytes: (await stat(filePath)).size,
-    readText: () => readFile(filePath, 'utf8'),
+    readBytes: () => readFile(filePath),
   });
   if (!unit && namesNoUnit(file.layout)) {
     throw new Error('The file names no weight unit. Add --unit kg or --unit lb.');
@@ -48,7 +48,7 @@ async function main(): Promise<void> {
   const preview = await previewImport(services, unit ? withUnit(file, unit) : file);
   await storeImport(services, preview);
 
-  const workouts = await describeWorkouts(services.log);
+  const workouts = await describeWorkouts(services);
   console.log(JSON.stringify({ workouts, skippedRows: preview.skippedRows }, null, 2));
 }
 

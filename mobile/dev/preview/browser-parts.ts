@@ -26,7 +26,7 @@ export function createBrowserSecrets(startName: string): Secrets {
 export const browserFiles: Files = {
   async pick() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+    return file ? { name: file.name, sizeBytes: file.size, readBytes: () => file.bytes() } : null;
   },
   async shareJson(fileName, json) {
     const link = document.createElement('a');

@@ -8,7 +8,8 @@ export interface StandInFiles extends Files {
 }
 
 export function textFile(name: string, text: string): PickedFile {
-  return { name, sizeBytes: new TextEncoder().encode(text).length, readText: async () => text };
+  const bytes = new TextEncoder().encode(text);
+  return { name, sizeBytes: bytes.length, readBytes: async () => bytes };
 }
 
 export function createStandInFiles(): StandInFiles {

@@ -14,7 +14,7 @@ export const phoneFiles: Files = {
     const asset = (await getDocumentAsync()).assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
   },
 
   // The file has to outlast the share sheet, as the receiving app may read it later.

@@ -2,7 +2,7 @@ export interface PickedFile {
   name: string;
   /** Known before reading, so that an oversized file is refused at once. */
   sizeBytes: number;
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 export interface Files {

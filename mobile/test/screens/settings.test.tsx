@@ -3,8 +3,9 @@ import { Text } from 'react-native';
 
 import { openOnce } from '../../src/actions/services';
 import { StartUp } from '../../src/features/shell/start-up';
-import { exportedText, storedWorkouts } from '../support/backup';
+import { exportedText } from '../support/backup';
 import { night, scoresOn, syncedApp } from '../support/health';
+import { storedWorkouts } from '../support/import';
 import { openApp, settle, tap, typeInto } from '../support/screens';
 import { onboardedApp, TODAY } from '../support/services';
 import { aWorkout, storeWorkouts } from '../support/workouts';
@@ -22,7 +23,7 @@ test('a new sleep need scores past nights again', async () => {
 
 test('closing the form with a change asks before losing it', async () => {
   await openApp(await onboardedApp(), '/settings');
-  await tap(/Maximum heart rate/);
+  await tap(/Max heart rate/);
   await typeInto('Maximum heart rate', '195');
 
   await tap('Close');
@@ -36,6 +37,7 @@ describe('restoring', () => {
     const oldPhone = await onboardedApp();
     await storeWorkouts(oldPhone, [aWorkout(TODAY)]);
     const services = await onboardedApp();
+    await storeWorkouts(services, [aWorkout('2026-06-01'), aWorkout('2026-06-03')]);
     services.files.offer('backup.json', await exportedText(oldPhone));
     await openApp(services, '/settings');
     await tap(/Restore a backup/);
@@ -46,7 +48,7 @@ describe('restoring', () => {
     await offerBackupOfOneWorkout();
 
     expect(
-      screen.getByText(/holds 1 workout,.*replaces this phone’s 0 workouts/s),
+      screen.getByText(/holds 1 workout and.*replaces this phone’s 2 workouts/s),
     ).toBeOnTheScreen();
   });
 
@@ -55,7 +57,7 @@ describe('restoring', () => {
 
     await tap('Cancel');
 
-    expect(await storedWorkouts(services)).toEqual([]);
+    expect(await storedWorkouts(services)).toHaveLength(2);
   });
 
   test('the restored workouts are scored', async () => {

@@ -1,7 +1,7 @@
 import { textFile } from '../../dev/stand-ins/files';
 import { exportBackup } from '../../src/actions/data/export-backup';
-import { readBackup, restoreBackup } from '../../src/actions/data/restore-backup';
-import { readWorkouts } from '../../src/storage/log/workouts/workouts';
+import { readBackup } from '../../src/actions/data/read-backup';
+import { restoreBackup } from '../../src/actions/data/restore-backup';
 
 export async function exportedText(services) {
   await exportBackup(services);
@@ -11,10 +11,6 @@ export async function exportedText(services) {
 export async function restoreText(services, text, onProgress = () => {}) {
   const backup = await readBackup(services, textFile('backup.json', text), onProgress);
   await restoreBackup(services, backup, onProgress);
-}
-
-export function storedWorkouts({ log }) {
-  return readWorkouts(log, 1000);
 }
 
 /** Every row of every table, in no particular order, read without any of the backup's own code. */

@@ -1,27 +1,11 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../../domain/backup/backup-schema';
-import type { Workout } from '../../domain/workouts/workout';
 import { readScoreValues } from '../../storage/cache/scores';
 import { readBelongings } from '../../storage/log/belongings';
-import type { Log } from '../../storage/log/log';
-import { readWorkouts } from '../../storage/log/workouts/workouts';
+import { readAllWorkouts } from '../../storage/log/workouts/all-workouts';
 import { BEFORE_ALL_DATES } from '../../storage/rescore-requests';
-import type { Clock } from '../../ports/clock';
 import type { Services } from '../services';
 import { todayOn } from '../today';
 import { requireNoRunningWorkout } from './require-no-workout';
-
-const WORKOUTS_PER_PAGE = 200;
-
-async function readAllWorkouts(log: Log, clock: Clock): Promise<Workout[]> {
-  const newestFirst: Workout[] = [];
-  let page: Workout[];
-  do {
-    page = await readWorkouts(log, WORKOUTS_PER_PAGE, newestFirst.at(-1));
-    newestFirst.push(...page);
-    await clock.pause(0);
-  } while (page.length === WORKOUTS_PER_PAGE);
-  return newestFirst.reverse();
-}
 
 export async function exportBackup(services: Services): Promise<void> {
   const { log, cache, clock, files } = services;

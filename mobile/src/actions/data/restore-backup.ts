@@ -1,67 +1,65 @@
 import { chunk } from 'es-toolkit';
 
 import type { Backup } from '../../domain/backup/backup-schema';
-import { checkNothingRepeats, parseBackup, parseWorkout } from '../../domain/backup/parse-backup';
-import { UserError } from '../../domain/user-error';
+import { toRestoredWorkout } from '../../domain/backup/restored-workout';
 import type { Workout } from '../../domain/workouts/workout';
-import type { PickedFile } from '../../ports/files';
-import { replaceBelongings } from '../../storage/log/belongings';
+import { emptyCache } from '../../storage/cache/empty-cache';
+import { replaceBelongings, restoreZoneChanges } from '../../storage/log/belongings';
+import type { Log } from '../../storage/log/log';
 import { insertWorkouts } from '../../storage/log/workouts/insert-workouts';
+import {
+  cancelDeletionsOfRestored,
+  readKnownCopies,
+} from '../../storage/log/workouts/known-copies';
 import { BEFORE_ALL_DATES, requestRescore } from '../../storage/rescore-requests';
 import { TOPICS } from '../changes';
-import { clearHealthCache } from '../health/clear-health-cache';
+import { HEALTH_SYNC_TURN } from '../health/sync-turn';
+import { SCORING_TURN } from '../scores/rescore';
 import type { Services } from '../services';
-import { requireNoRunningWorkout } from './require-no-workout';
+import { requeueSharedWorkouts } from './requeue-shared-workouts';
 
-/** About 350,000 sets, where ten years of hard training are 50,000. */
-const MAX_BACKUP_MB = 50;
-const BYTES_PER_MB = 1_000_000;
-const WORKOUTS_PER_BATCH = 100;
+const WORKOUTS_PER_STEP = 100;
 
-type OnProgress = (fraction: number) => void;
+async function replaceWorkouts(
+  log: Log,
+  workouts: Workout[],
+  afterStep: (fraction: number) => Promise<void>,
+): Promise<void> {
+  const copies = await readKnownCopies(log);
+  const restored = workouts.map((workout) => toRestoredWorkout(workout, copies.get(workout.id)));
+  await log.deleteFrom('workouts').execute();
 
-/** Checks the whole file and changes nothing. */
-export async function readBackup(
-  services: Services,
-  file: PickedFile,
-  onProgress: OnProgress,
-): Promise<Backup> {
-  requireNoRunningWorkout(services);
-  if (file.sizeBytes > MAX_BACKUP_MB * BYTES_PER_MB) {
-    throw new UserError(
-      `This file is over ${MAX_BACKUP_MB} MB, the largest backup that can be restored.`,
-    );
+  const steps = chunk(restored, WORKOUTS_PER_STEP);
+  for (const [index, step] of steps.entries()) {
+    await insertWorkouts(log, step);
+    await afterStep((index + 1) / steps.length);
   }
-  const unchecked = parseBackup(await file.readText());
-  const workouts: Workout[] = [];
-  for (const batch of chunk(unchecked.workouts, WORKOUTS_PER_BATCH)) {
-    for (const workout of batch) workouts.push(parseWorkout(workout, workouts.length));
-    onProgress(workouts.length / unchecked.workouts.length);
-    await services.clock.pause(0);
-  }
-  const backup = { ...unchecked, workouts };
-  checkNothingRepeats(backup);
-  return backup;
+  await cancelDeletionsOfRestored(log);
+  await requeueSharedWorkouts(log);
 }
 
 /** Replaces what the user made, all or nothing. The next refresh works out the scores afresh. */
 export async function restoreBackup(
-  services: Services,
+  { log, cache, clock, settings, changes, inTurn }: Services,
   backup: Backup,
-  onProgress: OnProgress,
+  onProgress: (fraction: number) => void,
 ): Promise<void> {
-  await services.log.transaction().execute(async (transaction) => {
-    await replaceBelongings(transaction, backup);
-    await requestRescore(transaction, BEFORE_ALL_DATES);
-    const batches = chunk(backup.workouts, WORKOUTS_PER_BATCH);
-    for (const [index, batch] of batches.entries()) {
-      await insertWorkouts(transaction, batch);
-      onProgress((index + 1) / batches.length);
-      await services.clock.pause(0);
-    }
-  });
-  services.settings.setState(backup.settings);
-  services.changes.announce(...TOPICS);
-  // The cache's days were cut by the zone changes that have just been replaced.
-  await clearHealthCache(services);
+  async function replaceAll(): Promise<void> {
+    await log.transaction().execute(async (transaction) => {
+      await replaceBelongings(transaction, backup);
+      await replaceWorkouts(transaction, backup.workouts, (fraction) => {
+        onProgress(fraction);
+        return clock.pause(0);
+      });
+      await requestRescore(transaction, BEFORE_ALL_DATES);
+      // The cache's days are cut by the zones. It goes before the commit, as a sync can rebuild it.
+      const { haveChanged } = await restoreZoneChanges(transaction, backup);
+      if (haveChanged) await emptyCache(cache);
+    });
+    settings.setState(backup.settings);
+  }
+
+  // No sync or scoring may start from the old log and end in the new one.
+  await inTurn(HEALTH_SYNC_TURN, () => inTurn(SCORING_TURN, replaceAll));
+  changes.announce(...TOPICS);
 }

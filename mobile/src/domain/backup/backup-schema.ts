@@ -11,10 +11,9 @@ import { isKnownZone } from '../zoned-time';
 export const BACKUP_FORMAT = 'baseline-backup';
 export const BACKUP_VERSION = 1;
 
-const LATEST_INSTANT_MS = Date.parse('2200-01-01');
-
+// These limits are wider than any form's, because whatever the log can hold must be restorable.
 const id = z.string().min(1);
-const instantMs = z.int().min(0).max(LATEST_INSTANT_MS);
+const instantMs = z.int().min(Date.parse('0000-01-01')).max(Date.parse('9999-01-01'));
 const amount = z.number().nonnegative();
 const share = amount.max(1);
 const zone = z.string().refine(isKnownZone, 'Unknown time zone');
@@ -32,7 +31,7 @@ const set: z.ZodType<LoggedSet> = z.object({
 const templateItem = z.object({
   exerciseId: id,
   restSeconds: amount,
-  superset: z.int().nullable(),
+  superset: z.number().nullable(),
   sets: z.array(set),
 }) satisfies z.ZodType<TemplateItem>;
 

@@ -53,7 +53,8 @@ export function parseWorkout(unchecked: unknown, index: number): Workout {
   return check(workoutSchema, unchecked, ['workouts', index]);
 }
 
-export function checkNothingRepeats(backup: Backup): void {
+/** What the log's keys would refuse, said in the backup's own words. */
+export function checkBackupAsWhole(backup: Backup): void {
   const idOf = ({ id }: { id: string }): string => id;
   const keysByList = {
     workouts: backup.workouts.map(idOf),
@@ -67,4 +68,8 @@ export function checkNothingRepeats(backup: Backup): void {
   for (const [list, keys] of Object.entries(keysByList)) {
     if (new Set(keys).size < keys.length) throw damaged(`${list} holds the same item twice`);
   }
+  const lacksImport = backup.customExercises.some(
+    ({ importId }) => importId !== null && !keysByList.imports.includes(importId),
+  );
+  if (lacksImport) throw damaged('a custom exercise names an import that is missing');
 }

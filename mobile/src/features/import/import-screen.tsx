@@ -37,16 +37,15 @@ function CurrentStep(): ReactNode {
 
   switch (step.name) {
     case 'start':
-      return (
-        <StartStep importedCount={step.importedCount} onPickFile={pickFile} onUndone={cancel} />
-      );
+      return <StartStep importedCount={step.importedCount} pickFile={pickFile} onUndone={cancel} />;
     case 'unit':
       return <UnitStep onChoose={(unit) => chooseUnit(step.file, unit)} onCancel={cancel} />;
     case 'preview':
       return (
         <PreviewStep
           preview={step.preview}
-          onChange={(preview) => goTo({ name: 'preview', preview })}
+          hasChangedMatches={step.hasChangedMatches}
+          onChange={(preview) => goTo({ name: 'preview', preview, hasChangedMatches: true })}
           onConfirm={() => confirm(step.preview)}
           onCancel={cancel}
         />

@@ -32,7 +32,7 @@ function PastImportRow({ past, onUndone }: { past: PastImport; onUndone(): void 
   return (
     <ListRow
       title={`${workouts} from ${past.source}`}
-      subtitle={`${date} · ${past.fileName}`}
+      subtitle={`${date}\n${past.fileName}`}
       trailing={
         <Button
           label="Undo"

@@ -8,13 +8,15 @@ import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Separator } from '../../ui/separator';
 import { SPACE } from '../../ui/tokens';
-import { useDiscardGuard } from '../shell/use-discard-guard';
+import { useServices } from '../shell/services-context';
+import { confirmDiscard, useDiscardGuard } from '../shell/use-discard-guard';
 import { NameMatches } from './name-matches';
 import { PreviewSummary } from './preview-summary';
 import { SkippedRows } from './skipped-rows';
 
 interface PreviewStepProps {
   preview: ImportPreview;
+  hasChangedMatches?: boolean;
   onChange(preview: ImportPreview): void;
   onConfirm(): void;
   onCancel(): void;
@@ -22,12 +24,19 @@ interface PreviewStepProps {
 
 export function PreviewStep({
   preview,
+  hasChangedMatches = false,
   onChange,
   onConfirm,
   onCancel,
 }: PreviewStepProps): ReactNode {
   const hasNewWorkouts = preview.workouts.length > 0;
-  useDiscardGuard(hasNewWorkouts);
+  const { dialogs } = useServices();
+  useDiscardGuard(hasChangedMatches);
+
+  async function cancel(): Promise<void> {
+    if (!hasChangedMatches || (await confirmDiscard(dialogs))) onCancel();
+  }
+
   return (
     <>
       <Screen>
@@ -41,9 +50,12 @@ export function PreviewStep({
         />
       </Screen>
       <Separator />
-      <SafeAreaView edges={['bottom']} style={{ padding: SPACE.medium }}>
+      <SafeAreaView
+        edges={['bottom']}
+        style={{ paddingHorizontal: SPACE.large, paddingVertical: SPACE.medium }}
+      >
         <Row>
-          <Button grow={!hasNewWorkouts} label="Cancel" variant="secondary" onPress={onCancel} />
+          <Button grow={!hasNewWorkouts} label="Cancel" variant="secondary" onPress={cancel} />
           {hasNewWorkouts && (
             <Button
               grow

@@ -25,7 +25,7 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNo
         <Text role="heading" variant="heading">
           {span || 'Nothing new to import'}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
           {source} · {fileName}
         </Text>
       </Column>

@@ -10,6 +10,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import type { Action } from '../shell/use-action';
 import { PastImports } from './past-imports';
 
 const EXPORT_STEPS = [
@@ -21,11 +22,11 @@ const EXPORT_STEPS = [
 interface StartStepProps {
   /** How many workouts were imported just now, if any were. */
   importedCount?: number;
-  onPickFile(): void;
+  pickFile: Action<[]>;
   onUndone(): void;
 }
 
-export function StartStep({ importedCount, onPickFile, onUndone }: StartStepProps): ReactNode {
+export function StartStep({ importedCount, pickFile, onUndone }: StartStepProps): ReactNode {
   const hasJustImported = importedCount !== undefined;
   return (
     <Screen>
@@ -34,7 +35,7 @@ export function StartStep({ importedCount, onPickFile, onUndone }: StartStepProp
           tone="positive"
           icon="checkmark-circle"
           title={`${formatCount(importedCount, 'workout')} imported`}
-          message="They now count for last time, records, streaks and Strain."
+          message="They count for records, streaks and Strain, and show as your previous sets."
         >
           <Button label="See workouts" onPress={() => router.dismissTo('/workouts')} />
         </Notice>
@@ -51,7 +52,8 @@ export function StartStep({ importedCount, onPickFile, onUndone }: StartStepProp
           label="Choose a file"
           icon="document-text-outline"
           variant={hasJustImported ? 'secondary' : 'primary'}
-          onPress={onPickFile}
+          isBusy={pickFile.isRunning}
+          onPress={pickFile.run}
         />
       </Card>
       <PastImports onUndone={onUndone} />

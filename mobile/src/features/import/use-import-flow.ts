@@ -6,18 +6,18 @@ import { previewImport, type ImportPreview } from '../../actions/import/preview-
 import type { Services } from '../../actions/services';
 import { namesNoUnit } from '../../domain/import/layout';
 import type { WeightUnit } from '../../domain/units';
-import { useAction } from '../shell/use-action';
+import { useAction, type Action } from '../shell/use-action';
 
 export type ImportStep =
   | { name: 'start'; importedCount?: number }
   | { name: 'unit'; file: LogFile }
-  | { name: 'preview'; preview: ImportPreview };
+  | { name: 'preview'; preview: ImportPreview; hasChangedMatches?: boolean };
 
 export interface ImportFlow {
   step: ImportStep;
   /** Null unless a file is being read or stored. */
   work: { title: string; fraction: number } | null;
-  pickFile(): void;
+  pickFile: Action<[]>;
   chooseUnit(file: LogFile, unit: WeightUnit): void;
   confirm(preview: ImportPreview): void;
   goTo(step: ImportStep): void;
@@ -69,7 +69,7 @@ export function useImportFlow(): ImportFlow {
     step,
     work,
     goTo,
-    pickFile: pickFile.run,
+    pickFile,
     chooseUnit: chooseUnit.run,
     confirm: confirm.run,
   };

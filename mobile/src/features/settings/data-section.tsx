@@ -2,28 +2,20 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { exportBackup } from '../../actions/data/export-backup';
-import { Card } from '../../ui/card';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
-import { ProgressBar } from '../../ui/progress-bar';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import { useAction } from '../shell/use-action';
+import { useRefresh } from '../shell/use-refresh';
+import { RestoreRow } from './restore-row';
 import { useDeleteLocalData } from './use-delete-local-data';
-import { useRestore } from './use-restore';
 
 export function DataSection(): ReactNode {
   const exportData = useAction('Couldn’t export', exportBackup);
-  const restore = useRestore();
+  const { refetch } = useRefresh().recent;
   const deleteData = useDeleteLocalData();
   return (
     <Section title="Your data">
-      {restore.progress && (
-        <Card>
-          <Text variant="label">{restore.progress.label}</Text>
-          <ProgressBar {...restore.progress} />
-        </Card>
-      )}
       <ListGroup>
         <ListRow
           icon="download-outline"
@@ -38,13 +30,7 @@ export function DataSection(): ReactNode {
           isBusy={exportData.isRunning}
           onPress={exportData.run}
         />
-        <ListRow
-          icon="time-outline"
-          title="Restore a backup"
-          subtitle="From a file that you exported"
-          isBusy={restore.isRunning}
-          onPress={restore.run}
-        />
+        <RestoreRow onRestored={refetch} />
         <ListRow
           icon="trash-outline"
           title="Delete all local data"

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import type { SampleType } from '../../domain/health/samples';
 import type { IconName } from '../../ui/icon';
@@ -38,6 +39,13 @@ export function HealthDataUses(): ReactNode {
       {reads.map(({ icon, title, use }) => (
         <ListRow key={title} icon={icon} title={title} subtitle={use} />
       ))}
+      {Platform.OS === 'ios' && (
+        <ListRow
+          icon="calendar-outline"
+          title="Date of birth"
+          subtitle="For your heart-rate zones"
+        />
+      )}
       <ListRow icon="barbell-outline" title="Workouts" subtitle="Written when you finish one" />
     </ListGroup>
   );

@@ -18,7 +18,7 @@ export function PrivacyScreen(): ReactNode {
         <ListRow
           icon="phone-portrait-outline"
           title="Your health data stays on this phone"
-          subtitle="Scores are worked out here. Your wearable’s readings are never uploaded, and no backup carries them."
+          subtitle="Scores are worked out here. Your wearable’s readings are never uploaded or backed up by Baseline."
         />
         <ListRow
           icon="eye-off-outline"
@@ -33,7 +33,7 @@ export function PrivacyScreen(): ReactNode {
         <ListRow
           icon="cloud-outline"
           title="Your phone’s backup keeps your log"
-          subtitle="If you have it turned on, it carries your workouts, templates, settings and the measurements that you typed in."
+          subtitle="If you have it turned on, it carries your templates, settings, typed-in measurements and workouts, each with that day’s body weight."
         />
       </ListGroup>
       <Section title={`Used from ${storeName}`}>

@@ -24,14 +24,14 @@ function ProfileSection(): ReactNode {
   return (
     <Section
       title="About you"
-      footnote="Changing your sleep need, age or maximum scores your history again."
+      footnote="When you change these, your past scores are worked out again."
     >
       <ListGroup>
         <ListRow title="Sleep need" value={formatDuration(sleepNeedMin)} onPress={edit} />
         <ListRow title="Weight unit" value={unit} onPress={edit} />
         <ListRow title="Year of birth" value={String(birthYear ?? 'Not set')} onPress={edit} />
         <ListRow
-          title="Maximum heart rate"
+          title="Max heart rate"
           value={maxHeartRateBpm === null ? 'From age' : `${maxHeartRateBpm} bpm`}
           onPress={edit}
         />

@@ -9,7 +9,7 @@ const FAILURE_TITLE = 'Couldn’t delete everything';
 function confirmDeleting({ dialogs, healthStore }: Services): Promise<boolean> {
   return dialogs.confirm({
     title: 'Delete all local data?',
-    message: `Your workouts, templates, body entries, scores and settings are removed from this phone for good. Nothing in ${healthStore.name} is changed.`,
+    message: `Your workouts, templates, body entries, scores, settings and sign-ins are removed from this phone for good. Nothing in ${healthStore.name} is changed.`,
     confirmLabel: 'Delete everything',
     isDestructive: true,
   });

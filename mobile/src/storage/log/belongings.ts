@@ -1,24 +1,21 @@
-import { omit } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 
-import type { Belongings } from '../../domain/backup/backup-schema';
+import type { Backup, Belongings } from '../../domain/backup/backup-schema';
+import type { ZoneChange } from '../../domain/health/zone-history';
 import { insertRows } from '../insert-rows';
 import type { Log } from './log';
 import { readSettings, writeSettings } from './settings/settings';
 
-/** Coaching is not here: no restore brings back or takes away a sign-in, a link or a queued item. */
-const RESTORED_TABLES = [
-  'workouts',
-  'healthStoreDeletions',
+const REPLACED_TABLES = [
   'templates',
   'customExercises',
   'imports',
   'bodyEntries',
   'bodyGoals',
-  'zoneChanges',
 ] as const;
 
 export type LogCounts = Record<
-  'workouts' | 'templates' | 'customExercises' | 'bodyEntries',
+  'workouts' | 'templates' | 'customExercises' | 'bodyEntries' | 'bodyGoals',
   number
 >;
 
@@ -35,7 +32,12 @@ export async function readLogCounts(log: Log): Promise<LogCounts> {
     templates: await count('templates'),
     customExercises: await count('customExercises'),
     bodyEntries: await count('bodyEntries'),
+    bodyGoals: await count('bodyGoals'),
   };
+}
+
+function readZoneChanges(log: Log): Promise<ZoneChange[]> {
+  return log.selectFrom('zoneChanges').selectAll().orderBy('fromMs').execute();
 }
 
 export async function readBelongings(log: Log): Promise<Belongings> {
@@ -44,7 +46,7 @@ export async function readBelongings(log: Log): Promise<Belongings> {
   const imports = await log.selectFrom('imports').selectAll().execute();
   return {
     settings: omit(await readSettings(log), ['disclaimerAcceptedAtMs']),
-    zoneChanges: await log.selectFrom('zoneChanges').selectAll().execute(),
+    zoneChanges: await readZoneChanges(log),
     imports: imports.map((row) => ({ ...row, matches: JSON.parse(row.matches) })),
     customExercises: customExercises.map((row) => ({
       ...row,
@@ -58,7 +60,19 @@ export async function readBelongings(log: Log): Promise<Belongings> {
   };
 }
 
-/** Also removes every workout. Call it in the transaction that puts the restored ones in. */
+/** Call it in a transaction. The phone's changes since the backup stay, as those journeys were made. */
+export async function restoreZoneChanges(
+  log: Log,
+  backup: Backup,
+): Promise<{ haveChanged: boolean }> {
+  const before = await readZoneChanges(log);
+  const untilMs = Math.max(backup.exportedAtMs, ...backup.zoneChanges.map(({ fromMs }) => fromMs));
+  await log.deleteFrom('zoneChanges').where('fromMs', '<=', untilMs).execute();
+  await insertRows(log, 'zoneChanges', backup.zoneChanges);
+  return { haveChanged: !isEqual(before, await readZoneChanges(log)) };
+}
+
+/** Call it in a transaction. It leaves the zone changes to `restoreZoneChanges`. */
 export async function replaceBelongings(log: Log, belongings: Belongings): Promise<void> {
   const customExercises = belongings.customExercises.map((exercise) => ({
     ...exercise,
@@ -75,9 +89,8 @@ export async function replaceBelongings(log: Log, belongings: Belongings): Promi
     matches: JSON.stringify(past.matches),
   }));
 
-  for (const table of RESTORED_TABLES) await log.deleteFrom(table).execute();
+  for (const table of REPLACED_TABLES) await log.deleteFrom(table).execute();
   await writeSettings(log, { ...(await readSettings(log)), ...belongings.settings });
-  await insertRows(log, 'zoneChanges', belongings.zoneChanges);
   await insertRows(log, 'imports', imports);
   await insertRows(log, 'customExercises', customExercises);
   await insertRows(log, 'templates', templates);

@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 
-import { readBackup } from '../../../src/actions/data/restore-backup';
+import { readBackup } from '../../../src/actions/data/read-backup';
 import { startWorkout } from '../../../src/actions/workouts/start-workout';
-import { allRows, exportedText, restoreText, storedWorkouts } from '../../support/backup';
+import { allRows, exportedText, restoreText } from '../../support/backup';
 import { createFaultyDatabases } from '../../support/faulty-databases';
 import { night, syncedApp } from '../../support/health';
+import { storedWorkouts } from '../../support/import';
 import { onboardedApp, restartApp, TODAY } from '../../support/services';
 import { aWorkout, storeWorkouts } from '../../support/workouts';
 
@@ -89,11 +90,11 @@ test.each([
 );
 
 test('an oversized file is refused without being read', async () => {
-  const file = { name: 'huge.json', sizeBytes: 50_000_001, readText: jest.fn() };
+  const file = { name: 'huge.json', sizeBytes: 50_000_001, readBytes: jest.fn() };
 
   await expect(readBackup(await onboardedApp(), file, () => {})).rejects.toThrow('over 50 MB');
 
-  expect(file.readText).not.toHaveBeenCalled();
+  expect(file.readBytes).not.toHaveBeenCalled();
 });
 
 test('whichever write of a restore fails, a restart finds all the old data or all the new', async () => {

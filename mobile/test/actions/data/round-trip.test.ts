@@ -48,7 +48,12 @@ const workout = fc
   .tuple(
     date,
     fc.array(exercise, { maxLength: 3 }),
-    fc.record({ title: text, notes: text, importId: fc.constantFrom(null, 'import') }),
+    fc.record({
+      title: text,
+      notes: text,
+      importId: fc.constantFrom(null, 'import'),
+      healthStoreId: fc.constant(null),
+    }),
   )
   .map((parts) => aWorkout(...parts));
 

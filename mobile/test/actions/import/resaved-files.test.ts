@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { MAX_FILE_MB, openLogFile } from '../../../src/actions/import/open-log-file';
+import { openLogFile } from '../../../src/actions/import/open-log-file';
 import { fixture, importIntoNewApp, strongCsv } from '../../support/import';
 
 function resave(text, changeRow, delimiter = ',') {
@@ -60,14 +60,22 @@ test.each([
   ['Line 2: It has no reps', strongCsv([{ Reps: '' }])],
   ['two exports were joined', fixture('hevy').repeat(2)],
   ['is empty', ''],
+  ['Set the other app to English', strongCsv([{}, { Date: '5 marrask. 2026, 18:05' }])],
+  ['This is a Baseline backup', '{"format":"baseline-backup","version":1}'],
   ['not a workout export', 'Date,Payee,Amount\n2026-01-04,Grocer,12.50'],
   ['not a workout export', '{"workouts": []}'],
 ])('a file is refused with “%s”', async (cause, text) => {
   await expect(importIntoNewApp(text)).rejects.toThrow(cause);
 });
 
+test.each(['latin1', 'utf16le'])('a file saved as %s is refused, not garbled', async (encoding) => {
+  const bytes = Buffer.from(fixture('strong-french'), encoding);
+  const file = { name: 'log.csv', sizeBytes: bytes.length, readBytes: async () => bytes };
+  await expect(openLogFile(file)).rejects.toThrow('not UTF-8');
+});
+
 test('a file over the size limit is refused without being read', async () => {
-  const file = { name: 'video.mov', sizeBytes: (MAX_FILE_MB + 1) * 1e6, readText: jest.fn() };
-  await expect(openLogFile(file)).rejects.toThrow('limit of 50 MB');
-  expect(file.readText).not.toHaveBeenCalled();
+  const file = { name: 'video.mov', sizeBytes: 50_000_001, readBytes: jest.fn() };
+  await expect(openLogFile(file)).rejects.toThrow('over 50 MB');
+  expect(file.readBytes).not.toHaveBeenCalled();
 });

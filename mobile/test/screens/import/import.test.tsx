@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { fixture, importText, storedWorkouts, strongCsv } from '../../support/import';
 import { openApp, tap } from '../../support/screens';
@@ -11,7 +12,8 @@ beforeEach(async () => {
 
 async function chooseFile(text) {
   services.files.offer('log.csv', text);
-  await openApp(services, '/import');
+  await openApp(services, '/workouts');
+  await tap('Import workouts');
   await tap('Choose a file');
 }
 
@@ -52,6 +54,20 @@ test('a match can be changed before the import', async () => {
 
   const [, pull] = await storedWorkouts(services);
   expect(pull.exercises[1].exerciseId).toBe('lat-pulldown');
+});
+
+test.each([
+  ['Back', () => act(async () => router.back())],
+  ['Cancel', () => tap('Cancel')],
+])('%s asks before a changed match is lost', async (_way, leave) => {
+  await chooseFile(fixture('hevy'));
+  await tap(/^Garage Pulley Thing/);
+  await tap('Lat Pulldown');
+
+  await leave();
+  await tap('Keep editing');
+
+  expect(screen.getByText('1 set → Lat Pulldown')).toBeOnTheScreen();
 });
 
 test('a file of another kind is refused with the reason', async () => {
