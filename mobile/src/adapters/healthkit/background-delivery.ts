@@ -1,10 +1,13 @@
 import type { SampleTypeIdentifier } from '@kingstinct/react-native-healthkit';
-import { difference } from 'es-toolkit';
+import { debounce, difference } from 'es-toolkit';
 
 import { BODY_TYPES } from '../../domain/health/samples';
 import { availableTypes, wasAskedAbout } from './access';
 import { identifierOf } from './identifiers';
 import type { HealthKit } from './library';
+
+/** Every type reports by itself, both at launch and when a watch syncs. */
+const BURST_MS = 500;
 
 /** Safe to repeat, because configuring drops the earlier callbacks. So it also has to come first. */
 export async function deliverInBackground(
@@ -20,5 +23,6 @@ export async function deliverInBackground(
   if (identifiers.length === 0) return;
 
   await healthKit.configureBackgroundTypes(identifiers, healthKit.UpdateFrequency.hourly);
-  for (const identifier of identifiers) healthKit.subscribeToChanges(identifier, () => listener());
+  const notifyAfterBurst = debounce(listener, BURST_MS);
+  for (const identifier of identifiers) healthKit.subscribeToChanges(identifier, notifyAfterBurst);
 }
