@@ -51,7 +51,9 @@ const config: ExpoConfig = {
     './plugins/with-backup-rules.ts',
     './plugins/with-privacy-link.ts',
     './plugins/with-widget-upkeep.ts',
-    ['expo-router', { root: './src/app' }],
+    ['expo-router', { root: './src/app', sitemap: false }],
+    // The app is in English. Mirrored for an Arabic phone, a chart's dates would run backwards.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-splash-screen',

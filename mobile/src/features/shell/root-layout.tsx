@@ -3,9 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { IconButton } from '../../ui/icon-button';
 import { PALETTES, type Colors } from '../../ui/tokens';
 import { STACK_OPTIONS } from './stack-options';
-import { useSettings } from './use-settings';
+import { useLeaveLinkedScreen } from './use-leave-linked-screen';
+import { useIsOnboarded } from './use-settings';
 
 function navigationTheme(
   base: Theme,
@@ -27,8 +29,12 @@ function navigationTheme(
 const LIGHT_THEME = navigationTheme(DefaultTheme, PALETTES.light);
 const DARK_THEME = navigationTheme(DarkTheme, PALETTES.dark);
 
+function CloseButton(): ReactNode {
+  return <IconButton icon="close" label="Close" onPress={useLeaveLinkedScreen()} />;
+}
+
 export function RootLayout(): ReactNode {
-  const isOnboarded = useSettings().disclaimerAcceptedAtMs !== null;
+  const isOnboarded = useIsOnboarded();
   return (
     <ThemeProvider value={useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME}>
       <StatusBar style="auto" />
@@ -39,7 +45,14 @@ export function RootLayout(): ReactNode {
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-        <Stack.Screen name="privacy" options={{ ...STACK_OPTIONS, headerShown: true }} />
+        <Stack.Screen
+          name="privacy"
+          options={({ navigation }) => ({
+            ...STACK_OPTIONS,
+            headerShown: true,
+            headerLeft: navigation.canGoBack() ? undefined : () => <CloseButton />,
+          })}
+        />
       </Stack>
     </ThemeProvider>
   );

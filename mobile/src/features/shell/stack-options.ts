@@ -5,4 +5,6 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   title: '',
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
+  // From iOS 26 a swipe anywhere would go back, also one that drags along a chart.
+  fullScreenGestureEnabled: false,
 };

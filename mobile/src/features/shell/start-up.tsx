@@ -1,4 +1,3 @@
-import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import type { Services } from '../../actions/services';
@@ -18,8 +17,7 @@ export function StartUp({ getServices, children }: StartUpProps): ReactNode {
   const [services, setServices] = useState<Services | null>(null);
   const [failure, setFailure] = useState<Error | null>(null);
   useEffect(() => {
-    if (failure) SplashScreen.hide();
-    else getServices().then(setServices, setFailure);
+    if (!failure) getServices().then(setServices, setFailure);
   }, [getServices, failure]);
 
   if (services) return <AppProviders services={services}>{children}</AppProviders>;

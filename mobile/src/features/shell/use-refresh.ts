@@ -33,7 +33,8 @@ export function useRefresh(): Refresh {
   const history = useQuery({
     queryKey: ['history', recent.dataUpdatedAt],
     queryFn: () => syncHistory(services),
-    enabled: recent.isSuccess,
+    // iOS draws the screens even when it starts the app in the background for a few seconds.
+    enabled: recent.isSuccess && AppState.currentState !== 'background',
     gcTime: 0,
   });
   return { recent, history };

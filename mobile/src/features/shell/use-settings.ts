@@ -6,3 +6,7 @@ import { useServices } from './services-context';
 export function useSettings(): Settings {
   return useStore(useServices().settings);
 }
+
+export function useIsOnboarded(): boolean {
+  return useSettings().disclaimerAcceptedAtMs !== null;
+}
