@@ -23,46 +23,55 @@ interface PickerProps {
   onClose(): void;
 }
 
-function Picker({ title, mode, startMs, latestMs, onPick, onClose }: PickerProps): ReactNode {
-  const [chosen, setChosen] = useState(() => new Date(startMs));
+interface NativeOptions extends Pick<PickerProps, 'mode'> {
+  testID: string;
+  maximumDate?: Date;
+  timeZoneName: string;
+}
+
+function nativeOptions({ mode, latestMs }: PickerProps): NativeOptions {
   const maximumDate = latestMs === undefined ? undefined : new Date(latestMs);
-  const common = {
-    testID: `${mode}-picker`,
-    mode,
-    value: chosen,
-    maximumDate,
-    timeZoneName: PICKER_ZONE,
-  };
+  return { testID: `${mode}-picker`, mode, maximumDate, timeZoneName: PICKER_ZONE };
+}
 
-  function accept(instant: Date): void {
-    onClose();
-    onPick(instant.getTime());
-  }
+function accept({ onClose, onPick }: PickerProps, instant: Date): void {
+  onClose();
+  onPick(instant.getTime());
+}
 
-  // Android's picker is a dialog with its own buttons. The iPhone's is a bare view.
-  if (Platform.OS === 'android') {
-    return (
-      <NativePicker
-        {...common}
-        onValueChange={(_event, instant) => accept(instant)}
-        onDismiss={onClose}
-      />
-    );
-  }
+/** It is drawn once, because new props would set the open dialog back to its starting value. */
+function AndroidDialog(props: PickerProps): ReactNode {
+  const [dialog] = useState(() => (
+    <NativePicker
+      {...nativeOptions(props)}
+      value={new Date(props.startMs)}
+      onValueChange={(_event, instant) => accept(props, instant)}
+      onDismiss={props.onClose}
+    />
+  ));
+  return dialog;
+}
+
+/** The iPhone's picker is a bare view, without buttons. */
+function IosSheet(props: PickerProps): ReactNode {
+  const [chosen, setChosen] = useState(() => new Date(props.startMs));
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={props.title} onClose={props.onClose}>
       <Screen>
         <NativePicker
-          {...common}
-          display={mode === 'date' ? 'inline' : 'spinner'}
+          {...nativeOptions(props)}
+          value={chosen}
+          display={props.mode === 'date' ? 'inline' : 'spinner'}
           onValueChange={(_event, instant) => setChosen(instant)}
           style={{ alignSelf: 'center' }}
         />
-        <Button label="Done" onPress={() => accept(chosen)} />
+        <Button label="Done" onPress={() => accept(props, chosen)} />
       </Screen>
     </Sheet>
   );
 }
+
+const Picker = Platform.OS === 'android' ? AndroidDialog : IosSheet;
 
 interface DatePickerProps {
   date: LocalDate;

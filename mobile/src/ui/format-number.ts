@@ -6,14 +6,11 @@ import { fromKg, type WeightUnit } from '../domain/units';
 const readingFormat = memoize(
   (maximumFractionDigits: number) => new Intl.NumberFormat(undefined, { maximumFractionDigits }),
 );
-const typingFormat = new Intl.NumberFormat(undefined, {
-  maximumFractionDigits: 2,
-  useGrouping: false,
-  numberingSystem: 'latn',
-});
+const DECIMAL_SEPARATOR = readingFormat(1).format(0.5).includes(',') ? ',' : '.';
 
+/** Left to itself, Hermes on iOS would round a half to the even digit. */
 export function formatNumber(value: number, maxDecimals = 0): string {
-  return readingFormat(maxDecimals).format(value);
+  return readingFormat(maxDecimals).format(round(value, maxDecimals));
 }
 
 /** Hermes on iOS has no `signDisplay`. */
@@ -23,9 +20,9 @@ export function formatSigned(value: number, maxDecimals = 0): string {
   return value > 0 ? `+${size}` : `−${size}`;
 }
 
-/** A number as the user would type it, for filling in a field. */
+/** A number as the user would type it, for filling in a field: in Latin digits, and not grouped. */
 export function formatForTyping(value: number): string {
-  return typingFormat.format(value);
+  return String(round(value, 2)).replace('.', DECIMAL_SEPARATOR);
 }
 
 export function formatWeight(weightKg: number, unit: WeightUnit, maxDecimals = 2): string {

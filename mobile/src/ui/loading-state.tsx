@@ -7,7 +7,8 @@ import { useColors } from './use-colors';
 export function LoadingState(): ReactNode {
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      accessible
+      accessibilityLabel="Loading"
       color={useColors().textMuted}
       style={{ flexGrow: 1, padding: SPACE.huge }}
     />

@@ -11,14 +11,16 @@ const ROOM_ABOVE_KEYBOARD = 96;
 interface ScreenProps {
   children: ReactNode;
   pullToRefresh?: { isRefreshing: boolean; onRefresh(): void };
+  /** The height of whatever rides on top of the keyboard. */
+  dockHeight?: number;
 }
 
 /** The body of a screen or sheet: it scrolls, and keeps clear of the keyboard and the home bar. */
-export function Screen({ children, pullToRefresh }: ScreenProps): ReactNode {
+export function Screen({ children, pullToRefresh, dockHeight = 0 }: ScreenProps): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.huge;
   return (
     <KeyboardAwareScrollView
-      bottomOffset={ROOM_ABOVE_KEYBOARD}
+      bottomOffset={ROOM_ABOVE_KEYBOARD + dockHeight}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}

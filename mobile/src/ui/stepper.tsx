@@ -1,4 +1,6 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -17,6 +19,12 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, step, limits, format, onChange }: StepperProps): ReactNode {
+  function changeBy(amount: number): void {
+    const changed = clamp(value + amount, limits.min, limits.max);
+    onChange(changed);
+    AccessibilityInfo.announceForAccessibility(format(changed));
+  }
+
   return (
     <Row
       gap="none"
@@ -27,16 +35,16 @@ export function Stepper({ label, value, step, limits, format, onChange }: Steppe
         icon="remove"
         label={`Decrease ${label}`}
         isDisabled={value <= limits.min}
-        onPress={() => onChange(Math.max(limits.min, value - step))}
+        onPress={() => changeBy(-step)}
       />
-      <Text aria-live="polite" variant="strong" align="center">
+      <Text variant="strong" align="center">
         {format(value)}
       </Text>
       <IconButton
         icon="add"
         label={`Increase ${label}`}
         isDisabled={value >= limits.max}
-        onPress={() => onChange(Math.min(limits.max, value + step))}
+        onPress={() => changeBy(step)}
       />
     </Row>
   );

@@ -27,7 +27,8 @@ export function SwitchRow({
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // A Switch ignores `aria-label` on a phone.
+          accessibilityLabel={title}
           value={isOn}
           disabled={isDisabled}
           trackColor={trackColor}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { ErrorText } from './error-text';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, TYPE } from './tokens';
@@ -39,11 +40,7 @@ export function TextField({ label, unit, hint, error, ...inputProps }: TextField
           </Text>
         )}
       </Row>
-      {hasError && (
-        <Text role="alert" variant="caption" color="negative">
-          {error}
-        </Text>
-      )}
+      {hasError && <ErrorText>{error}</ErrorText>}
       {!hasError && hint !== undefined && (
         <Text variant="caption" color="textMuted">
           {hint}
