@@ -47,10 +47,7 @@ const LAUNCHER_QUERY = {
 const AT_EVERY_START = {
   tag: 'widget-upkeep',
   below: /super\.onCreate\(\)/,
-  lines: [
-    '    baseline.hooks.shareWidgetPicturesWithLaunchers(this)',
-    '    baseline.hooks.redrawWidgetsAtMidnight(this)',
-  ],
+  lines: ['    baseline.hooks.keepUpWidgets(this)'],
 };
 
 const withManifestEntries: ConfigPlugin = (config) =>
