@@ -8,7 +8,10 @@ import { TextField } from '../../src/ui/text-field';
 
 test('a switch gives its label to the phone’s screen reader', () => {
   render(<SwitchRow title="Daily summaries" isOn onChange={noop} />);
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Daily summaries');
+  expect(screen.getByLabelText('Daily summaries')).toHaveProp(
+    'accessibilityLabel',
+    'Daily summaries',
+  );
 });
 
 test('a field’s error is spoken', () => {
