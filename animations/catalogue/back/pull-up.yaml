@@ -69,7 +69,7 @@
     sternum-pull-up:
       name: Sternum Pull-Up
       aliases: [Gironda Sternum Pull-Up, Sternum Chin-Up]
-      setup: Hang from a bar with your hands shoulder-width apart.
+      setup: Hang from a bar with your hands shoulder-width apart, palms toward you.
       primary: [lats, upper_back]
       secondary: [biceps, rear_delts, forearms]
       steps:
