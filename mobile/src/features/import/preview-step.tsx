@@ -55,7 +55,12 @@ export function PreviewStep({
         style={{ paddingHorizontal: SPACE.large, paddingVertical: SPACE.medium }}
       >
         <Row>
-          <Button grow={!hasNewWorkouts} label="Cancel" variant="secondary" onPress={cancel} />
+          <Button
+            grow={!hasNewWorkouts}
+            label={hasNewWorkouts ? 'Cancel' : 'Done'}
+            variant="secondary"
+            onPress={cancel}
+          />
           {hasNewWorkouts && (
             <Button
               grow

@@ -16,3 +16,15 @@ export async function readAllWorkouts(log: Log, clock: Clock): Promise<Workout[]
   } while (page.length === WORKOUTS_PER_PAGE);
   return newestFirst.reverse();
 }
+
+export async function removeAllWorkouts(log: Log): Promise<void> {
+  await log.deleteFrom('workouts').execute();
+}
+
+/** A workout that is back in the log keeps its copy in the health store. */
+export async function cancelDeletionsOfRestored(log: Log): Promise<void> {
+  await log
+    .deleteFrom('healthStoreDeletions')
+    .where('workoutId', 'in', log.selectFrom('workouts').select('id'))
+    .execute();
+}
