@@ -1,14 +1,9 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 
 import { addDays, datesIn, type DateRange, type LocalDate } from '../calendar';
 import { chooseNight, type NightAndNaps } from '../sleep/night';
 import { findSleeps } from '../sleep/sleeps';
-import {
-  holdReadings,
-  minutesByBpmWithin,
-  type HeartRateSeries,
-  type MinutesByBpm,
-} from './heart-rate';
+import { minutesByBpmWithin, type HeartRateSeries, type MinutesByBpm } from './heart-rate';
 import { cleanReadings, dateOfReading } from './readings';
 import type { Reading, SleepSample } from './samples';
 import { overnightVitals, restingRates, type Vital } from './vitals';
@@ -42,7 +37,7 @@ export function summariseDays(
   zones: ZoneHistory,
 ): HealthDay[] {
   const readings = cleanReadings(recordings.readings);
-  const heldHeartRate = holdReadings(recordings.heartRate);
+  const startMsOf = memoize((date: LocalDate) => dayStartMs(date, zones));
   const sleepsByDate = groupBy(findSleeps(recordings.sleepSamples, zones), (sleep) => sleep.date);
   const restingByDate = groupBy(
     readings.filter((reading) => reading.type === 'resting_hr'),
@@ -55,8 +50,9 @@ export function summariseDays(
       ...restingRates(restingByDate[date] ?? []),
       ...(night ? overnightVitals(night, readings, recordings.heartRate) : []),
     ];
-    const day = { startMs: dayStartMs(date, zones), endMs: dayStartMs(addDays(date, 1), zones) };
-    return { date, night, naps, vitals, minutesByBpm: minutesByBpmWithin(heldHeartRate, day) };
+    const day = { startMs: startMsOf(date), endMs: startMsOf(addDays(date, 1)) };
+    const minutesByBpm = minutesByBpmWithin(recordings.heartRate, day);
+    return { date, night, naps, vitals, minutesByBpm };
   }
 
   return datesIn(dates).map(summarise).filter(hasHealthData);

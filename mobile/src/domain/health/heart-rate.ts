@@ -2,7 +2,7 @@ import { dropRightWhile } from 'es-toolkit';
 
 import { MS_PER_MINUTE } from '../durations';
 import type { HeartRateSample } from './samples';
-import { isWithin, minutesIn, type TimeSpan } from './time-spans';
+import { minutesIn, type TimeSpan } from './time-spans';
 
 const HIGHEST_BPM = 255;
 const LONGEST_HOLD_MIN = 10;
@@ -19,23 +19,24 @@ export interface HeartRateSeries {
  */
 export type MinutesByBpm = number[];
 
-/** A reading that was stored twice counts once. */
+/** A reading that was stored twice counts once. One outside the span has no minute to go in. */
 export function toMinuteMeans(samples: HeartRateSample[], span: TimeSpan): HeartRateSeries {
   const inOrder = samples
-    .filter(({ startMs, bpm }) => isWithin(startMs, span) && isMeasured(bpm) && bpm <= HIGHEST_BPM)
+    .filter(({ bpm }) => bpm > 0 && bpm <= HIGHEST_BPM)
     .sort((first, second) => first.startMs - second.startMs || first.bpm - second.bpm);
 
   const bpmByMinute = new Uint8Array(minutesIn(span));
-  let current = { minute: -1, totalBpm: 0, count: 0 };
-  inOrder.forEach(({ startMs, bpm }, index) => {
-    const next = inOrder[index + 1];
-    if (startMs === next?.startMs && bpm === next.bpm) return;
-    const minute = Math.floor((startMs - span.startMs) / MS_PER_MINUTE);
-    if (minute !== current.minute) current = { minute, totalBpm: 0, count: 0 };
-    current.totalBpm += bpm;
-    current.count += 1;
-    bpmByMinute[minute] = Math.round(current.totalBpm / current.count);
-  });
+  let previous: HeartRateSample | undefined;
+  let [previousMinute, totalBpm, count] = [NaN, 0, 0];
+  for (const sample of inOrder) {
+    if (sample.startMs === previous?.startMs && sample.bpm === previous.bpm) continue;
+    const minute = Math.floor((sample.startMs - span.startMs) / MS_PER_MINUTE);
+    totalBpm = minute === previousMinute ? totalBpm + sample.bpm : sample.bpm;
+    count = minute === previousMinute ? count + 1 : 1;
+    bpmByMinute[minute] = Math.round(totalBpm / count);
+    previous = sample;
+    previousMinute = minute;
+  }
   return { startMs: span.startMs, bpmByMinute };
 }
 
@@ -43,30 +44,43 @@ export function isMeasured(bpm: number): boolean {
   return bpm > 0;
 }
 
+function firstMinuteFrom(instantMs: number, series: HeartRateSeries): number {
+  return Math.max(0, Math.ceil((instantMs - series.startMs) / MS_PER_MINUTE));
+}
+
 /** The minutes that start within the span. */
 export function minutesWithin(series: HeartRateSeries, { startMs, endMs }: TimeSpan): Uint8Array {
-  const indexAt = (instantMs: number): number =>
-    Math.max(0, Math.ceil((instantMs - series.startMs) / MS_PER_MINUTE));
-  return series.bpmByMinute.subarray(indexAt(startMs), indexAt(endMs));
+  return series.bpmByMinute.subarray(
+    firstMinuteFrom(startMs, series),
+    firstMinuteFrom(endMs, series),
+  );
 }
 
 export function measuredBpmWithin(series: HeartRateSeries, span: TimeSpan): number[] {
-  return Array.from(minutesWithin(series, span).filter(isMeasured));
+  return Array.from(minutesWithin(series, span)).filter(isMeasured);
 }
 
-/** A reading holds until the next one, for ten minutes at most. */
-export function holdReadings({ startMs, bpmByMinute }: HeartRateSeries): HeartRateSeries {
-  const held = new Uint8Array(bpmByMinute.length);
-  bpmByMinute.forEach((bpm, minute) => {
-    if (isMeasured(bpm)) held.fill(bpm, minute, minute + LONGEST_HOLD_MIN);
-  });
-  return { startMs, bpmByMinute: held };
-}
-
+/**
+ * A reading holds until the next one, for ten minutes at most. A span that has no reading of its
+ * own is unmeasured, even if an earlier one holds into it.
+ */
 export function minutesByBpmWithin(series: HeartRateSeries, span: TimeSpan): MinutesByBpm {
+  if (!minutesWithin(series, span).some(isMeasured)) return [];
+
+  const startMinute = firstMinuteFrom(span.startMs, series);
+  const endMinute = firstMinuteFrom(span.endMs, series);
   const minutesByBpm: MinutesByBpm = Array(HIGHEST_BPM + 1).fill(0);
-  minutesWithin(series, span).forEach((bpm) => {
-    if (isMeasured(bpm)) minutesByBpm[bpm] = (minutesByBpm[bpm] ?? 0) + 1;
-  });
+  let heldBpm = 0;
+  let heldUntilMinute = 0;
+  for (let minute = startMinute - LONGEST_HOLD_MIN; minute < endMinute; minute++) {
+    const bpm = series.bpmByMinute[minute];
+    if (bpm) {
+      heldBpm = bpm;
+      heldUntilMinute = minute + LONGEST_HOLD_MIN;
+    }
+    if (minute >= startMinute && minute < heldUntilMinute) {
+      minutesByBpm[heldBpm] = (minutesByBpm[heldBpm] ?? 0) + 1;
+    }
+  }
   return dropRightWhile(minutesByBpm, (minutes) => minutes === 0);
 }

@@ -78,7 +78,8 @@ function toSleep(
   const lyingDown = samples.filter(({ stage }) => stage === 'in_bed' || stage === 'awake');
   const inBed = spanAround([span, ...lyingDown.filter((sample) => touches(sample, span))]);
   return {
-    ...span,
+    startMs: span.startMs,
+    endMs: span.endMs,
     date: localDateAt(span.endMs, wakeZone),
     source,
     onsetMinuteOfDay: minuteOfDayAt(span.startMs, zoneAt(span.startMs, samples, zones)),

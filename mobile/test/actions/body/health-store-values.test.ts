@@ -42,3 +42,11 @@ test('the weight known on a date is never a later one', async () => {
   await enterWeights(services, [{ date: TODAY, value: 79 }]);
   expect(await readBodyWeightKgOn(services, '2027-01-01')).toBeNull();
 });
+
+test('a reading that no body could have is left out', async () => {
+  services = await syncedApp([
+    reading('body_fat', 18, '07:00'),
+    reading('body_fat', 1800, '08:00'),
+  ]);
+  expect((await readBodyOverview(services, 'body_fat', TODAY, 30)).latest.value).toBe(18);
+});

@@ -32,8 +32,16 @@ test('a minute counts at the mean of its readings', async () => {
 });
 
 test('a reading holds across midnight', async () => {
-  const { strain } = await scoresFrom(heartRate(150, `${YESTERDAY}T23:56Z`, 1));
+  const { strain } = await scoresFrom([
+    ...heartRate(150, `${YESTERDAY}T23:56Z`, 1),
+    ...heartRate(70, '09:00', 1),
+  ]);
   expect(minutesByZone(strain)).toEqual([0, 0, 6, 0, 0]);
+});
+
+test('a watch taken off just before midnight gives the next day no Strain', async () => {
+  const { strain } = await scoresFrom(heartRate(60, `${YESTERDAY}T23:56Z`, 1));
+  expect(strain.status).toBe('missing_data');
 });
 
 test('zones start at 55, 65, 75, 82 and 89% of the maximum that the user entered', async () => {
