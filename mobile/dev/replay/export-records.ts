@@ -3,7 +3,7 @@ import { QUANTITIES, SLEEP, type Quantity } from '../../src/adapters/healthkit/i
 import { SECONDS_PER_MINUTE } from '../../src/domain/durations';
 import type { HealthSample, Reading, SleepSample, Source } from '../../src/domain/health/samples';
 import { toKg } from '../../src/domain/units';
-import { parseExportTime, printedZoneOf } from './export-time';
+import { parseExportTime } from './export-time';
 
 export type Attributes = Record<string, string | undefined>;
 
@@ -34,7 +34,7 @@ const APPLE_AS_MAKER = /manufacturer:Apple\b/;
 function valueOf({ value = '', unit = '' }: Attributes, quantity: Quantity): number {
   const factor = FACTORS[quantity.unit][unit];
   if (factor === undefined) throw new Error(`"${unit}" is not a unit of ${quantity.identifier}.`);
-  const amount = Number(value);
+  const amount = Number(value.replace(',', '.'));
   if (value === '' || !Number.isFinite(amount)) throw new Error(`"${value}" is not a number.`);
   return amount * factor;
 }
@@ -60,10 +60,12 @@ function sharedFields(
   record: Attributes,
   sources: Map<string, Source>,
 ): Omit<Reading, 'type' | 'value'> {
+  const start = parseExportTime(record.startDate);
+  const end = parseExportTime(record.endDate);
   return {
-    startMs: parseExportTime(record.startDate),
-    endMs: parseExportTime(record.endDate),
-    zone: printedZoneOf(record.endDate),
+    startMs: start.instantMs,
+    endMs: end.instantMs,
+    zone: end.zone,
     source: sourceOf(record, sources),
   };
 }

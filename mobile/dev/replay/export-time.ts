@@ -1,17 +1,23 @@
 import type { Zone } from '../../src/domain/zoned-time';
 
-const EXPORT_TIME = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d) ([+-]\d\d)(\d\d)$/;
+/** iOS can write a 12-hour time where the owner prefers that to their region's 24-hour clock. */
+const EXPORT_TIME = /^(\d{4}-\d\d-\d\d) (\d\d?):(\d\d:\d\d)(?:\s([ap]m))? ([+-]\d\d)(\d\d)$/i;
+const HOURS_PER_HALF_DAY = 12;
 
-export function parseExportTime(text = ''): number {
-  const instantMs = EXPORT_TIME.test(text)
-    ? Date.parse(text.replace(EXPORT_TIME, '$1T$2$3:$4'))
-    : NaN;
+function hourOfDay(hour: number, halfOfDay: string | undefined): number {
+  if (!halfOfDay) return hour;
+  return (hour % HOURS_PER_HALF_DAY) + (halfOfDay.toLowerCase() === 'pm' ? HOURS_PER_HALF_DAY : 0);
+}
+
+/** The zone is the offset that is printed with the time. */
+export function parseExportTime(text = ''): { instantMs: number; zone: Zone } {
+  const [, date, hour, minuteAndSecond, halfOfDay, offsetHours, offsetMinutes] =
+    EXPORT_TIME.exec(text) ?? [];
+  const zone = `${offsetHours}:${offsetMinutes}`;
+  const fullHour = String(hourOfDay(Number(hour), halfOfDay)).padStart(2, '0');
+  const instantMs = Date.parse(`${date}T${fullHour}:${minuteAndSecond}${zone}`);
   if (Number.isNaN(instantMs)) {
     throw new Error(`"${text}" is not a time such as 2027-01-07 06:30:00 +0100.`);
   }
-  return instantMs;
-}
-
-export function printedZoneOf(text = ''): Zone {
-  return text.replace(EXPORT_TIME, '$3:$4');
+  return { instantMs, zone };
 }

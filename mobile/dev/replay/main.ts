@@ -36,6 +36,11 @@ async function main(): Promise<void> {
   console.log(values.json ? daysAsJson(days) : daysAsTable(days));
 }
 
+// A reader such as `head` closes the pipe once it has enough.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 main().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;

@@ -7,6 +7,7 @@ import { todayOn } from '../../src/actions/today';
 import { datesIn } from '../../src/domain/calendar';
 import type { DayScores } from '../../src/domain/scores/daily-score';
 import { readDatesToScore, readDayScores } from '../../src/storage/cache/scores';
+import { noteZone } from '../../src/storage/log/settings/zone-changes';
 import { BEFORE_ALL_DATES } from '../../src/storage/rescore-requests';
 import { createStandInClock } from '../stand-ins/clock';
 import { createStandInDevice } from '../stand-ins/device';
@@ -16,7 +17,7 @@ import type { HealthExport } from './read-export';
 
 /** Runs a first sync at the moment of the export. Gives every date from the first with data on. */
 export async function replay(
-  { exportedAtMs, zone, birthYear, samples }: HealthExport,
+  { exportedAtMs, zone, printedOffsets, birthYear, samples }: HealthExport,
   maxHeartRateBpm: number | null,
 ): Promise<DayScores[]> {
   const services = await openServices(
@@ -28,6 +29,7 @@ export async function replay(
     }),
   );
   services.settings.setState({ birthYear, maxHeartRateBpm, disclaimerAcceptedAtMs: exportedAtMs });
+  for (const offset of printedOffsets) await noteZone(services.log, offset);
   await syncRecent(services);
   await syncHistory(services);
 
