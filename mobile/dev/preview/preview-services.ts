@@ -4,6 +4,7 @@ import { openServices, type Services } from '../../src/actions/services';
 import { finishOnboarding } from '../../src/actions/settings/finish-onboarding';
 import { phoneClock } from '../../src/adapters/clock';
 import { bundledExerciseMedia } from '../../src/adapters/exercise-media';
+import { HEALTHKIT_TYPES } from '../../src/adapters/healthkit/identifiers';
 import { phoneNetwork } from '../../src/adapters/network';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { UserError } from '../../src/domain/user-error';
@@ -44,6 +45,7 @@ function createPreviewDevice(startName: string, start: Start, dialogs: Dialogs):
       athlete: createAthlete(person),
       birthYear: start.isAccessRefused ? undefined : BIRTH_YEAR,
       isAccessRefused: start.isAccessRefused,
+      types: HEALTHKIT_TYPES,
     }),
     network: withStandInGoogle(phoneNetwork, google),
     newId: randomUUID,

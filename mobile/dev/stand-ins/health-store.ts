@@ -19,6 +19,8 @@ export interface StandInHealthOptions {
   isAccessRefused?: boolean;
   /** Which phone's store it passes for. */
   wording?: HealthStoreWording;
+  /** The types that it can hold, if not all. */
+  types?: readonly SampleType[];
 }
 
 export interface StandInHealthStore extends HealthStore {
@@ -73,7 +75,7 @@ export function createStandInHealthStore(options: StandInHealthOptions = {}): St
     openSettings: async () => {},
     readBirthYear: async () => options.birthYear ?? null,
     watch: async (listener) => void listeners.push(listener),
-    sampleTypes: () => SAMPLE_TYPES,
+    sampleTypes: () => options.types ?? SAMPLE_TYPES,
     async readEarliestMs(type) {
       if (!admit(type)) return null;
       const earliestMs = Math.min(

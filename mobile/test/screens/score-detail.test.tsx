@@ -4,6 +4,7 @@ import {
   heartRate,
   night,
   ordinaryNights,
+  RING,
   sleepSample,
   syncedApp,
   YESTERDAY,
@@ -37,7 +38,7 @@ describe('Sleep', () => {
   test('a missing score says why and links to the fix', async () => {
     await openApp(await syncedApp([]), '/score/sleep');
 
-    expect(screen.getByText('No sleep was recorded for this night.')).toBeOnTheScreen();
+    expect(screen.getByText('No sleep has arrived for this night yet.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Check access in Settings' })).toBeOnTheScreen();
   });
 });
@@ -46,6 +47,17 @@ test('Recovery says how many of its inputs it had', async () => {
   await openApp(await syncedApp(ordinaryNights(20, { hrvMs: null })), '/score/recovery');
 
   expect(screen.getByText('3 of 4 inputs')).toBeOnTheScreen();
+});
+
+test('a new wearable without a baseline is not put down to missing access', async () => {
+  const samples = [
+    ...ordinaryNights(20, { lastDate: YESTERDAY }),
+    ...night(TODAY, { source: RING }),
+  ];
+  await openApp(await syncedApp(samples), '/score/recovery');
+
+  expect(screen.getByText(/need a week of earlier ones/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Data is missing/)).toBeNull();
 });
 
 describe('Strain', () => {

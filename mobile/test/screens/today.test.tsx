@@ -34,6 +34,15 @@ test('a night without the wearable shows no score, not the one before', async ()
   expect(sleepRing()).toHaveAccessibleName('Sleep score, no data');
 });
 
+test('a night that has not synced yet raises no alarm, and help is a tap away', async () => {
+  await openApp(await syncedApp(night(YESTERDAY)));
+  expect(screen.queryByText(/Data is missing/)).toBeNull();
+
+  await tap(/Waiting for your wearable/);
+
+  expect(screen.getByRole('button', { name: 'Check access in Settings' })).toBeOnTheScreen();
+});
+
 test('pulling down reads what the wearable has synced since', async () => {
   const services = await syncedApp(night(YESTERDAY));
   await openApp(services);

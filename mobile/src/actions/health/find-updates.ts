@@ -1,40 +1,21 @@
 import { compact, range, uniq } from 'es-toolkit';
 
 import { MS_PER_DAY } from '../../domain/durations';
-import type { SampleType } from '../../domain/health/samples';
-import type { SyncState } from '../../domain/health/sync-plan';
+import { isBodyType, type SampleType } from '../../domain/health/samples';
+import {
+  DAYS_BEHIND_A_SCORE,
+  withEarliestDay,
+  type SyncState,
+} from '../../domain/health/sync-plan';
 import { utcDayOf } from '../../domain/health/utc-days';
 import type { HealthChanges } from '../../ports/health-store';
-import { hasSampleEarlierThatDay } from '../../storage/cache/earlier-samples';
 import { readSyncStates } from '../../storage/cache/sync-states';
 import type { Services } from '../services';
-
-/** Today, its 30-day baseline and the 14 onsets before that, with room for any zone's evening. */
-const FIRST_READ_DAYS = 47;
+import type { Update } from './apply-updates';
+import { findEarliestDay } from './earliest-day';
 
 /** How long after a sample was taken a wearable is expected to send or delete it. */
 const SETTLING_DAYS = 7;
-
-/** The UTC days of a type that need reading, and its state once they have been saved. */
-export interface Update {
-  type: SampleType;
-  days: number[];
-  nextState: SyncState;
-}
-
-/**
- * The first UTC day that the store shows whole, or null if it shows none. Health Connect can hide
- * or clear out older samples from the middle of a day, and the cache then knows that day better.
- */
-async function findEarliestDay(
-  { healthStore, cache }: Services,
-  type: SampleType,
-): Promise<number | null> {
-  const earliestMs = await healthStore.readEarliestMs(type);
-  if (earliestMs === null) return null;
-  const day = utcDayOf(earliestMs);
-  return (await hasSampleEarlierThatDay(cache, type, earliestMs)) ? day + 1 : day;
-}
 
 /** Hidden days would read as empty, and be emptied in the cache. The last week is never hidden. */
 function withoutHiddenDays(days: number[], earliestDay: number, today: number): number[] {
@@ -50,18 +31,19 @@ async function startAfresh(services: Services, type: SampleType): Promise<Update
   const sinceMs = clock.nowMs() - SETTLING_DAYS * MS_PER_DAY;
   const changeToken = await healthStore.takeChangeToken(type, sinceMs);
   const today = utcDayOf(clock.nowMs());
-  const readFromDay = today + 1 - FIRST_READ_DAYS;
+  const readFromDay = today + 1 - DAYS_BEHIND_A_SCORE;
   return {
     type,
     days: withoutHiddenDays(range(readFromDay, today + 1), earliestDay, today),
-    nextState: { type, changeToken, earliestDay, readFromDay },
+    nextState: {
+      type,
+      changeToken,
+      earliestDay,
+      readFromDay,
+      recheckedOnDay: today,
+      recheckedFromDay: readFromDay,
+    },
   };
-}
-
-/** When older samples come into view, the days that were passed over as hidden need reading. */
-function withEarliestDay(state: SyncState, earliestDay: number): SyncState {
-  if (earliestDay >= state.earliestDay) return { ...state, earliestDay };
-  return { ...state, earliestDay, readFromDay: Math.max(state.readFromDay, state.earliestDay + 1) };
 }
 
 async function followChanges(
@@ -77,10 +59,12 @@ async function followChanges(
   const today = utcDayOf(services.clock.nowMs());
   const recentDays = range(hasDeletions ? today - SETTLING_DAYS : today, today + 1);
   const days = uniq([...changedAtMs.map(utcDayOf), ...recentDays]);
+  // Whoever deletes a mistyped weight, however old, looks for it to be gone straight away.
+  const recheckedOnDay = hasDeletions && isBodyType(state.type) ? null : state.recheckedOnDay;
   return {
     type: state.type,
     days: withoutHiddenDays(days, earliestDay, today),
-    nextState: { ...withEarliestDay(state, earliestDay), changeToken: nextToken },
+    nextState: { ...withEarliestDay(state, earliestDay), changeToken: nextToken, recheckedOnDay },
   };
 }
 

@@ -4,7 +4,7 @@ import type { SampleType } from '../../domain/health/samples';
 import type { DaysToRead } from '../../domain/health/sync-plan';
 import { spanOfDays } from '../../domain/health/utc-days';
 import type { HealthReader } from '../../ports/health-store';
-import type { DaysRead } from '../../storage/cache/samples';
+import type { DaysRead } from '../../storage/cache/sample-rows';
 
 async function readDays(store: HealthReader, days: DaysToRead): Promise<DaysRead | null> {
   const samples = await store.readSamples(days.type, spanOfDays(days));

@@ -20,6 +20,10 @@ export type ReadingType = (typeof READING_TYPES)[number];
 export const SAMPLE_TYPES = ['sleep', 'heart_rate', ...READING_TYPES] as const;
 export type SampleType = (typeof SAMPLE_TYPES)[number];
 
+export function isBodyType(type: SampleType): type is BodyType {
+  return BODY_TYPES.some((bodyType) => bodyType === type);
+}
+
 /** `asleep` is sleep of no stated stage, and `light` is what Apple calls core. */
 export type SleepStage = 'awake' | 'asleep' | 'light' | 'deep' | 'rem';
 

@@ -13,18 +13,21 @@ export interface Baseline {
   standardDeviation: number;
 }
 
+function valuesBefore(date: LocalDate, dayCount: number, series: DatedValue[]): number[] {
+  const from = addDays(date, -dayCount);
+  return series.filter((day) => day.date >= from && day.date < date).map((day) => day.value);
+}
+
 /**
  * From the 30 days before the date or, where they hold fewer than 7 values, from the latest 7
  * within 90 days. Takes the values of one kind and source, oldest first.
  */
 export function baselineBefore(date: LocalDate, series: DatedValue[]): Baseline | null {
-  const longestFrom = addDays(date, -LONGEST_BASELINE_DAYS);
-  const earlier = series.filter((day) => day.date < date && day.date >= longestFrom);
-  if (earlier.length < FEWEST_VALUES) return null;
-
-  const usualFrom = addDays(date, -USUAL_BASELINE_DAYS);
-  const recent = earlier.filter((day) => day.date >= usualFrom);
-  const chosen = recent.length >= FEWEST_VALUES ? recent : earlier.slice(-FEWEST_VALUES);
-  const values = chosen.map((day) => day.value);
+  const recent = valuesBefore(date, USUAL_BASELINE_DAYS, series);
+  const values =
+    recent.length >= FEWEST_VALUES
+      ? recent
+      : valuesBefore(date, LONGEST_BASELINE_DAYS, series).slice(-FEWEST_VALUES);
+  if (values.length < FEWEST_VALUES) return null;
   return { mean: mean(values), standardDeviation: sampleStandardDeviation(values) };
 }

@@ -27,7 +27,9 @@ function seriesKeyOf({ kind, source }: Measure): string {
 /** Takes both lists oldest first. */
 export function createMeasureHistory(days: HealthDay[], sleepScores: SleepScore[]): MeasureHistory {
   const measures: Measure[] = [
-    ...days.flatMap(({ date, vitals }) => vitals.map((vital) => ({ ...vital, date }))),
+    ...days.flatMap(({ date, vitals }) =>
+      vitals.map(({ kind, source, value }) => ({ kind, source, value, date })),
+    ),
     ...sleepScores.flatMap(({ date, value }): Measure[] =>
       value === null ? [] : [{ kind: 'sleep_score', source: null, value, date }],
     ),

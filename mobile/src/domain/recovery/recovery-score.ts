@@ -21,7 +21,7 @@ import {
 } from './recovery-inputs';
 
 /** The score of a day on which every input is at its baseline. */
-export const USUAL_RECOVERY = 50;
+const USUAL_RECOVERY = 50;
 
 const POINTS_PER_DEVIATION = 15;
 

@@ -6,10 +6,10 @@ function minutesForward(fromMinute: number, toMinute: number): number {
   return (toMinute - fromMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
-/** The shorter way round: 23:50 and 00:10 are 20 minutes apart. */
-export function minutesApart(firstMinute: number, secondMinute: number): number {
-  const forward = minutesForward(firstMinute, secondMinute);
-  return Math.min(forward, MINUTES_PER_DAY - forward);
+/** The shorter way round, negative if earlier: 00:10 is 20 minutes later than 23:50. */
+export function minutesLater(minute: number, thanMinute: number): number {
+  const forward = minutesForward(thanMinute, minute);
+  return forward > MINUTES_PER_DAY / 2 ? forward - MINUTES_PER_DAY : forward;
 }
 
 /** The clock face is cut open at the widest gap between the times, and not at midnight. */

@@ -19,6 +19,10 @@ export interface NightAndNaps {
   naps: Nap[];
 }
 
+export function efficiencyOf({ asleepMin, inBedMin }: Night): number {
+  return asleepMin / inBedMin;
+}
+
 function isNap({ asleepMin, onsetMinuteOfDay }: Sleep): boolean {
   return (
     asleepMin < NAP_UNDER_MIN &&
@@ -27,7 +31,7 @@ function isNap({ asleepMin, onsetMinuteOfDay }: Sleep): boolean {
   );
 }
 
-export function hasStages({ stages }: Sleep): boolean {
+function hasStages({ stages }: Sleep): boolean {
   return stages.some(({ stage }) => stage !== 'asleep' && stage !== 'awake');
 }
 

@@ -4,8 +4,8 @@ import { addDays, type LocalDate } from '../calendar';
 import type { HealthDay } from '../health/health-day';
 import { missingBecause, type SleepFactor, type SleepScore } from '../scores/daily-score';
 import { toWholePoints } from '../scores/whole-points';
-import { medianClockTime, minutesApart } from './clock-times';
-import type { Night } from './night';
+import { medianClockTime, minutesLater } from './clock-times';
+import { efficiencyOf, type Night } from './night';
 
 export const USUAL_ONSET_DAYS = 14;
 
@@ -23,10 +23,10 @@ function earning(name: SleepFactor['name'], share: number): Omit<SleepFactor, 'r
 }
 
 function factorsOf(night: Night, usualOnset: number | null, sleepNeedMin: number): SleepFactor[] {
-  const { asleepMin, inBedMin, onsetMinuteOfDay } = night;
+  const { asleepMin, onsetMinuteOfDay } = night;
   const duration = Math.min(asleepMin / sleepNeedMin, 1);
-  const efficiency = asleepMin / inBedMin;
-  const driftMin = usualOnset === null ? 0 : minutesApart(onsetMinuteOfDay, usualOnset);
+  const efficiency = efficiencyOf(night);
+  const driftMin = usualOnset === null ? 0 : Math.abs(minutesLater(onsetMinuteOfDay, usualOnset));
   const consistency = Math.max(0, 1 - driftMin / NO_CONSISTENCY_AT_MIN);
   return [
     { ...earning('duration', duration), raw: asleepMin, baseline: sleepNeedMin },

@@ -35,7 +35,7 @@ export interface Sleep extends TimeSpan {
   asleepMin: number;
   inBedMin: number;
   inBed: TimeSpan;
-  /** In order and without gaps, from onset to waking. */
+  /** In order and without gaps, from onset to waking. Their times count from onset. */
   stages: StageSegment[];
 }
 
@@ -57,6 +57,15 @@ function asleepSegments(samples: SleepSample[]): StageSegment[] {
     segments.push(...asStage(stage, subtractSpans(inStage(stage), [...awake, ...segments])));
   }
   return segments;
+}
+
+function stagesOf(sleep: TimeSpan, asleep: StageSegment[]): StageSegment[] {
+  const awake = asStage('awake', subtractSpans([sleep], asleep));
+  return [...asleep, ...awake].sort(byStart).map(({ stage, startMs, endMs }) => ({
+    stage,
+    startMs: startMs - sleep.startMs,
+    endMs: endMs - sleep.startMs,
+  }));
 }
 
 function zoneAt(instantMs: number, samples: SleepSample[], zones: ZoneHistory): Zone {
@@ -87,7 +96,7 @@ function toSleep(
     asleepMin: sumBy(asleep, ({ startMs, endMs }) => endMs - startMs) / MS_PER_MINUTE,
     inBedMin: minutesIn(inBed),
     inBed,
-    stages: [...asleep, ...asStage('awake', subtractSpans([span], asleep))].sort(byStart),
+    stages: stagesOf(span, asleep),
   };
 }
 

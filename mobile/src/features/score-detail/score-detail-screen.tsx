@@ -28,17 +28,18 @@ import { UnscoredReadings } from './unscored-readings';
 const RING_SIZE = 104;
 
 function Headline({ score }: { score: DailyScore }): ReactNode {
+  const today = useToday();
   return (
     <Card>
       <Column align="center">
         <Text variant="label" color="textMuted">
-          {formatRelativeDate(score.date, useToday())}
+          {formatRelativeDate(score.date, today)}
         </Text>
         <Column accessible role="img" aria-label={spokenScore(score)}>
           <ScoreRing score={score} size={RING_SIZE} />
         </Column>
         {'band' in score && <Badge label={BAND_LABELS[score.band]} />}
-        <Text align="center">{scoreSentence(score)}</Text>
+        <Text align="center">{scoreSentence(score, today)}</Text>
       </Column>
     </Card>
   );
@@ -59,7 +60,8 @@ function Explanation({ score }: { score: DailyScore }): ReactNode {
   if (score.reason === 'no_max_heart_rate') {
     return <Button label="Add it in Settings" onPress={() => router.push('/settings')} />;
   }
-  return <HealthAccessHelp />;
+  // The readings did arrive, so there is no access to check.
+  return score.reason === 'no_baseline' ? null : <HealthAccessHelp />;
 }
 
 export function ScoreDetailScreen(): ReactNode {

@@ -49,7 +49,7 @@ function StageLane({ lane, night }: { lane: Lane; night: Night }): ReactNode {
               styles.lane,
               styles.segment,
               {
-                left: percentOfNight(startMs - night.startMs),
+                left: percentOfNight(startMs),
                 width: percentOfNight(endMs - startMs),
                 backgroundColor: colors[lane.color],
               },
@@ -63,7 +63,7 @@ function StageLane({ lane, night }: { lane: Lane; night: Night }): ReactNode {
 
 export function StageChart({ night }: { night: Night }): ReactNode {
   return (
-    <Column>
+    <Column gap="medium">
       {LANES.map((lane) => (
         <StageLane key={lane.stage} lane={lane} night={night} />
       ))}

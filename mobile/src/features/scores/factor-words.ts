@@ -15,7 +15,6 @@ export interface FactorWords {
   comparison: string | null;
   source: string | null;
   points: string;
-  deltaPoints: number;
 }
 
 const RECOVERY_INPUTS: Record<
@@ -34,7 +33,6 @@ function sleepWords({ name, raw, baseline, deltaPoints, maxPoints }: SleepFactor
   const common = {
     source: null,
     points: `${formatSigned(deltaPoints)} of ${maxPoints}`,
-    deltaPoints,
   };
   const against = (word: string, format: (value: number) => string): string | null =>
     baseline === null ? null : `${word} ${format(baseline)}`;
@@ -78,7 +76,6 @@ export function recoveryWords({
     comparison: `usual ${formatNumber(baseline, decimals)}${unit}`,
     source: sourceName && `${from} ${sourceName}`,
     points: formatSigned(deltaPoints),
-    deltaPoints,
   };
 }
 
@@ -89,7 +86,6 @@ function strainWords({ name, raw, deltaPoints }: StrainFactor): FactorWords {
     comparison: null,
     source: null,
     points: formatSigned(deltaPoints),
-    deltaPoints,
   };
 }
 

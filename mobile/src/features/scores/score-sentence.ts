@@ -1,5 +1,6 @@
 import { maxBy, sumBy } from 'es-toolkit';
 
+import type { LocalDate } from '../../domain/calendar';
 import {
   CALIBRATION_NIGHTS,
   type DailyScore,
@@ -9,8 +10,9 @@ import {
   type SleepFactor,
   type StrainFactor,
 } from '../../domain/scores/daily-score';
+import { minutesLater } from '../../domain/sleep/clock-times';
 import { formatCount, formatNumber, formatPercent } from '../../ui/format-number';
-import { formatClockTime, formatDuration } from '../../ui/format-time';
+import { formatDuration } from '../../ui/format-time';
 
 const MISSING_SENTENCES: Record<MissingReason, string> = {
   no_sleep: 'No sleep was recorded for this night.',
@@ -19,6 +21,16 @@ const MISSING_SENTENCES: Record<MissingReason, string> = {
   no_activity: 'No heart rate or workout was recorded on this day.',
   no_max_heart_rate: 'Heart-rate zones need your year of birth or your maximum heart rate.',
 };
+
+const STILL_TO_COME_SENTENCES: Record<MissingReason, string> = {
+  ...MISSING_SENTENCES,
+  no_sleep: 'No sleep has arrived for this night yet.',
+  no_vitals: 'No HRV or resting heart rate has arrived for today yet.',
+  no_activity: 'No heart rate or workout so far today.',
+};
+
+/** A smaller gap from the usual value can round to nothing. */
+const FEWEST_POINTS_WORTH_NAMING = 2;
 
 /** Duration nearly always earns the most points, so the factor that lost the most says more. */
 function sleepSentence(factors: SleepFactor[]): string {
@@ -32,13 +44,17 @@ function sleepSentence(factors: SleepFactor[]): string {
       return `You slept ${formatDuration(baseline - raw)} less than you need.`;
     case 'efficiency':
       return `You were asleep for ${formatPercent(raw)} of your time in bed.`;
-    case 'consistency':
-      return `You fell asleep at ${formatClockTime(raw)}, and ${formatClockTime(baseline)} is your usual.`;
+    case 'consistency': {
+      const laterMin = minutesLater(raw, baseline);
+      return `You fell asleep ${formatDuration(Math.abs(laterMin))} ${laterMin > 0 ? 'later' : 'earlier'} than usual.`;
+    }
   }
 }
 
 function recoverySentence([largest]: RecoveryFactor[]): string {
-  if (!largest || largest.deltaPoints === 0) return 'Everything measured is close to your usual.';
+  if (!largest || Math.abs(largest.deltaPoints) < FEWEST_POINTS_WORTH_NAMING) {
+    return 'Everything measured is close to your usual.';
+  }
 
   const gap = Math.abs(largest.raw - largest.baseline);
   const side = `${largest.raw > largest.baseline ? 'above' : 'below'} your usual.`;
@@ -63,7 +79,7 @@ export function minutesInZones(zones: HeartRateZone[]): number {
 
 function strainSentence(factors: StrainFactor[], zones: HeartRateZone[]): string {
   const [largest, other] = factors.filter((factor) => factor.deltaPoints > 0);
-  if (!largest) return 'No time in a heart-rate zone, and no lifting load.';
+  if (!largest) return 'Little or no load from heart rate or lifting.';
 
   const cause =
     largest.name === 'lifting'
@@ -73,8 +89,10 @@ function strainSentence(factors: StrainFactor[], zones: HeartRateZone[]): string
 }
 
 /** Says why a score is what it is. It describes, and never diagnoses. */
-export function scoreSentence(score: DailyScore): string {
-  if (score.status === 'missing_data') return MISSING_SENTENCES[score.reason];
+export function scoreSentence(score: DailyScore, today: LocalDate): string {
+  if (score.status === 'missing_data') {
+    return (score.date === today ? STILL_TO_COME_SENTENCES : MISSING_SENTENCES)[score.reason];
+  }
   if (score.status === 'calibrating') {
     return `Calibrating – ${score.nightCount} of ${CALIBRATION_NIGHTS} nights`;
   }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import type { LocalDate } from '../../domain/calendar';
 import { SCORE_KINDS, type DailyScore } from '../../domain/scores/daily-score';
 import type { TodayData } from '../../storage/cache/today';
 import { Button } from '../../ui/button';
@@ -44,10 +45,10 @@ export function DayOverview({
   scores,
   progress,
   recoveryAwaitsGoogle,
-  isToday,
-}: TodayData & { isToday: boolean }): ReactNode {
+  today,
+}: TodayData & { today: LocalDate }): ReactNode {
   const inOrder = SCORE_KINDS.map((kind) => scores[kind]);
-  const lacksLastNight = isToday && scores.sleep.status === 'missing_data';
+  const lacksLastNight = scores.sleep.date === today && scores.sleep.status === 'missing_data';
   return (
     <>
       <Card>
@@ -57,13 +58,10 @@ export function DayOverview({
           ))}
         </Row>
       </Card>
-      <SyncStatus
-        history={progress.history}
-        lacksData={lacksLastNight || !progress.hasSeenSamples}
-      />
+      <SyncStatus {...progress} lacksLastNight={lacksLastNight} />
       {inOrder.map((score) => (
         <Fragment key={score.kind}>
-          <ScoreCard score={score} onPress={() => openDetail(score)} />
+          <ScoreCard score={score} today={today} onPress={() => openDetail(score)} />
           {score.kind === 'recovery' && recoveryAwaitsGoogle && <ReconnectLink />}
         </Fragment>
       ))}

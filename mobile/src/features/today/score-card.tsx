@@ -1,10 +1,12 @@
 import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import type { LocalDate } from '../../domain/calendar';
 import type { DailyScore } from '../../domain/scores/daily-score';
+import { efficiencyOf } from '../../domain/sleep/night';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
-import { formatNumber } from '../../ui/format-number';
+import { formatNumber, formatPercent } from '../../ui/format-number';
 import { formatClockTime, formatDuration } from '../../ui/format-time';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
@@ -20,8 +22,8 @@ function mainFigures(score: Extract<DailyScore, { status: 'ready' }>): Stat[] {
     case 'sleep':
       return [
         { label: 'Asleep', value: formatDuration(score.night.asleepMin) },
+        { label: 'Efficiency', value: formatPercent(efficiencyOf(score.night)) },
         { label: 'Fell asleep', value: formatClockTime(score.night.onsetMinuteOfDay) },
-        { label: 'Woke', value: formatClockTime(score.night.wakeMinuteOfDay) },
       ];
     case 'recovery': {
       const heartFactors = score.factors.filter(
@@ -40,7 +42,13 @@ function mainFigures(score: Extract<DailyScore, { status: 'ready' }>): Stat[] {
   }
 }
 
-export function ScoreCard({ score, onPress }: { score: DailyScore; onPress(): void }): ReactNode {
+interface ScoreCardProps {
+  score: DailyScore;
+  today: LocalDate;
+  onPress(): void;
+}
+
+export function ScoreCard({ score, today, onPress }: ScoreCardProps): ReactNode {
   return (
     <Card onPress={onPress}>
       <Row>
@@ -57,7 +65,7 @@ export function ScoreCard({ score, onPress }: { score: DailyScore; onPress(): vo
         <Icon name="chevron-forward" size={16} color="textMuted" />
       </Row>
       {score.status === 'ready' && <Stats stats={mainFigures(score)} />}
-      <Text>{scoreSentence(score)}</Text>
+      <Text>{scoreSentence(score, today)}</Text>
     </Card>
   );
 }

@@ -13,14 +13,18 @@ import { HealthAccessHelp } from '../scores/health-access-help';
 import { messageFor } from '../shell/error-message';
 import { useServices } from '../shell/services-context';
 import { useRefresh } from '../shell/use-refresh';
+import { AwaitedNight } from './awaited-night';
 
-interface SyncStatusProps {
-  history: SyncProgress['history'];
-  lacksData: boolean;
+interface SyncStatusProps extends SyncProgress {
+  lacksLastNight: boolean;
 }
 
 /** Says what the reading of the health store is doing or needs. Mostly there is nothing to say. */
-export function SyncStatus({ history, lacksData }: SyncStatusProps): ReactNode {
+export function SyncStatus({
+  history,
+  hasSeenSamples,
+  lacksLastNight,
+}: SyncStatusProps): ReactNode {
   const storeName = useServices().healthStore.name;
   const refresh = useRefresh();
   const failure = refresh.recent.error ?? refresh.history.error;
@@ -49,8 +53,8 @@ export function SyncStatus({ history, lacksData }: SyncStatusProps): ReactNode {
       </Card>
     );
   }
-  if (!lacksData) return null;
-  if (!refresh.recent.isFetching) return <HealthAccessHelp />;
+  if (hasSeenSamples && !lacksLastNight) return null;
+  if (!refresh.recent.isFetching) return hasSeenSamples ? <AwaitedNight /> : <HealthAccessHelp />;
   return (
     <Card>
       <Row gap="medium">

@@ -45,7 +45,7 @@ export function TodayScreen(): ReactNode {
         today={today}
         onChange={(chosen) => setChoice({ date: chosen, madeOn: today })}
       />
-      <Loaded query={day}>{(data) => <DayOverview {...data} isToday={date === today} />}</Loaded>
+      <Loaded query={day}>{(data) => <DayOverview {...data} today={today} />}</Loaded>
     </Screen>
   );
 }

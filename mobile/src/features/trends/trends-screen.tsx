@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { daysEndingOn } from '../../domain/calendar';
 import { MAX_SCORE, SCORE_KINDS } from '../../domain/scores/daily-score';
+import { TREND_DAYS } from '../../domain/scores/trend-ranges';
 import { readScoreTrend, type ScoreTrend } from '../../storage/cache/score-trend';
 import { Card } from '../../ui/card';
 import { LineChart } from '../../ui/chart/line-chart';
@@ -22,10 +23,10 @@ import { useToday } from '../shell/use-today';
 
 const KINDS = SCORE_KINDS.map((kind) => ({ value: kind, label: SCORE_TITLES[kind] }));
 const RANGES = [
-  { value: 28, label: '4 weeks' },
-  { value: 91, label: '3 months' },
-  { value: 365, label: '12 months' },
-] as const;
+  { value: TREND_DAYS.fourWeeks, label: '4 weeks' },
+  { value: TREND_DAYS.threeMonths, label: '3 months' },
+  { value: TREND_DAYS.twelveMonths, label: '12 months' },
+];
 
 function Trend({ kind, range, points, sevenDayAverage }: ScoreTrend): ReactNode {
   if (points.length === 0) {
@@ -69,7 +70,7 @@ function Trend({ kind, range, points, sevenDayAverage }: ScoreTrend): ReactNode 
 
 export function TrendsScreen(): ReactNode {
   const { kind } = useScoreParams();
-  const [days, setDays] = useState<number>(RANGES[0].value);
+  const [days, setDays] = useState(TREND_DAYS.fourWeeks);
   const range = daysEndingOn(useToday(), days);
   const trend = useStored({
     key: ['trend', kind, range],

@@ -6,7 +6,8 @@ import { requestRescore } from '../rescore-requests';
 import { replaceBodyMeans } from './body-means';
 import type { Cache } from './cache';
 import { replaceHealthDays } from './health-days';
-import { readRecordings, replaceSamples, type DaysRead } from './samples';
+import type { DaysRead } from './sample-rows';
+import { readRecordings, replaceSamples } from './samples';
 
 // A sample counts for a local date near the UTC day on which it starts: the day before in the
 // west, and up to two days later where a long sleep ends in the far east.

@@ -12,7 +12,9 @@ const COLUMNS: Record<keyof CacheTables, string> = {
     type text primary key,
     changeToken text not null,
     earliestDay integer not null,
-    readFromDay integer not null`,
+    readFromDay integer not null,
+    recheckedOnDay integer,
+    recheckedFromDay integer not null`,
   sampleDays: `
     utcDay integer not null,
     type text not null,

@@ -6,9 +6,10 @@ import { createStandInHealthStore } from '../../../dev/stand-ins/health-store';
 import { clearHealthCache } from '../../../src/actions/health/clear-health-cache';
 import { syncHistory } from '../../../src/actions/health/sync-history';
 import { syncRecent } from '../../../src/actions/health/sync-recent';
+import { addDays, toDayNumber } from '../../../src/domain/calendar';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
-import { readSyncProgress } from '../../../src/storage/cache/sync-states';
-import { allScoreValues, ordinaryNights, scoresOn } from '../../support/health';
+import { readSyncProgress, readSyncStates } from '../../../src/storage/cache/sync-states';
+import { allScoreValues, heartRate, ordinaryNights, scoresOn } from '../../support/health';
 import { HOME_ZONE, NOW, onboardedApp, restartApp, TODAY } from '../../support/services';
 
 const NIGHT_COUNT = 90;
@@ -42,6 +43,27 @@ test('progress rises with each step, and ends with the whole history scored', as
   expect(shares).toEqual([...shares].sort());
   expect(await progressOf(services)).toEqual({ hasSeenSamples: true, history: null });
   expect(await allScoreValues(services)).toHaveLength(NIGHT_COUNT);
+});
+
+test('three months of trends are scored while older history is still being read', async () => {
+  const services = await appWithUnreadHistory({ samples: ordinaryNights(200) });
+  let whileReading;
+  services.clock.pause = async () => {
+    if ((await progressOf(services)).history) {
+      whileReading = await scoresOn(services, addDays(TODAY, -90));
+    }
+  };
+  await syncHistory(services);
+  expect(whileReading.recovery.value).toBe(50);
+});
+
+test('a sample from a device whose clock was never set is not read', async () => {
+  const services = await appWithUnreadHistory({
+    samples: [...heartRate(80, '1970-01-01T12:00Z', 1), ...heartRate(80, '09:00', 1)],
+  });
+  expect(await readSyncStates(services.cache)).toMatchObject([
+    { earliestDay: toDayNumber('2002-01-01') },
+  ]);
 });
 
 test('a sync that was stopped resumes where it was after a restart', async () => {

@@ -1,4 +1,5 @@
 import { addDays, datesIn, daysEndingOn } from '../../../src/domain/calendar';
+import { MS_PER_DAY } from '../../../src/domain/durations';
 import { createFakeHealthConnectStore } from '../../support/fake-health-connect';
 import {
   allScoreValues,
@@ -66,6 +67,14 @@ describe.each([
   test('withdrawing it loses no night, not even the one at the edge', async () => {
     const { services, phone } = await syncedApp(nights(70));
     Object.assign(phone, withoutHistory);
+    expect(await sleepScoresAfterSync(services)).toEqual(fullScores(70));
+  });
+
+  test('nor does the next day’s check of old days lose any', async () => {
+    const { services, phone } = await syncedApp(nights(70));
+    Object.assign(phone, withoutHistory);
+    await syncAll(services);
+    services.clock.advance(MS_PER_DAY);
     expect(await sleepScoresAfterSync(services)).toEqual(fullScores(70));
   });
 

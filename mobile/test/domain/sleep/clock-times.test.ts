@@ -1,9 +1,10 @@
-import { medianClockTime, minutesApart } from '../../../src/domain/sleep/clock-times';
+import { medianClockTime, minutesLater } from '../../../src/domain/sleep/clock-times';
 
 const at = (hour, minute = 0) => hour * 60 + minute;
 
 test('times on either side of midnight are close', () => {
-  expect(minutesApart(at(23, 50), at(0, 10))).toBe(20);
+  expect(minutesLater(at(0, 10), at(23, 50))).toBe(20);
+  expect(minutesLater(at(23, 50), at(0, 10))).toBe(-20);
 });
 
 test('the median is taken around the clock', () => {
