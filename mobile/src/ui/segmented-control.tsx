@@ -40,7 +40,13 @@ export function SegmentedControl<Value>({
               isChosen && { backgroundColor: colors.raised },
             ]}
           >
-            <Text variant="label" color={isChosen ? 'text' : 'textMuted'} align="center">
+            <Text
+              variant="label"
+              color={isChosen ? 'text' : 'textMuted'}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {option.label}
             </Text>
           </Touchable>
