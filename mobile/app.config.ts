@@ -47,6 +47,7 @@ const config: ExpoConfig = {
     // Changes to native files run from the end of this list, so the first plugin has the last word.
     './plugins/without-push.ts',
     './plugins/without-widget-backup.ts',
+    './plugins/with-background-start.ts',
     './plugins/with-android-sources.ts',
     './plugins/with-backup-rules.ts',
     './plugins/with-privacy-link.ts',
@@ -54,7 +55,11 @@ const config: ExpoConfig = {
     ['expo-router', { root: './src/app', sitemap: false }],
     // The app is in English. Mirrored for an Arabic phone, a chart's dates would run backwards.
     ['expo-localization', { supportsRTL: false }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // Built with Xcode 27, an app without scenes is stopped at launch.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true }, android: { minSdkVersion: 26 } },
+    ],
     [
       'expo-splash-screen',
       {

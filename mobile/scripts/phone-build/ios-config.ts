@@ -58,5 +58,6 @@ export function findIosProblems(config: NativeConfig): string[] {
       BACKGROUND_TASKS,
     ),
     ...findWidgetProblems(config),
+    ...(infoPlist.UIApplicationSceneManifest ? [] : ['Missing scene manifest']),
   ];
 }

@@ -8,9 +8,14 @@ import { paletteFor } from '../ui/system-colors';
 
 const actionSheet = createRef<ActionSheetProviderRef>();
 
+/** When the system rebuilds the app's window, the old host may leave after the new one has come. */
+function keepNewestHost(host: ActionSheetProviderRef | null): void {
+  if (host) actionSheet.current = host;
+}
+
 /** Goes around the app. Android has no action sheet of its own, so menus are drawn in here. */
 export function MenuHost({ children }: { children: ReactElement }): ReactNode {
-  return <ActionSheetProvider ref={actionSheet}>{children}</ActionSheetProvider>;
+  return <ActionSheetProvider ref={keepNewestHost}>{children}</ActionSheetProvider>;
 }
 
 function showMenu({ title, message, items }: Menu): void {

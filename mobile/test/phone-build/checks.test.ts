@@ -21,6 +21,11 @@ test('a missing background mode is a problem', () => {
   expect(findIosProblems(config)).toEqual(['Missing background mode: processing']);
 });
 
+test('an app without scenes is a problem', () => {
+  delete config.infoPlist.UIApplicationSceneManifest;
+  expect(findIosProblems(config)).toEqual(['Missing scene manifest']);
+});
+
 test('a missing widget target is a problem', () => {
   config.iosExtensions = [];
   expect(findIosProblems(config)).toContain(`Missing widget target: ${config.appId}.widgets`);

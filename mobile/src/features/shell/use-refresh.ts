@@ -33,7 +33,7 @@ export function useRefresh(): Refresh {
   const history = useQuery({
     queryKey: ['history', recent.dataUpdatedAt],
     queryFn: () => syncHistory(services),
-    // iOS draws the screens even when it starts the app in the background for a few seconds.
+    // The screens can be mounted while the app is awake in the background for a few seconds.
     enabled: recent.isSuccess && AppState.currentState !== 'background',
     gcTime: 0,
   });
