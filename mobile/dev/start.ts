@@ -30,6 +30,10 @@ if (!hasDatabase) {
   console.log('Coaching is off. Set DATABASE_URL to a PostgreSQL address to turn it on.');
 }
 
-concurrently(hasDatabase ? [app, api] : [app], { killOthersOn: ['failure'] }).result.catch(() => {
+const { commands, result } = concurrently(hasDatabase ? [app, api] : [app]);
+const [appCommand, apiCommand] = commands;
+// The app goes on without the API, but the API is of no use without the app.
+appCommand?.close.subscribe(() => apiCommand?.kill());
+result.catch(() => {
   process.exitCode = 1;
 });

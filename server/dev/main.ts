@@ -5,11 +5,14 @@ import type { DemoCoach } from './demo-coach';
 import { startDevServer } from './dev-server';
 import { loggingMailer } from './mailers';
 
+const START_ADVICE =
+  'Coaching is off. Check that PostgreSQL answers at DATABASE_URL and PORT is free, then start again';
+
 async function printNewInviteCode(coach: DemoCoach): Promise<void> {
   console.log(`Demo Coach's invite code (works once): ${await coach.newInviteCode()}`);
 }
 
-await runCommand(async () => {
+async function start(): Promise<void> {
   const settings = readSettings(listenSettingsSchema);
   const server = await startDevServer({
     databaseUrl: settings.DATABASE_URL,
@@ -25,4 +28,10 @@ await runCommand(async () => {
   console.log(`Coaching API: ${server.url}`);
   console.log(`Demo Coach's key: ${server.coach.key}`);
   await printNewInviteCode(server.coach);
-});
+}
+
+await runCommand(() =>
+  start().catch((cause: unknown) => {
+    throw new Error(START_ADVICE, { cause });
+  }),
+);
