@@ -51,8 +51,7 @@ export async function startPrivateCluster(): Promise<PrivateCluster> {
     start: () => control('start', '--log', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ''`),
     stop: (mode) => control('stop', '--mode', mode),
     async remove() {
-      await cluster.stop('immediate');
-      await rm(folder, { recursive: true });
+      await cluster.stop('immediate').finally(() => rm(folder, { recursive: true }));
     },
   };
   await control('init', '-o', '--username baseline --auth trust --encoding UTF8');

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { runCommand } from '../src/commands/run-command';
 import { withDatabase } from '../src/database/connect';
 import { createApiClient } from './api-client';
+import { type AtEnd, withCleanUp } from './clean-up';
 import { type PrivateCluster, type StopMode, startPrivateCluster } from './private-cluster';
 import { sampleSession } from './samples';
 import { startServerProcess } from './server-process';
@@ -84,14 +85,12 @@ async function checkRestart(
   }
 }
 
-await runCommand(async () => {
+async function checkBothStops(atEnd: AtEnd): Promise<void> {
   const cluster = await startPrivateCluster();
-  try {
-    for (const mode of ['fast', 'immediate'] as const) {
-      const server = await startServerProcess(cluster.url);
-      await checkRestart(cluster, server.url, mode).finally(server.stop);
-    }
-  } finally {
-    await cluster.remove();
-  }
-});
+  atEnd(cluster.remove);
+  const server = await startServerProcess(cluster.url);
+  atEnd(server.stop);
+  for (const mode of ['fast', 'immediate'] as const) await checkRestart(cluster, server.url, mode);
+}
+
+await runCommand(() => withCleanUp(checkBothStops));

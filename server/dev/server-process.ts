@@ -30,6 +30,8 @@ export async function startServerProcess(
     },
   });
   const exited = once(child, 'exit');
+  // A command that is interrupted while the server starts has no `stop` to call yet.
+  process.once('exit', () => child.kill());
 
   async function stop(): Promise<number | null> {
     child.kill('SIGTERM');
