@@ -11,7 +11,7 @@ const labelSchema = orNull(nameSchema).describe(
   "The coach's own name or reference for whoever uses the invite. The athlete never sees it.",
 );
 
-export const inviteRequestSchema = z.object({
+export const inviteRequestSchema = z.strictObject({
   label: labelSchema,
   expiresInDays: z.int().min(1).max(MAX_INVITE_DAYS).default(DEFAULT_INVITE_DAYS),
 });

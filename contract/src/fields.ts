@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 200;
-export const MAX_NOTES_LENGTH = 2000;
-export const MAX_EXERCISES = 100;
-export const MAX_SETS = 100;
 
+const MAX_NOTES_LENGTH = 2000;
 const SECONDS_PER_DAY = 86_400;
 const REPLACEMENT_CHARACTER = '\ufffd';
 const SURROGATE_PAIR_OR_UNSTORABLE = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 import {
-  MAX_EXERCISES,
-  MAX_SETS,
   idSchema,
   instantSchema,
   localDateSchema,
@@ -15,7 +13,10 @@ import {
 } from './fields';
 import { pageEndSchema } from './paging';
 
-export const planItemSchema = z.object({
+const MAX_EXERCISES = 100;
+const MAX_SETS = 100;
+
+const planItemSchema = z.object({
   exerciseId: orNull(nameSchema).describe("An id from the app's library, such as `pull-up`."),
   name: nameSchema.describe('Shown when the app does not know the exercise.'),
   sets: z.int().min(1).max(MAX_SETS),
@@ -27,16 +28,19 @@ export const planItemSchema = z.object({
 });
 export type PlanItem = z.infer<typeof planItemSchema>;
 
-/** A plan as its coach writes it. */
-export const planDraftSchema = z.object({
+/** A plan as its coach writes it. A misspelt field is refused, or a weight could silently go missing. */
+export const planDraftSchema = z.strictObject({
   title: nameSchema,
   scheduledDate: localDateSchema,
   notes: orNull(notesSchema),
-  items: z.array(planItemSchema).min(1).max(MAX_EXERCISES),
+  items: z.array(planItemSchema.strict()).min(1).max(MAX_EXERCISES),
 });
 export type PlanDraft = z.infer<typeof planDraftSchema>;
 
-export const planSchema = planDraftSchema.extend({
+/** Not strict, so that the app still reads the plans of a newer server. */
+export const planSchema = z.object({
+  ...planDraftSchema.shape,
+  items: z.array(planItemSchema),
   id: idSchema,
   coachId: idSchema,
   sentAt: instantSchema,

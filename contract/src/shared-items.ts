@@ -1,7 +1,5 @@
 import { z } from 'zod';
 import {
-  MAX_EXERCISES,
-  MAX_SETS,
   distanceMSchema,
   idSchema,
   instantSchema,
@@ -15,7 +13,7 @@ import {
   weightKgSchema,
 } from './fields';
 
-export const sharedSetSchema = z.object({
+const sharedSetSchema = z.object({
   kind: z.enum(['warmup', 'working', 'drop', 'failure']),
   weightKg: orNull(weightKgSchema),
   reps: orNull(repsSchema),
@@ -27,16 +25,19 @@ export type SharedSet = z.infer<typeof sharedSetSchema>;
 
 const sharedExerciseSchema = z.object({
   name: nameSchema,
-  sets: z.array(sharedSetSchema).max(MAX_SETS).describe('Only the sets that were done.'),
+  logging: z
+    .enum(['weight_reps', 'body_weight', 'assisted', 'time', 'distance'])
+    .describe("A set's weight is what was added for `body_weight`, and the help for `assisted`."),
+  sets: z.array(sharedSetSchema).describe('Only the sets that were done.'),
 });
 
-/** All that the sessions switch sends. */
+/** All that the sessions switch sends. Like the app, it sets no limit on exercises or sets. */
 export const sharedSessionSchema = z.object({
   date: localDateSchema,
   startedAt: instantSchema,
   endedAt: instantSchema,
   title: shortTextSchema,
-  exercises: z.array(sharedExerciseSchema).max(MAX_EXERCISES),
+  exercises: z.array(sharedExerciseSchema),
 });
 export type SharedSession = z.infer<typeof sharedSessionSchema>;
 

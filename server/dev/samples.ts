@@ -18,7 +18,11 @@ export function sampleSession(coachId: string, key: string): SharedItem {
     startedAt: `${DATE}T17:00:00.000Z`,
     endedAt: `${DATE}T18:05:00.000Z`,
     title: 'Full body',
-    exercises: EXERCISE_NAMES.map((name) => ({ name, sets: [SET, SET, SET] })),
+    exercises: EXERCISE_NAMES.map((name) => ({
+      name,
+      logging: 'weight_reps' as const,
+      sets: [SET, SET, SET],
+    })),
   };
   return { coachId, kind: 'session', key, version: 1, payload };
 }

@@ -35,6 +35,9 @@ const MALFORMED = {
     athlete.shareSession(coach, { kind: 'summary' }),
   'a plan for 30 February': ({ coach, athleteId }) =>
     coach.sendPlan(athleteId, { scheduledDate: '2027-02-30' }),
+  'a plan with a misspelt field': ({ coach, athleteId }) =>
+    coach.sendPlan(athleteId, { items: [{ name: 'Squat', sets: 3, weight: 80 }] }),
+  'an invite with a misspelt field': ({ coach }) => coach.post('/coach/invites', { lable: '17' }),
   'an email with a second recipient': () =>
     visitor.post('/auth/request', { email: 'one@example.com\r\nBcc: two@example.com' }),
 };

@@ -42,6 +42,12 @@ test('the server refuses a short secret', async () => {
   });
 });
 
+test('the server names a list of proxies that it cannot read', async () => {
+  await assert.rejects(run('src/commands/start.ts', { TRUST_PROXY: '127.0.0.1, true' }), {
+    stderr: /TRUST_PROXY must be/,
+  });
+});
+
 test('the server migrates an empty database as it starts', async (context) => {
   const server = await startServerProcess(await emptyDatabaseUrl(context));
   const reply = await createApiClient(server.url, 'unknown-key').get('/coach/athletes');
@@ -87,5 +93,12 @@ test('without a database, the check before the tests fails in one line', async (
   await assert.rejects(run('dev/check-database.ts', {}), {
     code: 1,
     stderr: /^This needs a running PostgreSQL at DATABASE_URL.*\n$/,
+  });
+});
+
+test('without a database, the development server says in one line what to do', async () => {
+  await assert.rejects(run('dev/main.ts', {}), {
+    code: 1,
+    stderr: /^Coaching is off. Check .*\n$/,
   });
 });

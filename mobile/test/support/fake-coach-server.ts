@@ -21,6 +21,10 @@ function success(body?) {
   return new Response(JSON.stringify(body), { status: body ? 200 : 204 });
 }
 
+function describeLink(link) {
+  return omit(link, ['inviteCode', 'items']);
+}
+
 function join(account, body) {
   const coach = [SAM, KIM].find(
     ({ inviteCode }) => inviteCode === joinRequestSchema.parse(body).code,
@@ -34,7 +38,7 @@ function join(account, body) {
     shareSummaries: false,
     items: {},
   };
-  return success(omit(account.links[coach.coachId], ['items']));
+  return success(describeLink(account.links[coach.coachId]));
 }
 
 function share(account, body) {
@@ -50,7 +54,7 @@ function share(account, body) {
 
 function changeSwitches(link, body) {
   return link
-    ? success(Object.assign(link, switchChangeSchema.parse(body)))
+    ? success(describeLink(Object.assign(link, switchChangeSchema.parse(body))))
     : refusal('link_ended');
 }
 
@@ -65,9 +69,19 @@ function listCopies(link) {
 }
 
 function pageOfPlans({ plans }, since) {
-  const page = plans.slice(since, since + PLANS_PER_PAGE);
-  const cursor = since + page.length;
-  return success({ plans: page, cursor, hasMore: cursor < plans.length });
+  const later = plans.filter(({ position }) => position > since);
+  const page = later.slice(0, PLANS_PER_PAGE);
+  return success({
+    plans: page.map(({ plan }) => plan),
+    cursor: page.at(-1)?.position ?? since,
+    hasMore: later.length > page.length,
+  });
+}
+
+function leave(account, coachId) {
+  account.links = omit(account.links, [coachId]);
+  account.plans = account.plans.filter(({ plan }) => plan.coachId !== coachId);
+  return success();
 }
 
 function answerAthlete(account, { method, path, body }) {
@@ -76,16 +90,19 @@ function answerAthlete(account, { method, path, body }) {
   if (resource === 'shared') return share(account, body);
   if (resource === 'plans') return pageOfPlans(account, Number(argument));
   if (path.endsWith('/copies')) return listCopies(account.links[argument]);
-  if (method === 'GET') return success({ links: Object.values(account.links) });
+  if (method === 'GET') return success({ links: Object.values(account.links).map(describeLink) });
   if (method === 'PATCH') return changeSwitches(account.links[argument], body);
-  account.links = omit(account.links, [argument]);
-  return success();
+  return leave(account, argument);
 }
 
-/** The app's half of the API in memory. The Chromium test runs against the real server. */
+/**
+ * The app's half of the API in memory, which `e2e/fake-coach-server.spec.ts` holds to the real one.
+ * Unlike that, it has no limits, and its codes work any number of times.
+ */
 export function createFakeCoachServer() {
   const accounts = new Map();
   const emailsByToken = new Map();
+  let planCount = 0;
 
   function verify({ email, code }) {
     if (code !== SIGN_IN_CODE) return refusal('wrong_code');
@@ -120,7 +137,8 @@ export function createFakeCoachServer() {
         coachId,
         sentAt: '2027-01-07T08:00:00Z',
       };
-      accounts.get(email).plans.push(plan);
+      planCount += 1;
+      accounts.get(email).plans.push({ plan, position: planCount });
       return plan;
     },
     async fetch(url, { method, headers, body, signal }) {

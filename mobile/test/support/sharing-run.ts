@@ -1,6 +1,7 @@
 import { mapValues, noop } from 'es-toolkit';
 
 import { joinCoach, leaveCoach, setSharing } from '../../src/actions/coaching/coaches';
+import { clearHealthCache } from '../../src/actions/health/clear-health-cache';
 import { refresh } from '../../src/actions/refresh';
 import { todayOn } from '../../src/actions/today';
 import { finishWorkout } from '../../src/actions/workouts/finish-workout';
@@ -101,6 +102,8 @@ export function startSharingRun(firstServices) {
       await deleteWorkout(services, workout.id);
     },
     changeOutage: ({ outageName }) => (outage = OUTAGES[outageName]),
+    // The system clears an app's cache only while the app is closed.
+    loseCache: () => clearHealthCache(services).then(steps.restart),
     expireSignIn: () => services.server.expireTokens(),
     signInAgain: () => signInAs(services).catch(noop),
     passTime: () => services.clock.advance(9 * MS_PER_HOUR),
@@ -119,6 +122,7 @@ export function startSharingRun(firstServices) {
       outage = OUTAGES.none;
       await signInAs(services);
       await reconnect(services);
+      await refresh(services);
       const weightsAt = (coach) => mapValues(coachHas(services, 'session', coach), weightOf);
       return { services, leaks, links: [...links.values()], weightsAt };
     },

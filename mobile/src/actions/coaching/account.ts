@@ -1,9 +1,11 @@
 import type { VerifyRequest } from '@baseline/contract/auth';
 
+import { forgetAllSummaries } from '../../storage/cache/shared-summaries';
 import { removeAccount, startAccount } from '../../storage/log/coaching/account';
 import type { Services } from '../services';
 import { createCoachApi } from './api';
 import { changeCoaching } from './change-coaching';
+import { SUMMARIES_TURN } from './queue-summaries';
 import { COACHING_TURN, forgetAccountWithoutToken, withApi } from './session';
 
 export function requestSignInCode(services: Services, email: string): Promise<void> {
@@ -24,6 +26,7 @@ export async function signIn(services: Services, request: VerifyRequest): Promis
 export async function signOut(services: Services): Promise<void> {
   await services.secrets.remove('coachSession');
   await changeCoaching(services, removeAccount);
+  await services.inTurn(SUMMARIES_TURN, () => forgetAllSummaries(services.cache));
 }
 
 export function deleteAccount(services: Services): Promise<void> {

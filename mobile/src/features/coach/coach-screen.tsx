@@ -28,8 +28,8 @@ function WithoutCoaching(): ReactNode {
 }
 
 /** It stands in the header, because a notice that came late would move a switch under a finger. */
-function NotConnected(): ReactNode {
-  return <Badge tone="warning" icon="cloud-offline-outline" label="Not connected" />;
+function OfflineBadge(): ReactNode {
+  return <Badge tone="warning" icon="cloud-offline-outline" label="Offline" />;
 }
 
 function WithCoaching(): ReactNode {
@@ -51,7 +51,7 @@ function WithCoaching(): ReactNode {
 
   return (
     <Screen pullToRefresh={sync.pullToRefresh}>
-      <Header title="Coach" right={sync.hasFailed && isSignedIn && <NotConnected />} />
+      <Header title="Coach" right={sync.hasFailed && isSignedIn && <OfflineBadge />} />
       <Loaded query={query}>
         {(coaching) =>
           coaching ? (

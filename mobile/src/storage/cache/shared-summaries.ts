@@ -75,3 +75,7 @@ export async function recordMissingSummaries(
 export async function forgetSummaries(cache: Cache, coachId: string): Promise<void> {
   await cache.deleteFrom('sharedSummaries').where('coachId', '=', coachId).execute();
 }
+
+export async function forgetAllSummaries(cache: Cache): Promise<void> {
+  await cache.deleteFrom('sharedSummaries').execute();
+}

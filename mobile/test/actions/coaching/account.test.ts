@@ -89,6 +89,13 @@ test('signing out leaves nothing of the account on the phone', async () => {
   expect(await services.secrets.read('coachSession')).toBeNull();
 });
 
+test('signing out forgets which scores a coach was sent', async () => {
+  const services = await coachedApp(['summary']);
+  await train(services);
+  await signOut(services);
+  expect(await services.cache.selectFrom('sharedSummaries').selectAll().execute()).toEqual([]);
+});
+
 test('deleting the account erases it on the server and signs out', async () => {
   const services = await coachedApp();
   await deleteAccount(services);

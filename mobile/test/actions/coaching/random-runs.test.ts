@@ -1,8 +1,15 @@
 import fc from 'fast-check';
 
-import { coachHas, coachTab, linkOnServer, signedInApp } from '../../support/coaching';
+import {
+  coachHas,
+  coachTab,
+  linkOnServer,
+  sharedWorkoutIds,
+  signedInApp,
+} from '../../support/coaching';
 import { KIM, SAM } from '../../support/fake-coach-server';
 import { allScoreValues } from '../../support/health';
+import { history } from '../../support/logging';
 import { OUTAGES, startSharingRun } from '../../support/sharing-run';
 
 const COMMON_STEPS = ['flip', 'train', 'changeOutage'];
@@ -15,6 +22,7 @@ const RARE_STEPS = [
   'signInAgain',
   'passTime',
   'restart',
+  'loseCache',
 ];
 
 const anyStep = fc.record({
@@ -51,6 +59,14 @@ test('every workout, edit and deletion that was due reaches the coach', () =>
   afterAnyRun(({ links, weightsAt }) => {
     for (const { coach, due } of links) {
       for (const [id, weightKg] of due) expect(weightsAt(coach)[id]).toBe(weightKg);
+    }
+  }));
+
+test('a coach whose switch is on ends with no workout that was deleted', () =>
+  afterAnyRun(async ({ services, links }) => {
+    const keptIds = (await history(services)).map((workout) => workout.id);
+    for (const { coach } of links.filter((wishes) => wishes.session)) {
+      expect(keptIds).toEqual(expect.arrayContaining(sharedWorkoutIds(services, coach)));
     }
   }));
 

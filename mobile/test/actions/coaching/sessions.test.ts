@@ -36,7 +36,7 @@ test('a shared workout is its title, times and sets, without notes or body weigh
     startedAt: '2027-01-07T12:00:00.000Z',
     endedAt: '2027-01-07T12:30:00.000Z',
     title: 'Afternoon workout',
-    exercises: [{ name: 'Barbell Bench Press', sets: [set] }],
+    exercises: [{ name: 'Barbell Bench Press', logging: 'weight_reps', sets: [set] }],
   });
 });
 

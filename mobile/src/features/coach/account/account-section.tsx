@@ -49,7 +49,12 @@ export function AccountSection({ email }: { email: string }): ReactNode {
   return (
     <Section title="Account" footnote={`Signed in as ${email}`}>
       <ListGroup>
-        <ListRow icon="log-out-outline" title="Sign out" onPress={signingOut.run} />
+        <ListRow
+          icon="log-out-outline"
+          title="Sign out"
+          trailing={false}
+          onPress={signingOut.run}
+        />
         <ListRow
           icon="trash-outline"
           title="Delete account"

@@ -8,23 +8,25 @@ import { Text } from '../../../ui/text';
 import { useToday } from '../../shell/use-today';
 import { PlanBadge } from './plan-status';
 
-export function describePlan(plan: ReceivedPlan, today: LocalDate): string {
-  return `${formatRelativeDate(plan.scheduledDate, today)} · ${plan.coachDisplayName}`;
+export function PlanCaption({ plan, today }: { plan: ReceivedPlan; today: LocalDate }): ReactNode {
+  return (
+    <Row>
+      <PlanBadge plan={plan} />
+      <Text variant="caption" color="textMuted" numberOfLines={2}>
+        {formatRelativeDate(plan.scheduledDate, today)} · {plan.coachDisplayName}
+      </Text>
+    </Row>
+  );
 }
 
 export function PlanHeading({ plan }: { plan: ReceivedPlan }): ReactNode {
   const today = useToday();
   return (
-    <Row align="flex-start">
-      <Column grow gap="hair">
-        <Text role="heading" variant="heading">
-          {plan.title}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {describePlan(plan, today)}
-        </Text>
-      </Column>
-      <PlanBadge plan={plan} />
-    </Row>
+    <Column gap="tiny">
+      <Text role="heading" variant="heading">
+        {plan.title}
+      </Text>
+      <PlanCaption plan={plan} today={today} />
+    </Column>
   );
 }

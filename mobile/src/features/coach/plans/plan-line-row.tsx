@@ -21,7 +21,7 @@ function describeTargets(
     reps ? `${setCount} of ${reps}` : setCount,
     seconds && formatStopwatch(seconds),
     weightKg && formatWeight(weightKg, unit),
-    rpe && `RPE ${formatNumber(rpe, 1)}`,
+    rpe && `RPE\u00a0${formatNumber(rpe, 1)}`,
   ]).join(' · ');
 }
 

@@ -1,19 +1,22 @@
 import type { SharedSession, SharedSet } from '@baseline/contract/shared-items';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import type { LoggingKind } from '../../../domain/exercises/exercise';
 import type { WeightUnit } from '../../../domain/units';
 import { minuteOfDayAt } from '../../../domain/zoned-time';
 import { formatNumber } from '../../../ui/format-number';
 import { formatSet, SET_KIND_NAMES } from '../../../ui/format-set';
 import { formatClockTime, formatDate } from '../../../ui/format-time';
-import { Column } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { SPACE } from '../../../ui/tokens';
 import { useServices } from '../../shell/services-context';
 import { useSettings } from '../../shell/use-settings';
 
-function describeSet(set: SharedSet, unit: WeightUnit): string {
-  const values = formatSet(set, 'weight_reps', unit);
+function describeSet(set: SharedSet, logging: LoggingKind, unit: WeightUnit): string {
+  const values = formatSet(set, logging, unit);
   const remarks = compact([
     set.kind !== 'working' && SET_KIND_NAMES[set.kind].toLowerCase(),
     set.rpe !== null && `RPE ${formatNumber(set.rpe, 1)}`,
@@ -36,14 +39,22 @@ export function SessionPreview({ session }: { session: SharedSession }): ReactNo
           {formatDate(session.date, 'full')} · {start}–{end}
         </Text>
       </Column>
-      {session.exercises.map(({ name, sets }, position) => (
+      {session.exercises.map(({ name, logging, sets }, position) => (
         <Column key={position} accessible gap="hair">
           <Text variant="label">{name}</Text>
-          <Text variant="caption" color="textMuted">
-            {sets.map((set) => describeSet(set, unit)).join('; ')}
-          </Text>
+          <Row wrap style={styles.sets}>
+            {sets.map((set, setPosition) => (
+              <Text key={setPosition} variant="caption" color="textMuted">
+                {describeSet(set, logging, unit)}
+              </Text>
+            ))}
+          </Row>
         </Column>
       ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sets: { columnGap: SPACE.large, rowGap: 0 },
+});

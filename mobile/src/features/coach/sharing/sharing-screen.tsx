@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { readSharingPreview } from '../../../actions/coaching/read-sharing-preview';
-import { Badge } from '../../../ui/badge';
 import { Card } from '../../../ui/card';
 import { Header } from '../../../ui/header';
-import { Row } from '../../../ui/layout';
 import { ListGroup } from '../../../ui/list-group';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
@@ -20,9 +18,9 @@ import { SWITCH_WORDS } from './switch-words';
 function Example({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <Card fill="background">
-      <Row>
-        <Badge icon="eye-outline" label={label} />
-      </Row>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
       {children}
     </Card>
   );
@@ -58,7 +56,10 @@ export function SharingScreen(): ReactNode {
       <Loaded query={query}>
         {({ session, summary }) => (
           <>
-            <Section title={SWITCH_WORDS.session.title}>
+            <Section
+              title={SWITCH_WORDS.session.title}
+              footnote="Editing a shared workout while the switch is on updates your coach’s copy. Deleting one removes their copy as soon as the switch is on."
+            >
               <Card>
                 <Text>
                   Each workout that you finish while the switch is on: its title, date and times,
