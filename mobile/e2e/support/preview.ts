@@ -14,6 +14,6 @@ export async function openTab(page, title) {
 export async function onboard(page, startName = 'three-nights') {
   await page.goto(`/?start=${startName}`);
   await tap(page, 'I understand and accept');
-  await tap(page, 'Connect Apple Health');
+  await tap(page, 'Sync with Apple Health');
   await tap(page, 'See my scores');
 }

@@ -43,6 +43,12 @@ test('a night that has not synced yet raises no alarm, and help is a tap away', 
   expect(screen.getByRole('button', { name: 'Check access in Settings' })).toBeOnTheScreen();
 });
 
+test('a Recovery that rests on fewer inputs says so', async () => {
+  await openApp(await syncedApp(ordinaryNights(20, { hrvMs: null })));
+
+  expect(screen.getByText('3 of 4 inputs')).toBeOnTheScreen();
+});
+
 test('pulling down reads what the wearable has synced since', async () => {
   const services = await syncedApp(night(YESTERDAY));
   await openApp(services);

@@ -13,7 +13,7 @@ const withoutHealthConnect = () => ({
 test('onboarding says how to get Health Connect, and goes on without it', async () => {
   await openApp(await installApp(withoutHealthConnect()));
   await tap('I understand and accept');
-  await tap('Connect Health Connect');
+  await tap('Sync with Health Connect');
   expect(screen.getByText(ADVICE)).toBeOnTheScreen();
 
   await tap('OK');

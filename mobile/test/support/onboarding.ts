@@ -8,6 +8,6 @@ export async function connectFreshInstall(healthOptions) {
   });
   await openApp(services);
   await tap('I understand and accept');
-  await tap(`Connect ${services.healthStore.name}`);
+  await tap(`Sync with ${services.healthStore.name}`);
   return services;
 }

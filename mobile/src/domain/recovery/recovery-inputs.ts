@@ -38,6 +38,8 @@ export const OTHER_INPUTS: RecoveryInput[] = [
   { name: 'resp_rate', kinds: ['resp_rate'], weight: 0.1, direction: -1, smallestDeviation: 0.15 },
 ];
 
+export const INPUT_COUNT = HEART_INPUTS.length + OTHER_INPUTS.length;
+
 export interface Comparison {
   factor: Omit<RecoveryFactor, 'deltaPoints'>;
   weight: number;

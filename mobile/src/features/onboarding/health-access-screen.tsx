@@ -29,7 +29,7 @@ export function HealthAccessScreen(): ReactNode {
     <Button label="Continue" onPress={() => goOn(emptyConnection.birthYear)} />
   ) : (
     <>
-      <Button label={`Connect ${storeName}`} isBusy={connect.isRunning} onPress={connect.run} />
+      <Button label={`Sync with ${storeName}`} isBusy={connect.isRunning} onPress={connect.run} />
       <Button label="Not now" variant="plain" onPress={() => goOn(null)} />
     </>
   );

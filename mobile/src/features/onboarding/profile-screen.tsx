@@ -6,6 +6,7 @@ import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { parseTypedNumber } from '../../domain/typed-number';
 import { Button } from '../../ui/button';
 import { ProfileFields, useProfileForm } from '../settings/profile-fields';
+import { RestoreOffer } from '../settings/restore-offer';
 import { useAction } from '../shell/use-action';
 import { OnboardingStep } from './onboarding-step';
 
@@ -29,6 +30,7 @@ export function ProfileScreen(): ReactNode {
         />
       }
     >
+      <RestoreOffer onRestored={finish.run} />
       <ProfileFields control={control} />
     </OnboardingStep>
   );

@@ -9,7 +9,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
-import { factorWords, type FactorWords } from '../scores/factor-words';
+import { factorWords, inputsLabel, type FactorWords } from '../scores/factor-words';
 import { SignedBar } from './signed-bar';
 
 /** Keeps a point or two on a quiet day from filling the whole bar. */
@@ -53,7 +53,7 @@ function FactorRow({ words, bar }: { words: FactorWords; bar: ReactNode }): Reac
       style={{ paddingVertical: SPACE.medium }}
     >
       <Column gap="hair">
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <Text variant="strong">{title}</Text>
           <Text variant="strong">{points}</Text>
         </Row>
@@ -74,7 +74,7 @@ export function Breakdown({ score }: { score: ReadyScore }): ReactNode {
   return (
     <Section
       title="Breakdown"
-      action={score.kind === 'recovery' && <Badge label={`${score.inputCount} of 4 inputs`} />}
+      action={score.kind === 'recovery' && <Badge label={inputsLabel(score.inputCount)} />}
       footnote={FOOTNOTES[score.kind]}
     >
       <ListGroup>

@@ -51,7 +51,7 @@ function Explanation({ score }: { score: DailyScore }): ReactNode {
     return (
       <Card>
         <Text>
-          Recovery compares each night with what is usual for you. Wear your wearable to bed, and
+          Recovery compares each night with what is usual for you. Keep your wearable on in bed, and
           the first score comes with night {CALIBRATION_NIGHTS}.
         </Text>
       </Card>

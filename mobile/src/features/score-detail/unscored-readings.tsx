@@ -45,11 +45,11 @@ function ReadingRow({ kind, value, usual, sourceName }: UnscoredVital): ReactNod
       gap="hair"
       style={{ paddingVertical: SPACE.medium }}
     >
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text variant="strong">{title}</Text>
         <Text variant="strong">{figure}</Text>
       </Row>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text variant="caption" color="textMuted">
           {source}
         </Text>

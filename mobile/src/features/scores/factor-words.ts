@@ -1,3 +1,4 @@
+import { INPUT_COUNT } from '../../domain/recovery/recovery-inputs';
 import type {
   DailyScore,
   RecoveryFactor,
@@ -98,4 +99,8 @@ export function factorWords(score: DailyScore): FactorWords[] {
     case 'strain':
       return score.factors.map(strainWords);
   }
+}
+
+export function inputsLabel(usedCount: number): string {
+  return `${usedCount} of ${INPUT_COUNT} inputs`;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Services } from '../../actions/services';
+import { openHealthAccess } from '../../actions/health/open-health-access';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -9,11 +9,7 @@ import { Text } from '../../ui/text';
 import { useServices } from '../shell/services-context';
 import { useAction } from '../shell/use-action';
 
-/** A phone set up from a backup has never been asked, and until it is the switches are not there. */
-export async function openHealthAccess({ healthStore }: Services): Promise<void> {
-  await healthStore.requestAccess();
-  await healthStore.openSettings();
-}
+export { openHealthAccess };
 
 /** Covers both "no data" and "no access", which Apple Health makes look the same. */
 export function HealthAccessHelp(): ReactNode {

@@ -41,12 +41,18 @@ function RingButton({ score }: { score: DailyScore }): ReactNode {
   );
 }
 
+interface DayOverviewProps extends TodayData {
+  today: LocalDate;
+  isReloading: boolean;
+}
+
 export function DayOverview({
   scores,
   progress,
   recoveryAwaitsGoogle,
   today,
-}: TodayData & { today: LocalDate }): ReactNode {
+  isReloading,
+}: DayOverviewProps): ReactNode {
   const inOrder = SCORE_KINDS.map((kind) => scores[kind]);
   const lacksLastNight = scores.sleep.date === today && scores.sleep.status === 'missing_data';
   return (
@@ -58,7 +64,7 @@ export function DayOverview({
           ))}
         </Row>
       </Card>
-      <SyncStatus {...progress} lacksLastNight={lacksLastNight} />
+      <SyncStatus {...progress} lacksLastNight={lacksLastNight} isReloading={isReloading} />
       {inOrder.map((score) => (
         <Fragment key={score.kind}>
           <ScoreCard score={score} today={today} onPress={() => openDetail(score)} />

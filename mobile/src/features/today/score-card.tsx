@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import type { LocalDate } from '../../domain/calendar';
+import { INPUT_COUNT } from '../../domain/recovery/recovery-inputs';
 import type { DailyScore } from '../../domain/scores/daily-score';
 import { efficiencyOf } from '../../domain/sleep/night';
 import { Badge } from '../../ui/badge';
@@ -12,7 +13,7 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Stats, type Stat } from '../../ui/stats';
 import { Text } from '../../ui/text';
-import { recoveryWords } from '../scores/factor-words';
+import { inputsLabel, recoveryWords } from '../scores/factor-words';
 import { BAND_LABELS, SCORE_TITLES } from '../../ui/score-look';
 import { SCORE_ICONS, colorOfScore } from '../scores/score-look';
 import { minutesInZones, scoreSentence } from '../scores/score-sentence';
@@ -60,6 +61,9 @@ export function ScoreCard({ score, today, onPress }: ScoreCardProps): ReactNode 
         <Row grow wrap>
           <Text variant="strong">{SCORE_TITLES[score.kind]}</Text>
           {'band' in score && <Badge label={BAND_LABELS[score.band]} />}
+          {'inputCount' in score && score.inputCount < INPUT_COUNT && (
+            <Badge label={inputsLabel(score.inputCount)} />
+          )}
           {score.status === 'missing_data' && <Badge label="No data" />}
         </Row>
         <Icon name="chevron-forward" size={16} color="textMuted" />

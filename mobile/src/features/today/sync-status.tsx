@@ -17,6 +17,8 @@ import { AwaitedNight } from './awaited-night';
 
 interface SyncStatusProps extends SyncProgress {
   lacksLastNight: boolean;
+  /** What a refresh has just stored is still on its way to the screen. */
+  isReloading: boolean;
 }
 
 /** Says what the reading of the health store is doing or needs. Mostly there is nothing to say. */
@@ -24,6 +26,7 @@ export function SyncStatus({
   history,
   hasSeenSamples,
   lacksLastNight,
+  isReloading,
 }: SyncStatusProps): ReactNode {
   const storeName = useServices().healthStore.name;
   const refresh = useRefresh();
@@ -54,13 +57,15 @@ export function SyncStatus({
     );
   }
   if (hasSeenSamples && !lacksLastNight) return null;
-  if (!refresh.recent.isFetching) return hasSeenSamples ? <AwaitedNight /> : <HealthAccessHelp />;
-  return (
-    <Card>
-      <Row gap="medium">
-        <ActivityIndicator />
-        <Text variant="label">Reading {storeName}</Text>
-      </Row>
-    </Card>
-  );
+  if (refresh.recent.isFetching || isReloading) {
+    return (
+      <Card>
+        <Row gap="medium">
+          <ActivityIndicator />
+          <Text variant="label">Reading {storeName}</Text>
+        </Row>
+      </Card>
+    );
+  }
+  return hasSeenSamples ? <AwaitedNight /> : <HealthAccessHelp />;
 }

@@ -27,6 +27,7 @@ export function TodayScreen(): ReactNode {
     topics: ['scores', 'healthSync', 'googleHealth'],
     read: ({ cache }) => readToday(cache, date, today),
   });
+  const isReloading = day.isFetching && !day.isPlaceholderData;
 
   return (
     <Screen pullToRefresh={{ isRefreshing: pull.isRunning, onRefresh: pull.run }}>
@@ -45,7 +46,9 @@ export function TodayScreen(): ReactNode {
         today={today}
         onChange={(chosen) => setChoice({ date: chosen, madeOn: today })}
       />
-      <Loaded query={day}>{(data) => <DayOverview {...data} today={today} />}</Loaded>
+      <Loaded query={day}>
+        {(data) => <DayOverview {...data} today={today} isReloading={isReloading} />}
+      </Loaded>
     </Screen>
   );
 }

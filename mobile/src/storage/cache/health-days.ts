@@ -9,14 +9,17 @@ import { readSecondServiceVitals } from './second-service-values';
 
 /** The days that have data from the health store or the second service, oldest first. */
 export async function readHealthDays(cache: Cache, range: DateRange): Promise<HealthDay[]> {
-  const rows = await cache
-    .selectFrom('healthDays')
-    .select(['date', 'dayJson'])
-    .where((row) => row.between('date', range.from, range.to))
-    .execute();
+  const [rows, secondServiceVitals] = await Promise.all([
+    cache
+      .selectFrom('healthDays')
+      .select(['date', 'dayJson'])
+      .where((row) => row.between('date', range.from, range.to))
+      .execute(),
+    readSecondServiceVitals(cache, range),
+  ]);
   const days = new Map(rows.map((row) => [row.date, JSON.parse(row.dayJson) as HealthDay]));
 
-  for (const { date, ...vital } of await readSecondServiceVitals(cache, range)) {
+  for (const { date, ...vital } of secondServiceVitals) {
     const day = days.get(date) ?? emptyHealthDay(date);
     days.set(date, { ...day, vitals: [...day.vitals, vital] });
   }

@@ -18,11 +18,14 @@ export async function readScoreDetail(
   kind: ScoreKind,
   date: LocalDate,
 ): Promise<ScoreDetail> {
-  const { [kind]: score } = await readDayScores(cache, date);
-  const vitals = await readUnscoredVitals(cache, date);
+  const [{ [kind]: score }, vitals, googleStates] = await Promise.all([
+    readDayScores(cache, date),
+    readUnscoredVitals(cache, date),
+    readSecondServiceStates(cache),
+  ]);
   return {
     score,
     unscoredVitals: vitals.filter((vital) => KINDS_OF_SCORE[kind].includes(vital.kind)),
-    awaitsGoogle: awaitsReconnection(score, await readSecondServiceStates(cache)),
+    awaitsGoogle: awaitsReconnection(score, googleStates),
   };
 }

@@ -17,10 +17,15 @@ export async function readToday(
   shownDate: LocalDate,
   today: LocalDate,
 ): Promise<TodayData> {
-  const scores = await readDayScores(cache, shownDate);
+  // Asked for together: one after another, each would wait behind its own step of a long sync.
+  const [scores, progress, googleStates] = await Promise.all([
+    readDayScores(cache, shownDate),
+    readSyncProgress(cache, today),
+    readSecondServiceStates(cache),
+  ]);
   return {
     scores,
-    progress: await readSyncProgress(cache, today),
-    recoveryAwaitsGoogle: awaitsReconnection(scores.recovery, await readSecondServiceStates(cache)),
+    progress,
+    recoveryAwaitsGoogle: awaitsReconnection(scores.recovery, googleStates),
   };
 }
