@@ -42,9 +42,9 @@ export function SessionPreview({ session }: { session: SharedSession }): ReactNo
       {session.exercises.map(({ name, logging, sets }, position) => (
         <Column key={position} accessible gap="hair">
           <Text variant="label">{name}</Text>
-          <Row wrap style={styles.sets}>
+          <Row wrap gap="hair">
             {sets.map((set, setPosition) => (
-              <Text key={setPosition} variant="caption" color="textMuted">
+              <Text key={setPosition} style={styles.set} variant="caption" color="textMuted">
                 {describeSet(set, logging, unit)}
               </Text>
             ))}
@@ -56,5 +56,5 @@ export function SessionPreview({ session }: { session: SharedSession }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  sets: { columnGap: SPACE.large, rowGap: 0 },
+  set: { marginRight: SPACE.large },
 });
