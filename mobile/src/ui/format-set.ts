@@ -24,7 +24,10 @@ export const RECORD_NAMES: Record<RecordKind, string> = {
 const WEIGHT_SIGNS: Partial<Record<LoggingKind, string>> = { body_weight: '+', assisted: '−' };
 
 function formatDistance(distanceM: number, unit: WeightUnit): string {
-  if (distanceM < METRES_PER_KILOMETRE) return `${formatNumber(distanceM)} m`;
+  // Half a mile is no whole number of metres, and is shown in the miles it was typed in.
+  const isInMetres =
+    distanceM < METRES_PER_KILOMETRE && (unit === 'kg' || Number.isInteger(distanceM));
+  if (isInMetres) return `${formatNumber(distanceM)} m`;
   const { symbol, metres } = LONG_DISTANCE_UNITS[unit];
   return `${formatNumber(distanceM / metres, 2)} ${symbol}`;
 }

@@ -1,42 +1,27 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
 
-import { editActiveWorkout } from '../../actions/workouts/edit-active-workout';
 import type { ActiveWorkout } from '../../domain/workouts/draft';
-import { doneExercises, UNTITLED } from '../../domain/workouts/finish';
+import { doneExercises } from '../../domain/workouts/finish';
 import { countSets, volumeKgOf } from '../../domain/workouts/lifting';
-import { MAX_TITLE_LENGTH } from '../../domain/workouts/workout';
 import { formatWeight } from '../../ui/format-number';
 import { Column } from '../../ui/layout';
 import { Stats, type Stat } from '../../ui/stats';
-import { MIN_TOUCH_SIZE, SPACE, TYPE } from '../../ui/tokens';
-import { useColors } from '../../ui/use-colors';
-import { useServices } from '../shell/services-context';
+import { SPACE } from '../../ui/tokens';
 import { useSettings } from '../shell/use-settings';
 import { useStopwatch } from './use-timers';
+import { WorkoutName } from './workout-name';
 
 function TickingStats({ startedAtMs, totals }: { startedAtMs: number; totals: Stat[] }): ReactNode {
   return <Stats stats={[{ label: 'Duration', value: useStopwatch(startedAtMs) }, ...totals]} />;
 }
 
 export function WorkoutHeading({ workout }: { workout: ActiveWorkout }): ReactNode {
-  const services = useServices();
-  const colors = useColors();
   const { unit } = useSettings();
   const done = doneExercises(workout.exercises);
   const volumeKg = volumeKgOf({ exercises: done, bodyWeightKg: workout.bodyWeightKg });
   return (
-    <Column gap="none" style={styles.heading}>
-      <TextInput
-        aria-label="Workout name"
-        value={workout.title}
-        placeholder={UNTITLED}
-        placeholderTextColor={colors.textMuted}
-        onChangeText={(title) => editActiveWorkout(services, () => ({ title }))}
-        maxLength={MAX_TITLE_LENGTH}
-        enterKeyHint="done"
-        style={[styles.title, { color: colors.text }]}
-      />
+    <Column gap="none" style={{ paddingHorizontal: SPACE.tiny }}>
+      <WorkoutName title={workout.title} />
       <TickingStats
         startedAtMs={workout.startedAtMs}
         totals={[
@@ -47,8 +32,3 @@ export function WorkoutHeading({ workout }: { workout: ActiveWorkout }): ReactNo
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SPACE.tiny },
-  title: { ...TYPE.title, minHeight: MIN_TOUCH_SIZE, padding: 0 },
-});

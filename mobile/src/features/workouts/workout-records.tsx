@@ -21,8 +21,8 @@ function RecordCard({ name, records }: { name: string; records: Improvement[] })
         <Text variant="strong">{name}</Text>
       </Row>
       {records.map(({ kind, value, previousValue }) => (
-        <Row key={kind} accessible>
-          <Column grow gap="none">
+        <Row key={kind} accessible wrap justify="space-between">
+          <Column gap="none">
             <Text>{RECORD_NAMES[kind]}</Text>
             <Text variant="caption" color="textMuted">
               Up from {formatRecord(kind, previousValue, unit)}

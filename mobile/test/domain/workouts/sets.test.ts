@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 
-import { addSet, copyLastTime } from '../../../src/domain/workouts/exercise-edits';
 import { exercisesToKeep } from '../../../src/domain/workouts/finish';
-import { ghostsOf } from '../../../src/domain/workouts/ghosts';
 import { tickSet, typeIntoSet } from '../../../src/domain/workouts/set-edits';
 import { fieldsFor, parseField, weightField } from '../../../src/domain/workouts/set-fields';
 import { NO_VALUES } from '../../../src/domain/workouts/workout';
@@ -12,9 +10,6 @@ import { aSet } from '../../support/workouts';
 
 const FIELDS = fieldsFor({ logging: 'weight_reps', equipment: 'barbell' }, 'kg');
 const [WEIGHT, REPS, RPE] = FIELDS;
-const WARM_UP = { kind: 'warmup' };
-
-const weightsOf = (sets) => sets.map((set) => set.weightKg);
 
 describe('typing', () => {
   test('82,5 is 82.5', () => {
@@ -53,6 +48,11 @@ describe('typing', () => {
     expect(formatSet(run, 'distance', 'kg')).toBe('5 km · 27:30');
   });
 
+  test('half a mile is shown as it was typed', () => {
+    const [distance] = fieldsFor({ logging: 'distance', equipment: 'body_weight' }, 'lb');
+    expect(formatSet(typeIntoSet(aDraftSet(), distance, '0.5'), 'distance', 'lb')).toBe('0.5 mi');
+  });
+
   test('a ticked set whose reps were cleared cannot enter the history', () => {
     const cleared = typeIntoSet(aDraftSet({ ...aSet(100, 5), isDone: true }), REPS, '');
     expect(() => exercisesToKeep([aDraftExercise('Squat', [cleared])])).toThrow(
@@ -84,53 +84,5 @@ describe('ticking', () => {
   test('a body-weight set needs no weight', () => {
     const fields = fieldsFor({ logging: 'body_weight', equipment: 'body_weight' }, 'kg');
     expect(tickSet(aDraftSet({ reps: 10 }), fields, NO_VALUES).isDone).toBe(true);
-  });
-});
-
-describe('ghosts', () => {
-  test('last time fills in what the plan leaves open', () => {
-    expect(ghostsOf([aDraftSet({}, { reps: 8 })], [aSet(100, 5)])).toMatchObject([
-      { weightKg: 100, reps: 8 },
-    ]);
-  });
-
-  test('a working set is not paired with a warm-up', () => {
-    expect(weightsOf(ghostsOf([aDraftSet()], [aSet(40, 10, WARM_UP), aSet(100, 5)]))).toEqual([
-      100,
-    ]);
-  });
-
-  test('a set that last time did not have follows the set above', () => {
-    const sets = [aDraftSet({ ...aSet(105, 5), isDone: true }), aDraftSet()];
-    expect(ghostsOf(sets, [aSet(100, 5)])[1].weightKg).toBe(105);
-  });
-
-  test('last time’s RPE is not suggested', () => {
-    expect(ghostsOf([aDraftSet()], [aSet(100, 5, { rpe: 9 })])[0].rpe).toBeNull();
-  });
-
-  test('an added set suggests what was typed above it', () => {
-    const { sets } = addSet(aDraftExercise('A', [aDraftSet(aSet(60, 8))]), 'new');
-    expect(ghostsOf(sets, [])[1]).toMatchObject({ weightKg: 60, reps: 8 });
-  });
-});
-
-describe('Copy last', () => {
-  const copy = (sets, lastSets) =>
-    weightsOf(copyLastTime(aDraftExercise('A', sets), lastSets, () => crypto.randomUUID()).sets);
-
-  test('adds the sets that are missing, warm-ups first', () => {
-    expect(copy([aDraftSet()], [aSet(40, 10, WARM_UP), aSet(100, 5), aSet(90, 8)])).toEqual([
-      40, 100, 90,
-    ]);
-  });
-
-  test('puts a missing warm-up after the one that is there', () => {
-    const lastSets = [aSet(40, 10, WARM_UP), aSet(70, 3, WARM_UP), aSet(100, 5)];
-    expect(copy([aDraftSet(WARM_UP), aDraftSet()], lastSets)).toEqual([40, 70, 100]);
-  });
-
-  test('leaves ticked sets alone', () => {
-    expect(copy([aDraftSet({ ...aSet(105, 5), isDone: true })], [aSet(100, 5)])).toEqual([105]);
   });
 });

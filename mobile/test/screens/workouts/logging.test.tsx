@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFaultyDatabases } from '../../support/faulty-databases';
 import { running } from '../../support/logging';
-import { openApp, openTab, passTime, tap } from '../../support/screens';
+import { openApp, openTab, passTime, tap, typeInto } from '../../support/screens';
 import { onboardedApp, restartApp } from '../../support/services';
 import {
   BENCH_NAME,
@@ -75,6 +75,14 @@ test('the number pad leads from weight to reps, and closes after reps', async ()
   await openPlannedWorkout(await onboardedApp());
   expect(benchField(1, 'weight')).toHaveProp('enterKeyHint', 'next');
   expect(benchField(1, 'reps')).toHaveProp('enterKeyHint', 'done');
+});
+
+test('a tap on the name renames the workout', async () => {
+  const services = await onboardedApp();
+  await openPlannedWorkout(services);
+  await tap('Rename Push day');
+  await typeInto('Workout name', 'Heavy day');
+  expect(running(services).title).toBe('Heavy day');
 });
 
 test('a half-typed decimal stays as it was typed', async () => {

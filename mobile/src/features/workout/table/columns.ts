@@ -1,6 +1,5 @@
 import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
-import type { SetField } from '../../../domain/workouts/set-fields';
 import { MIN_TOUCH_SIZE } from '../../../ui/tokens';
 
 /** Beyond this, five digits no longer fit a field on a small phone. */
@@ -15,8 +14,9 @@ export const columns = StyleSheet.create({
   narrowField: { flexGrow: 2, flexBasis: MIN_TOUCH_SIZE },
 });
 
-export function columnOf({ key }: SetField): ViewStyle {
-  return key === 'reps' || key === 'rpe' ? columns.narrowField : columns.wideField;
+/** A set's first field, its weight or distance, has the most digits. */
+export function fieldColumn(index: number): ViewStyle {
+  return index === 0 ? columns.wideField : columns.narrowField;
 }
 
 /** With large text, last time's set moves under its row and leaves its width to the fields. */

@@ -40,6 +40,17 @@ export function ExerciseBlocks({
     editor.changeExercises((current) => [...current, ...added]);
   });
 
+  if (exercises.length === 0) {
+    return (
+      <EmptyState
+        icon="barbell-outline"
+        title="Ready when you are"
+        message="Add an exercise to log your first set."
+      >
+        <AddExerciseButton isFirst onPick={add.run} />
+      </EmptyState>
+    );
+  }
   return (
     <>
       <Loaded query={query}>
@@ -59,17 +70,7 @@ export function ExerciseBlocks({
           ))
         }
       </Loaded>
-      {exercises.length > 0 ? (
-        <AddExerciseButton onPick={add.run} />
-      ) : (
-        <EmptyState
-          icon="barbell-outline"
-          title="Ready when you are"
-          message="Add an exercise to log your first set."
-        >
-          <AddExerciseButton isFirst onPick={add.run} />
-        </EmptyState>
-      )}
+      <AddExerciseButton onPick={add.run} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { SetField } from '../../../domain/workouts/set-fields';
 import { Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/tokens';
-import { columnOf, MAX_TABLE_FONT_SCALE } from './columns';
+import { fieldColumn, MAX_TABLE_FONT_SCALE } from './columns';
 
 interface HeadingProps {
   text: string;
@@ -29,8 +29,8 @@ export function Heading({ text, column, align }: HeadingProps): ReactNode {
 }
 
 export function FieldHeadings({ fields }: { fields: SetField[] }): ReactNode {
-  return fields.map((field) => (
-    <Heading key={field.key} text={field.heading} column={columnOf(field)} align="center" />
+  return fields.map((field, index) => (
+    <Heading key={field.key} text={field.heading} column={fieldColumn(index)} align="center" />
   ));
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { DraftSet } from '../../../domain/workouts/draft';
@@ -9,7 +9,7 @@ import type { SetValues } from '../../../domain/workouts/workout';
 import { formatForTyping } from '../../../ui/format-number';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, TYPE } from '../../../ui/tokens';
 import { useColors } from '../../../ui/use-colors';
-import { columnOf, MAX_TABLE_FONT_SCALE } from './columns';
+import { fieldColumn, MAX_TABLE_FONT_SCALE } from './columns';
 import type { Editor } from './editor';
 
 const MAX_LENGTH = 8;
@@ -27,6 +27,7 @@ interface SetInputProps {
   field: SetField;
   set: DraftSet;
   ghost: SetValues;
+  column: ViewStyle;
   returnKey: TextInputProps;
   onType(text: string): void;
 }
@@ -36,7 +37,15 @@ function textOf(field: SetField, values: SetValues): string {
   return value === null ? '' : formatForTyping(value / field.scale);
 }
 
-function SetInput({ label, field, set, ghost, returnKey, onType }: SetInputProps): ReactNode {
+function SetInput({
+  label,
+  field,
+  set,
+  ghost,
+  column,
+  returnKey,
+  onType,
+}: SetInputProps): ReactNode {
   const colors = useColors();
   const [typed, setTyped] = useState('');
   const invalidText = set.invalidTexts[field.key];
@@ -48,7 +57,7 @@ function SetInput({ label, field, set, ghost, returnKey, onType }: SetInputProps
   };
   const text = invalidText ?? (isTypedCurrent ? typed : textOf(field, set));
   return (
-    <View style={columnOf(field)}>
+    <View style={column}>
       <View style={[styles.box, look]} />
       <TextInput
         aria-label={label}
@@ -97,6 +106,7 @@ export function SetInputs({
         field={field}
         set={set}
         ghost={ghost}
+        column={fieldColumn(index)}
         returnKey={next && next.key !== 'rpe' ? NEXT_KEY : DONE_KEY}
         onType={(text) =>
           editor.changeSet(draftExerciseId, set.id, (current) => typeIntoSet(current, field, text))
