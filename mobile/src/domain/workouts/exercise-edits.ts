@@ -1,8 +1,9 @@
-import { dropWhile, partition, takeWhile } from 'es-toolkit';
+import { dropWhile, partition, pick, takeWhile } from 'es-toolkit';
 
 import type { DraftExercise, DraftSet } from './draft';
 import { previousSets } from './ghosts';
 import { newDraftSet } from './new-draft';
+import { valueKeysFor } from './set-fields';
 import { isWarmUp, withoutWarmUps, type LoggedSet, type SetValues } from './workout';
 
 /** Every other item stays the same object, so it is neither saved nor drawn again. */
@@ -42,8 +43,9 @@ export function removeSet(exercise: DraftExercise, setId: string): DraftExercise
   return { ...exercise, sets: exercise.sets.filter((set) => set.id !== setId) };
 }
 
-function fillFrom(set: DraftSet, source: LoggedSet): DraftSet {
-  return { ...set, ...amountsOf(source), invalidTexts: {} };
+/** An imported set can have values with no field here. They would be logged unseen, so they stay behind. */
+function fillFrom(set: DraftSet, source: LoggedSet, exercise: DraftExercise): DraftSet {
+  return { ...set, ...pick(source, valueKeysFor(exercise)), rpe: set.rpe, invalidTexts: {} };
 }
 
 /** Fills in the sets that are not done, and adds those that last time had more of. */
@@ -55,11 +57,11 @@ export function copyLastTime(
   const previous = previousSets(exercise.sets, lastSets);
   const filled = exercise.sets.map((set, index) => {
     const source = previous[index];
-    return source && !set.isDone ? fillFrom(set, source) : set;
+    return source && !set.isDone ? fillFrom(set, source, exercise) : set;
   });
   const added = lastSets
     .filter((source) => !previous.includes(source))
-    .map((source) => fillFrom(newDraftSet(newId(), { kind: source.kind }), source));
+    .map((source) => fillFrom(newDraftSet(newId(), { kind: source.kind }), source, exercise));
   const [warmUps, others] = partition(added, isWarmUp);
   return { ...exercise, sets: withWarmUps([...filled, ...others], warmUps) };
 }

@@ -1,15 +1,13 @@
+import { isEqual } from 'es-toolkit';
+
 import { UserError } from '../user-error';
 import type { DraftExercise, DraftSet } from './draft';
 import { newDraftSet } from './new-draft';
-import { fieldsFor } from './set-fields';
+import { valueKeysFor } from './set-fields';
 
 /** A plank and a ride are both timed, but only the plank has a weight. */
 function areLoggedAlike(first: DraftExercise, second: DraftExercise): boolean {
-  const headingsOf = (exercise: DraftExercise): string =>
-    fieldsFor(exercise, 'kg')
-      .map((field) => field.heading)
-      .join();
-  return headingsOf(first) === headingsOf(second);
+  return first.logging === second.logging && isEqual(valueKeysFor(first), valueKeysFor(second));
 }
 
 /** The reps that were planned suit another exercise too. The weight does not. */

@@ -114,6 +114,13 @@ export function fieldsFor(
   }
 }
 
+/** The values that the exercise's sets have a field for, which are the same in either unit. */
+export function valueKeysFor(
+  exercise: Pick<Exercise, 'logging' | 'equipment'>,
+): (keyof SetValues)[] {
+  return fieldsFor(exercise, 'kg').map((field) => field.key);
+}
+
 /** The value to store, or null if the text is empty or breaks the field's rule. */
 export function parseField(field: SetField, text: string): number | null {
   const typed = parseTypedNumber(text);

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { ErrorText } from '../../ui/error-text';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
 import { ChipChoice, type ChipChoiceProps } from './chip-choice';
 
@@ -30,11 +30,7 @@ export function ChoiceField<Option extends string>({
         }
         onPress={() => setIsOpen(!isOpen)}
       />
-      {hasError && (
-        <Text role="alert" variant="caption" color="negative">
-          {error}
-        </Text>
-      )}
+      {hasError && <ErrorText>{error}</ErrorText>}
       {isOpen && <ChipChoice {...choice} />}
     </Column>
   );

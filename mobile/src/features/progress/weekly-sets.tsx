@@ -47,7 +47,7 @@ export function WeeklySets({ firstMonday, thisMonday }: WeeklySetsProps): ReactN
             isDisabled={monday <= firstMonday}
             onPress={() => setWeeksAgo(weeksAgo + 1)}
           />
-          <Text aria-live="polite" variant="strong" align="center">
+          <Text variant="strong" align="center">
             {nameOfWeek(monday, thisMonday)}
           </Text>
           <IconButton

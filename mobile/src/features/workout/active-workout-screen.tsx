@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import type { Services } from '../../actions/services';
 import { editActiveWorkout } from '../../actions/workouts/edit-active-workout';
@@ -67,6 +67,7 @@ function Logger({ onDiscard }: { onDiscard(): void }): ReactNode {
 export function ActiveWorkoutScreen(): ReactNode {
   const hasWorkout = useActiveWorkout((state) => state.workout !== null);
   const isEmpty = useActiveWorkout((state) => state.workout?.exercises.length === 0);
+  const [dockHeight, setDockHeight] = useState(0);
   const finish = useFinishWorkout();
   const discard = useDiscardWorkout();
   // The workout is gone a moment before the screen is, and the empty state must not flash by.
@@ -77,8 +78,10 @@ export function ActiveWorkoutScreen(): ReactNode {
   return (
     <>
       <Header title="Workout" right={hasWorkout && finishButton} />
-      <Screen>{hasWorkout || isEnding ? <Logger onDiscard={discard.run} /> : <NoWorkout />}</Screen>
-      <WorkoutDock />
+      <Screen dockHeight={dockHeight}>
+        {hasWorkout || isEnding ? <Logger onDiscard={discard.run} /> : <NoWorkout />}
+      </Screen>
+      <WorkoutDock onResize={setDockHeight} />
     </>
   );
 }

@@ -5,16 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { saveActiveWorkout } from '../../actions/workouts/edit-active-workout';
 import { Chip } from '../../ui/chip';
+import { ErrorText } from '../../ui/error-text';
 import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
 import { useColors } from '../../ui/use-colors';
 import { useServices } from '../shell/services-context';
 import { RestBar } from './rest-bar';
 import { useActiveWorkout } from './use-active-workout';
 
-/** What stays in view under the sets and above the keyboard: a failed save, and the rest timer. */
-export function WorkoutDock(): ReactNode {
+function DockContent(): ReactNode {
   const services = useServices();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
@@ -28,18 +27,33 @@ export function WorkoutDock(): ReactNode {
     paddingBottom: bottom + SPACE.tiny,
   };
   return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
-      <Column style={[styles.dock, look]}>
-        {hasSaveFailed && (
-          <Row justify="space-between">
-            <Text role="alert" variant="caption" color="negative">
-              Your last change is not saved. Check that the phone has free storage.
-            </Text>
-            <Chip label="Try again" onPress={() => saveActiveWorkout(services)} />
-          </Row>
-        )}
-        {rest && <RestBar rest={rest} />}
-      </Column>
+    <Column style={[styles.dock, look]}>
+      {hasSaveFailed && (
+        <Row justify="space-between">
+          <ErrorText>
+            Your last change is not saved. Check that the phone has free storage.
+          </ErrorText>
+          <Chip label="Try again" onPress={() => saveActiveWorkout(services)} />
+        </Row>
+      )}
+      {rest && <RestBar rest={rest} />}
+    </Column>
+  );
+}
+
+/** What stays in view under the sets and above the keyboard: a failed save, and the rest timer. */
+export function WorkoutDock({
+  onResize,
+}: {
+  onResize(heightAboveKeyboard: number): void;
+}): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      onLayout={({ nativeEvent }) => onResize(Math.max(0, nativeEvent.layout.height - bottom))}
+    >
+      <DockContent />
     </KeyboardStickyView>
   );
 }

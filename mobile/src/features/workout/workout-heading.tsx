@@ -20,7 +20,7 @@ export function WorkoutHeading({ workout }: { workout: ActiveWorkout }): ReactNo
   const done = doneExercises(workout.exercises);
   const volumeKg = volumeKgOf({ exercises: done, bodyWeightKg: workout.bodyWeightKg });
   return (
-    <Column gap="none" style={{ paddingHorizontal: SPACE.tiny }}>
+    <Column gap="tiny" style={{ paddingHorizontal: SPACE.tiny }}>
       <WorkoutName title={workout.title} />
       <TickingStats
         startedAtMs={workout.startedAtMs}

@@ -50,6 +50,12 @@ describe('Copy last', () => {
     expect(copy([aDraftSet(WARM_UP), aDraftSet()], lastSets)).toEqual([40, 70, 100]);
   });
 
+  test('copies no value that the exercise has no field for', () => {
+    const plank = aDraftExercise('Plank', [aDraftSet()], { logging: 'time' });
+    const { sets } = copyLastTime(plank, [aSet(null, 150, { seconds: 60 })], () => 'new');
+    expect(sets).toMatchObject([{ seconds: 60, reps: null }]);
+  });
+
   test('leaves ticked sets alone', () => {
     expect(copy([aDraftSet({ ...aSet(105, 5), isDone: true })], [aSet(100, 5)])).toEqual([105]);
   });

@@ -4,9 +4,9 @@ import { draftExercises } from '../../../actions/workouts/draft-exercises';
 import type { Exercise } from '../../../domain/exercises/exercise';
 import { supersetLetter } from '../../../domain/workouts/arrangement';
 import type { DraftExercise } from '../../../domain/workouts/draft';
-import { NO_PAST } from '../../../domain/workouts/set-lines';
 import { readExerciseFacts } from '../../../storage/log/workouts/exercise-facts';
 import { EmptyState } from '../../../ui/empty-state';
+import { LoadingState } from '../../../ui/loading-state';
 import { Loaded } from '../../shell/loaded';
 import { useAction } from '../../shell/use-action';
 import { useStored } from '../../shell/use-stored';
@@ -55,19 +55,24 @@ export function ExerciseBlocks({
     <>
       <Loaded query={query}>
         {(facts) =>
-          exercises.map((exercise, index) => (
-            <ExerciseBlock
-              key={exercise.id}
-              exercise={exercise}
-              entry={facts[exercise.id]?.entry}
-              past={facts[exercise.id]?.past ?? NO_PAST}
-              bodyWeightKg={bodyWeightKg}
-              supersetLetter={supersetLetter(exercises, exercise)}
-              index={index}
-              isLast={index === exercises.length - 1}
-              editor={editor}
-            />
-          ))
+          exercises.map((exercise, index) => {
+            // One that was just added waits for its past, since a tick takes its numbers from there.
+            const known = facts[exercise.id];
+            if (!known) return <LoadingState key={exercise.id} />;
+            return (
+              <ExerciseBlock
+                key={exercise.id}
+                exercise={exercise}
+                entry={known.entry}
+                past={known.past}
+                bodyWeightKg={bodyWeightKg}
+                supersetLetter={supersetLetter(exercises, exercise)}
+                index={index}
+                isLast={index === exercises.length - 1}
+                editor={editor}
+              />
+            );
+          })
         }
       </Loaded>
       <AddExerciseButton onPick={add.run} />
