@@ -6,6 +6,7 @@ import { StartUp } from '../../src/features/shell/start-up';
 import { exportedText } from '../support/backup';
 import { night, scoresOn, syncedApp } from '../support/health';
 import { storedWorkouts } from '../support/import';
+import { connectFreshInstall } from '../support/onboarding';
 import { openApp, settle, tap, typeInto } from '../support/screens';
 import { onboardedApp, TODAY } from '../support/services';
 import { aWorkout, storeWorkouts } from '../support/workouts';
@@ -58,6 +59,18 @@ describe('restoring', () => {
     await tap('Cancel');
 
     expect(await storedWorkouts(services)).toHaveLength(2);
+  });
+
+  test('on a new phone, it takes the place of onboarding’s form', async () => {
+    const backup = await exportedText(await onboardedApp({ settings: { unit: 'lb' } }));
+    const services = await connectFreshInstall({ samples: night(TODAY) });
+    services.files.offer('backup.json', backup);
+
+    await tap(/Restore a backup/);
+    await tap('Restore');
+
+    expect(screen).toHavePathname('/');
+    expect(services.settings.getState().unit).toBe('lb');
   });
 
   test('the restored workouts are scored', async () => {

@@ -1,3 +1,4 @@
+import { countTypesWithSamples } from '../health/open-health-access';
 import type { Services } from '../services';
 
 export interface HealthConnection {
@@ -8,11 +9,8 @@ export interface HealthConnection {
 
 export async function connectHealthStore({ healthStore }: Services): Promise<HealthConnection> {
   await healthStore.requestAccess();
-  const earliestMsByType = await Promise.all(
-    healthStore.sampleTypes().map((type) => healthStore.readEarliestMs(type)),
-  );
   return {
-    hasSamples: earliestMsByType.some((earliestMs) => earliestMs !== null),
+    hasSamples: (await countTypesWithSamples(healthStore)) > 0,
     birthYear: await healthStore.readBirthYear(),
   };
 }

@@ -9,8 +9,6 @@ import { Text } from '../../ui/text';
 import { useServices } from '../shell/services-context';
 import { useAction } from '../shell/use-action';
 
-export { openHealthAccess };
-
 /** Covers both "no data" and "no access", which Apple Health makes look the same. */
 export function HealthAccessHelp(): ReactNode {
   const { name, accessSteps } = useServices().healthStore;

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { openHealthAccess } from '../../actions/health/open-health-access';
 import { formatDuration } from '../../ui/format-time';
 import { Header } from '../../ui/header';
 import { ListGroup } from '../../ui/list-group';
@@ -9,7 +10,6 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { GoogleHealthRow } from '../google-health/google-health-row';
-import { openHealthAccess } from '../scores/health-access-help';
 import { useServices } from '../shell/services-context';
 import { useAction } from '../shell/use-action';
 import { useSettings } from '../shell/use-settings';
