@@ -63,7 +63,7 @@ async function repliesOf(server) {
     if (body) headers['content-type'] = 'application/json';
     const response = await server.fetch(path, { method, headers, body: JSON.stringify(body) });
     const text = await response.text();
-    replies.push({ method, path, status: response.status, body: comparable(text) });
+    replies.push({ method, status: response.status, body: comparable(text) });
     return text && JSON.parse(text);
   }
 
