@@ -1,7 +1,13 @@
-const DECIMAL_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL_NUMBER = /^(\d+\.?\d*|\.\d+)$/;
+const ARABIC_THEN_PERSIAN_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹';
 
-/** Reads what a decimal keypad types, whose separator is a comma in much of the world. */
+/** Reads what a decimal keypad types. Its separator and even its digits depend on the region. */
 export function parseTypedNumber(text: string): number | null {
-  const trimmed = text.trim();
-  return DECIMAL_NUMBER.test(trimmed) ? Number(trimmed.replace(',', '.')) : null;
+  const plain = text
+    .trim()
+    .replace(/[,\u066b]/, '.')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) =>
+      String(ARABIC_THEN_PERSIAN_DIGITS.indexOf(digit) % 10),
+    );
+  return DECIMAL_NUMBER.test(plain) ? Number(plain) : null;
 }

@@ -6,6 +6,8 @@ test.each([
   [' 100 ', 100],
   [',5', 0.5],
   ['82.', 82],
+  ['٨٢٫٥', 82.5],
+  ['۸۲', 82],
 ])('%j is read as %d', (text, value) => {
   expect(parseTypedNumber(text)).toBe(value);
 });
