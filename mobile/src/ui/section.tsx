@@ -15,7 +15,7 @@ interface SectionProps {
 export function Section({ title, children, action, footnote }: SectionProps): ReactNode {
   return (
     <Column style={styles.section}>
-      <Row justify="space-between" style={styles.inset}>
+      <Row wrap justify="space-between" style={styles.inset}>
         <Text role="heading" variant="heading">
           {title}
         </Text>

@@ -61,8 +61,8 @@ export function WorkoutCard({ workout, today, onRepeat }: WorkoutCardProps): Rea
           <Text variant="strong">{totals.join(' · ')}</Text>
         </Column>
         <Button
-          label="Repeat"
-          spokenLabel={`Repeat ${workout.title}`}
+          label="Repeat last"
+          spokenLabel={`Repeat last ${workout.title}`}
           variant="secondary"
           onPress={onRepeat}
         />

@@ -45,7 +45,7 @@ test('a repeated set takes one tap', async () => {
   const services = await onboardedApp();
   await storeWorkouts(services, [aWorkout('2027-01-04')]);
   await openApp(services, '/workouts');
-  await tap('Repeat Push day');
+  await tap('Repeat last Push day');
   await tickBench(1);
   expect(firstSet(services)).toMatchObject({ ...aSet(100, 5), isDone: true });
 });
