@@ -7,14 +7,14 @@ export const SIGN_IN_CODE_LIFETIME_MIN = 10;
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, { error: EMAIL_MESSAGE, abort: true })
   .check(z.email(EMAIL_MESSAGE));
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .trim()
   .regex(
@@ -24,7 +24,6 @@ export const signInCodeSchema = z
 
 /** `POST /auth/request` takes this, mails a code and answers 204. */
 export const codeRequestSchema = z.object({ email: emailSchema });
-export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 /** `POST /auth/verify` takes this and answers with a `SignIn`. */
 export const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });

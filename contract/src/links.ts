@@ -14,7 +14,6 @@ export const inviteCodeSchema = z
 
 /** `POST /join` takes this and answers with a `CoachLink`. It is safe to repeat. */
 export const joinRequestSchema = z.object({ code: inviteCodeSchema });
-export type JoinRequest = z.infer<typeof joinRequestSchema>;
 
 export const coachLinkSchema = z.object({
   coachId: idSchema,

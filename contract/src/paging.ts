@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const FIRST_CURSOR = 0;
-export const MAX_PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 100;
 
 export const pageQuerySchema = z.object({
   since: z.coerce

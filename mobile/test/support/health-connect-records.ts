@@ -17,7 +17,7 @@ const INSTANT_FIELDS = {
   lean_mass: (kg) => ({ recordType: 'LeanBodyMass', mass: massOf(kg) }),
 };
 
-export function zoneOffset(totalSeconds) {
+function zoneOffset(totalSeconds) {
   const hoursAndMinutes = timeOf(Math.abs(totalSeconds) * 1000).slice(11, 16);
   const sign = totalSeconds < 0 ? '-' : '+';
   return { id: totalSeconds === 0 ? 'Z' : sign + hoursAndMinutes, totalSeconds };
