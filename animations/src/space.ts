@@ -10,6 +10,8 @@ export const UP = point(0, 1, 0);
 export const DOWN = point(0, -1, 0);
 export const FORWARD = point(0, 0, 1);
 export const BACK = point(0, 0, -1);
+/** Signs for the two halves of anything that is symmetric. */
+export const RIGHT_AND_LEFT = [-1, 1];
 export const UNTURNED = new Quaternion();
 
 // Three.js changes vectors in place. These return new ones, so a solved body can be shared.

@@ -32,9 +32,9 @@ test("a row's setup goes before its group's steps", () => {
   assert.deepEqual(entries[0].exercise.steps, ['Lie down.', 'Press.']);
 });
 
-test('a muscle that a row makes primary is no longer secondary', () => {
-  const { entries } = read({ chest: fileOf({ press: { ...PRESS, primary: ['triceps'] } }) });
-  assert.deepEqual(entries[0].exercise.secondaryMuscles, []);
+test('a muscle may not be both primary and secondary', () => {
+  const { problems } = read({ chest: fileOf({ press: { ...PRESS, primary: ['triceps'] } }) });
+  assert.match(problems[0], /press.*both primary and secondary/s);
 });
 
 test('the common list ranks from one', () => {

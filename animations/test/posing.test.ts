@@ -1,6 +1,6 @@
+import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
 import { valueAt } from '../src/body/keyframes';
 import { landmark } from '../src/body/landmarks';
 import { LEG, reachLimb } from '../src/body/limb';
@@ -8,11 +8,12 @@ import { lowest } from '../src/figure/regions';
 import { barbell, smithMachine } from '../src/gear/bars';
 import { hashScene } from '../src/render/rendered-record';
 import { LEFT, point } from '../src/space';
-import { curl, lyingPress } from '../src/vocabulary/arm-actions';
+import { curl } from '../src/vocabulary/arm-actions';
+import { onBench } from '../src/vocabulary/bench-positions';
 import { highPlank } from '../src/vocabulary/floor-positions';
 import { adjustArms, restOn, tip } from '../src/vocabulary/joints';
 import { walk } from '../src/vocabulary/leg-actions';
-import { onBench } from '../src/vocabulary/positions';
+import { lyingPress } from '../src/vocabulary/presses';
 import { alternating, left, right } from '../src/vocabulary/sides';
 import { bodiesOf, sceneOf } from './sample-scene';
 

@@ -24,8 +24,8 @@ import type { ArmPose } from './pose';
 import { poseGirdle } from './trunk';
 
 /** The collarbone rises by a share of the arm's elevation beyond a threshold. */
-const COLLARBONE = { share: 0.25, threshold: 55, lowest: -7 };
-const USUAL_FLARE = 30;
+const COLLARBONE = { share: 0.25, thresholdDegrees: 55, lowestDegrees: -7 };
+const USUAL_FLARE_DEGREES = 30;
 /** Hand, forearm and shoulder depend on each other, so the solve is repeated. */
 const SOLVE_PASSES = 5;
 
@@ -33,7 +33,10 @@ type SolvedArm = Segments & Pick<Arm, 'tip' | 'girdle'>;
 
 function girdleFor(pose: ArmPose<number>, chest: Joint, upperArm: Quaternion, side: Side): Girdle {
   const elevation = degreesBetween(turned(DOWN, upperArm), turned(DOWN, chest.rotation));
-  const lift = Math.max(COLLARBONE.lowest, (elevation - COLLARBONE.threshold) * COLLARBONE.share);
+  const lift = Math.max(
+    COLLARBONE.lowestDegrees,
+    (elevation - COLLARBONE.thresholdDegrees) * COLLARBONE.share,
+  );
   return poseGirdle(chest, side, lift + (pose.shrug ?? 0), pose.protract ?? 0);
 }
 
@@ -69,7 +72,7 @@ function angleArm(pose: ArmPose<number>, { trunk, heading }: ArmlessBody, side: 
 function elbowHinge(pose: ArmPose<number>, chest: Quaternion, line: Vector3, side: Side): Vector3 {
   if (pose.elbowToward) return line.clone().cross(directionIn(chest, pose.elbowToward, side));
   // Flare is set on an arm held straight ahead, then carried round to where the arm points.
-  const flare = about(FORWARD, OUTWARD[side] * (pose.flare ?? USUAL_FLARE));
+  const flare = about(FORWARD, OUTWARD[side] * (pose.flare ?? USUAL_FLARE_DEGREES));
   return turned(LEFT, chain(swing(turned(FORWARD, chest), line), chest, flare));
 }
 

@@ -21,8 +21,8 @@ import type { ArmPose, Direction, Offset } from './pose';
 export const GRIP_ALONG_M = 0.104;
 const GRIP_OFF_PALM_M = 0.03;
 /** A fist tips back a little, which puts the handle in line with the forearm. */
-const FIST_TIP_BACK = 14;
-const EASY_TWIST = 90;
+const FIST_TIP_BACK_DEGREES = 14;
+const EASY_TWIST_DEGREES = 90;
 export const CURLS = { fist: 1, relaxed: 0.3, flat: 0 };
 
 const NAMED_DIRECTIONS = {
@@ -73,7 +73,7 @@ export function twistBetween(forearm: Quaternion, hand: Quaternion): number {
 function turnTowards(palm: Vector3, forearm: Quaternion, side: Side): number {
   const local = turned(palm, undo(forearm));
   const turn = MathUtils.radToDeg(Math.atan2(-local.z, -OUTWARD[side] * local.x));
-  return MathUtils.clamp(turn, -EASY_TWIST, EASY_TWIST);
+  return MathUtils.clamp(turn, -EASY_TWIST_DEGREES, EASY_TWIST_DEGREES);
 }
 
 export function orientHand(
@@ -87,7 +87,7 @@ export function orientHand(
     const fingers = squareTo(directionIn(axes, pose.fingers, side), palm);
     return aimed(fingers, palm.multiplyScalar(-OUTWARD[side]));
   }
-  const tipBack = (pose.hand ?? 'fist') === 'fist' ? FIST_TIP_BACK : 0;
+  const tipBack = (pose.hand ?? 'fist') === 'fist' ? FIST_TIP_BACK_DEGREES : 0;
   const wrist = about(FORWARD, OUTWARD[side] * (tipBack - (pose.wrist ?? 0)));
   if (pose.thumb) {
     const thumb = directionIn(axes, pose.thumb, side);

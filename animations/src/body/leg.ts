@@ -11,7 +11,7 @@ const ANKLE_HEIGHT_M = REST_LEGS.left.end.y;
 const HEEL = point(0, 0.02, -0.04);
 const ANKLE_TO_BALL = bySide((side) => restOffset(sided('foot', side), sided('toe3-1', side)));
 /** The mesh's feet already point out by this much. */
-const RESTING_TOE_OUT = 3;
+const RESTING_TOE_OUT_DEGREES = 3;
 
 export function hipJoint(hips: Joint, side: Side): Vector3 {
   return onJoint(hips, point(REST_LEGS[side].root.x, 0, 0));
@@ -28,7 +28,10 @@ export function soleOf(leg: Leg): Vector3 {
 
 function placeAnkle(place: FootPlace<number>, side: Side): Joint {
   const { out = 0.13, up = 0, forward = 0, toeOut = 6, heel = 0, tilt = 0 } = place;
-  const rotation = chain(about(LEFT, -tilt), about(UP, OUTWARD[side] * (toeOut - RESTING_TOE_OUT)));
+  const rotation = chain(
+    about(LEFT, -tilt),
+    about(UP, OUTWARD[side] * (toeOut - RESTING_TOE_OUT_DEGREES)),
+  );
   const heelJoint = { rotation, position: point(OUTWARD[side] * out, up, forward).add(HEEL) };
   const ball = onJoint(heelJoint, point(0, ANKLE_HEIGHT_M, 0).sub(HEEL).add(ANKLE_TO_BALL[side]));
   const raised = chain(rotation, about(LEFT, heel));
@@ -49,7 +52,7 @@ function placeLeg(place: FootPlace<number>, hips: Joint, side: Side): Leg {
   const target = isCarried ? moved(ankle.position, hips.position) : ankle.position;
   const kneeSwing = about(
     towards(target, root),
-    OUTWARD[side] * ((place.kneeOut ?? 0) + RESTING_TOE_OUT),
+    OUTWARD[side] * ((place.kneeOut ?? 0) + RESTING_TOE_OUT_DEGREES),
   );
   const segments = reachLimb(LEG, root, target, turned(LEFT, chain(kneeSwing, ankle.rotation)));
   return {

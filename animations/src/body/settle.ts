@@ -13,7 +13,7 @@ import { poseTrunk } from './trunk';
 
 const CLOSE_ENOUGH_M = 0.001;
 const MOST_PASSES = 12;
-const LARGEST_PITCH_STEP = 20;
+const LARGEST_PITCH_STEP_DEGREES = 20;
 
 function assemble(pose: Pose<number>, hips: Vector3): Body {
   const trunk = poseTrunk(pose, hips);
@@ -67,8 +67,8 @@ function restingPitch(pose: Pose<number>): number {
     if (lastMismatch !== undefined) {
       step = MathUtils.clamp(
         (step * mismatch) / (lastMismatch - mismatch),
-        -LARGEST_PITCH_STEP,
-        LARGEST_PITCH_STEP,
+        -LARGEST_PITCH_STEP_DEGREES,
+        LARGEST_PITCH_STEP_DEGREES,
       );
     }
     pitch += step;

@@ -42,8 +42,7 @@ function toExercise(row: Row, commonIds: string[]): Exercise {
     name: row.name,
     aliases: row.aliases ?? [],
     primaryMuscles: row.primary,
-    // A row that promotes one of its group's secondary muscles need not repeat the rest.
-    secondaryMuscles: (row.secondary ?? []).filter((muscle) => !row.primary.includes(muscle)),
+    secondaryMuscles: row.secondary ?? [],
     equipment: row.equipment,
     logging: row.logging,
     bodyWeightShare: countsBodyWeight(row.logging) ? (row.bodyWeightShare ?? 0) : 0,

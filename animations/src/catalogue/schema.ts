@@ -76,6 +76,10 @@ export const rowSchema = sharedFacts
   .refine((row) => !countsBodyWeight(row.logging) || row.bodyWeightShare !== undefined, {
     path: ['bodyWeightShare'],
     message: 'Required when logging is body_weight or assisted',
+  })
+  .refine(({ primary, secondary = [] }) => !secondary.some((name) => primary.includes(name)), {
+    path: ['secondary'],
+    message: 'A muscle cannot be both primary and secondary',
   });
 
 export const commonSchema = z.array(z.string());

@@ -2,7 +2,7 @@ import { skinOf } from '../figure/regions';
 import { drawFrames, redShare } from '../render/draw-frames';
 import type { Picture } from '../render/draw-frames';
 import { fitCamera } from '../render/camera';
-import { LOOP_SIZE } from '../render/encode';
+import { LOOP_SIZE_PX } from '../render/encode';
 import { spreadFrames } from '../scene/scene';
 import type { Scene } from '../scene/scene';
 import type { CameraAngle } from '../vocabulary/recipe';
@@ -13,7 +13,7 @@ import type { LimitName, Measure } from './limits';
 
 const LEAST_TRAVEL_M = 0.04;
 const LEAST_RED_PIXELS = 150;
-const PREVIEW_SIZE = 144;
+const PREVIEW_SIZE_PX = 144;
 const DARKEST_FLOOR = 200;
 const OTHER_ANGLES = [20, 55, 90, 125, 160, 250].flatMap((around) =>
   [0, 30].map((above) => ({ around, above })),
@@ -79,7 +79,7 @@ function touchesEdge({ size, pixels }: Picture): boolean {
 function reddestAngle(scene: Scene): CameraAngle {
   const shares = OTHER_ANGLES.map((angle) =>
     Math.max(
-      ...drawFrames(scene, spreadFrames(scene, 2), PREVIEW_SIZE, fitCamera(scene, angle)).map(
+      ...drawFrames(scene, spreadFrames(scene, 2), PREVIEW_SIZE_PX, fitCamera(scene, angle)).map(
         redShare,
       ),
     ),
@@ -90,9 +90,12 @@ function reddestAngle(scene: Scene): CameraAngle {
 export function pictureProblems(scene: Scene, camera = fitCamera(scene)): string[] {
   // Most loops show red in their first frame, so the others are rarely drawn.
   for (const frame of spreadFrames(scene, 4)) {
-    const [picture] = drawFrames(scene, [frame], PREVIEW_SIZE, camera);
+    const [picture] = drawFrames(scene, [frame], PREVIEW_SIZE_PX, camera);
     if (touchesEdge(picture)) return ['edge: the drawing touches the edge of the picture.'];
-    if (redShare(picture) * LOOP_SIZE ** 2 >= (scene.movement.allowances.red ?? LEAST_RED_PIXELS)) {
+    if (
+      redShare(picture) * LOOP_SIZE_PX ** 2 >=
+      (scene.movement.allowances.red ?? LEAST_RED_PIXELS)
+    ) {
       return [];
     }
   }

@@ -6,9 +6,10 @@ import type { Shape } from '../gear/shapes';
 import { moved, point, turned, undo, UP } from '../space';
 
 /** Skin farther from a shape than this is not measured. */
-export const FAR_M = 0.05;
+const FAR_M = 0.05;
 const THIN_ROD_M = 0.03;
 const ROD_STEP_M = 0.03;
+const FAR_BELOW_M = 100;
 const UNSCALED = new Vector3(1, 1, 1);
 
 export interface Clearance {
@@ -29,12 +30,12 @@ function distanceToSurface({ form, halfSize, rounding }: Shape, local: Vector3):
   return outside + Math.min(Math.max(across, along, deep), 0) - rounding;
 }
 
+/** Seen from far below, the nearest point of a shape is its lowest, however it is turned. */
 export function bottomOf(shape: Shape): number {
-  const deepBelow = 100;
   return (
     shape.centre.y -
-    deepBelow +
-    distanceToSurface(shape, turned(point(0, -deepBelow, 0), undo(shape.rotation)))
+    FAR_BELOW_M +
+    distanceToSurface(shape, turned(point(0, -FAR_BELOW_M, 0), undo(shape.rotation)))
   );
 }
 

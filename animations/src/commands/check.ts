@@ -35,16 +35,15 @@ function printLandmarks(scene: Scene): void {
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { where: { type: 'boolean' }, unposed: { type: 'boolean' } },
+  options: { where: { type: 'boolean' } },
 });
-const { posed, chosen, unposedIds } = await select(positionals);
+const { all, chosen } = await select(positionals);
 let passed = 0;
 for (const entry of chosen) {
   const scene = buildScene(entry);
-  const problems = checkExercise(scene, posed);
+  const problems = checkExercise(scene, all);
   if (values.where) printLandmarks(scene);
   if (problems.length > 0) reportProblems(entry.exercise.id, problems);
   else passed++;
 }
-if (values.unposed) console.log(unposedIds.join('\n'));
-console.log(`${passed} of ${chosen.length} pass; ${unposedIds.length} more have no pose.`);
+console.log(`${passed} of ${chosen.length} pass.`);

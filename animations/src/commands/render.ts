@@ -9,11 +9,11 @@ import { hashScene, recordRendered, renderedHash } from '../render/rendered-reco
 import { buildScene } from '../scene/scene';
 import { reportProblems, select } from './selection';
 
-const { entries, posed, chosen } = await select(parseArgs({ allowPositionals: true }).positionals);
+const { all, chosen } = await select(parseArgs({ allowPositionals: true }).positionals);
 // With a broken catalogue, sound exercises would look deleted and lose their loops.
 if (process.exitCode) process.exit();
 
-const wantedFiles = new Set(posed.map(({ exercise }) => `${exercise.id}.webp`));
+const wantedFiles = new Set(all.map(({ exercise }) => `${exercise.id}.webp`));
 for (const folder of [LOOPS_FOLDER, STILLS_FOLDER]) {
   mkdirSync(folder, { recursive: true });
   const orphans = readdirSync(folder).filter(
@@ -30,7 +30,7 @@ for (const entry of chosen) {
   const scene = buildScene(entry);
   const hash = hashScene(scene);
   if (hash === renderedHash(entry) && existsSync(loopFile) && existsSync(stillFile)) continue;
-  const problems = checkExercise(scene, posed);
+  const problems = checkExercise(scene, all);
   if (problems.length > 0) {
     reportProblems(`${entry.exercise.id} was not rendered`, problems);
     continue;
@@ -41,5 +41,5 @@ for (const entry of chosen) {
   recordRendered(entry, hash);
   rendered++;
 }
-writeExercises(entries);
+writeExercises(all);
 console.log(`Rendered ${rendered} of ${chosen.length}.`);

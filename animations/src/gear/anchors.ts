@@ -1,78 +1,29 @@
 import type { Vector3 } from 'three';
 import { OUTWARD } from '../body/body';
-import type { Arm, Body, Side } from '../body/body';
-import { gripOf, thumbOf } from '../body/hand';
-import { handLine, landmark } from '../body/landmarks';
-import type { SharedGrip } from '../body/pose';
+import type { Body, Side } from '../body/body';
+import { gripOf } from '../body/hand';
+import { landmark } from '../body/landmarks';
 import { between, centreOf, moved, point, towards, turned, UP } from '../space';
-import { heldAt, loadedArms } from './gear';
+import { sharedHitch, stirrup } from './attachments';
+import type { Attachment, Hitch } from './attachments';
+import { heldAt } from './gear';
 import type { View } from './gear';
 import { boneOf, workingSides } from './segments';
 import type { Segment } from './segments';
-import { disc, ring, sphere, tube } from './shapes';
-import type { Shape } from './shapes';
+import { ring } from './shapes';
 
 /** Where a cable or band comes from. `sides` gives each limb its own, and `crossed` the far one. */
 export type Bearing = 'front' | 'behind' | 'left' | 'right' | 'sides' | 'crossed' | 'above';
 /** Metres, or `level` with the limb that it pulls on. */
 export type Height = 'low' | 'level' | 'high' | number;
-export type Attachment =
-  'handles' | 'clasped' | 'bar' | 'rope' | 'v' | 'ankle' | 'wrist' | 'knee' | 'waist';
-
-export const ATTACHMENT_GRIPS: Partial<Record<Attachment, SharedGrip>> = {
-  bar: { isBar: true },
-  rope: { isClasped: true },
-  v: { width: 0.14, isClasped: true },
-  clasped: { width: 0.05, isClasped: true },
-};
 
 const STAND_OFF_M = { front: 0.25, behind: 0.42, side: 0.2 };
 const NEAREST_SIDE_M = 0.7;
-
-/** An attachment on the body, and the point where its line ties on. */
-interface Hitch {
-  tie: Vector3;
-  shapes: Shape[];
-}
 
 export interface Line {
   side: Side;
   pulledAt: (body: Body) => Vector3;
   hitch: (anchor: Vector3) => Hitch;
-}
-
-export function stirrup(arm: Arm, tie: Vector3): Shape[] {
-  const [first, second] = [-0.065, 0.065].map((along) => moved(gripOf(arm), thumbOf(arm), along));
-  return [
-    disc(gripOf(arm), thumbOf(arm), 0.015, 0.13),
-    ...tube([first, tie, second], 0.006, 'cord'),
-  ];
-}
-
-function ropeEnd(arm: Arm, tie: Vector3): Shape[] {
-  const [knot, top] = [-0.06, 0.05].map((along) => moved(gripOf(arm), thumbOf(arm), along));
-  return [...tube([knot, top, tie], 0.013, 'cord'), sphere(knot, 0.024, 'cord')];
-}
-
-function sharedHitch(view: View, attachment: Attachment, anchor: Vector3): Hitch {
-  const centre = heldAt(view);
-  const halfSpan = centre.distanceTo(landmark(view.body, 'leftHand'));
-  if (attachment === 'bar') {
-    return {
-      tie: centre,
-      shapes: [disc(centre, handLine(view.body), 0.014, halfSpan * 2 + 0.2, 'trim')],
-    };
-  }
-  const isRope = attachment === 'rope';
-  const tie = moved(
-    centre,
-    towards(centre, anchor),
-    isRope ? Math.sqrt(Math.max(0.02, 0.09 - halfSpan ** 2)) : 0.15,
-  );
-  return {
-    tie,
-    shapes: loadedArms(view).flatMap((arm) => (isRope ? ropeEnd(arm, tie) : stirrup(arm, tie))),
-  };
 }
 
 function handleLine(view: View, side: Side): Line {

@@ -1,8 +1,10 @@
 import type { Vector3 } from 'three';
 import { aimed, BACK, DOWN, FORWARD, moved, point, UP } from '../space';
 import type { Step } from '../vocabulary/recipe';
-import { anchorFor, ATTACHMENT_GRIPS, linesOf } from './anchors';
-import type { Attachment, Bearing, Height } from './anchors';
+import { anchorFor, linesOf } from './anchors';
+import type { Bearing, Height } from './anchors';
+import { ATTACHMENT_GRIPS } from './attachments';
+import type { Attachment } from './attachments';
 import { load } from './gear';
 import { beams, box, crossFoot, disc, onFloor, rod } from './shapes';
 import type { Shape } from './shapes';

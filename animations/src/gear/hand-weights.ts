@@ -3,11 +3,9 @@ import type { Vector3 } from 'three';
 import { OUTWARD } from '../body/body';
 import type { Arm } from '../body/body';
 import { gripOf, knucklesOf, thumbOf } from '../body/hand';
-import { handLine } from '../body/landmarks';
 import type { SharedGrip } from '../body/pose';
-import { centreOf, DOWN, moved, squareTo } from '../space';
+import { moved } from '../space';
 import { heldAt, load, loadedArms } from './gear';
-import type { View } from './gear';
 import { disc, sphere, tube } from './shapes';
 import type { Shape } from './shapes';
 
@@ -48,34 +46,9 @@ export function plateShapes(centre: Vector3, axis: Vector3, radius = 0.16): Shap
   return [disc(centre, axis, radius, 0.03), disc(centre, axis, 0.035, 0.036, 'steel')];
 }
 
-function beyondHands(view: View): Vector3 {
-  return squareTo(centreOf(loadedArms(view).map(knucklesOf)), handLine(view.body));
-}
-
 /** One in each working hand. */
 export const dumbbells = load('dumbbell', (view) =>
   loadedArms(view).map((arm) => dumbbellShapes(gripOf(arm), thumbOf(arm))),
-);
-
-/** One dumbbell hanging upright from both hands. */
-export const gobletDumbbell = load(
-  'dumbbell upright',
-  (view) => dumbbellShapes(moved(heldAt(view), DOWN, 0.08), DOWN),
-  { width: 0.11, isClasped: true },
-);
-
-/** One dumbbell cupped by one end, in line with the forearms: pullovers and overhead extensions. */
-export const cuppedDumbbell = load(
-  'dumbbell cupped',
-  (view) => dumbbellShapes(moved(heldAt(view), beyondHands(view), 0.08), beyondHands(view)),
-  { width: 0.11, isClasped: true },
-);
-
-/** One dumbbell with a hand on each end. */
-export const crosswiseDumbbell = load(
-  'dumbbell crosswise',
-  (view) => dumbbellShapes(heldAt(view), handLine(view.body)),
-  { width: 0.29, isClasped: true, hand: 'relaxed' },
 );
 
 function bellHang(arm: Arm): Vector3 {
@@ -93,30 +66,6 @@ export const bottomsUpKettlebells = load('kettlebell bottoms-up', (view) =>
   loadedArms(view).map((arm) => kettlebellShapes(gripOf(arm), thumbOf(arm), knucklesOf(arm))),
 );
 
-/** One kettlebell in both hands, extending the arms: swings and deadlifts. */
-export const sharedKettlebell = load(
-  'kettlebell shared',
-  (view) => kettlebellShapes(heldAt(view), handLine(view.body), beyondHands(view)),
-  { width: 0.09, isBar: true },
-);
-
-/** One kettlebell held by the horns, bell down. */
-export const gobletKettlebell = load(
-  'kettlebell by the horns',
-  (view) => kettlebellShapes(moved(heldAt(view), DOWN, -0.05), handLine(view.body), DOWN),
-  { width: 0.15, isClasped: true },
-);
-
-/** One plate held by its rim like a steering wheel. */
-export const plate = load(
-  'plate',
-  (view) => {
-    const rim = squareTo(centreOf(loadedArms(view).map(thumbOf)), handLine(view.body));
-    return plateShapes(heldAt(view), rim.cross(handLine(view.body)));
-  },
-  { width: 0.32, isClasped: true },
-);
-
 /** One pinched in each working hand. */
 export const pinchedPlates = load('plate pinched', (view) =>
   loadedArms(view).map((arm) =>
@@ -132,10 +81,4 @@ export const medicineBall = load(
   'medicine_ball',
   (view) => [sphere(heldAt(view), MEDICINE_BALL_RADIUS_M, 'pad')],
   BALL_GRIP,
-);
-
-export const heldStabilityBall = load(
-  'stability_ball held',
-  (view) => [sphere(moved(heldAt(view), beyondHands(view), 0.12), STABILITY_BALL_RADIUS_M, 'ball')],
-  { width: 0.55, isClasped: true, hand: 'flat' },
 );

@@ -3,23 +3,7 @@ import { gripOf, thumbOf } from '../body/hand';
 import { landmark } from '../body/landmarks';
 import { BACK, FORWARD, LEFT, moved, point, UP } from '../space';
 import { prop, station } from './gear';
-import { beams, box, disc, post, rod } from './shapes';
-
-/** Through the left hand as it starts, with cross handles if the palms face each other. */
-export const pullUpBar = station('pull-up bar', ({ start }) => {
-  const centre = landmark(start, 'leftHand').setX(0);
-  const brackets = [-0.62, 0.62].flatMap((left) => {
-    const mount = point(left, 0.2, 0.25).add(centre);
-    return [
-      beams(moved(centre, LEFT, left), mount),
-      box(moved(mount, FORWARD, 0.03), [0.1, 0.22, 0.015], 'frame'),
-    ];
-  });
-  const crossHandles = SIDES.map((side) => start.arms[side])
-    .filter((arm) => Math.abs(thumbOf(arm).z) > 0.7 && Math.abs(gripOf(arm).y - centre.y) < 0.05)
-    .map((arm) => disc(gripOf(arm), FORWARD, 0.016, 0.26, 'trim'));
-  return [disc(centre, LEFT, 0.016, 1.32, 'trim'), ...brackets, crossHandles];
-});
+import { disc, post, rod } from './shapes';
 
 /** A bar between two uprights, through the hands as they start: inverted rows, straight-bar dips. */
 export const rackedBar = station('racked bar', ({ start }) => {

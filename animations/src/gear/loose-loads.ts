@@ -5,22 +5,10 @@ import type { Landmark } from '../body/landmarks';
 import { between, moved, turned, UP } from '../space';
 import type { Step } from '../vocabulary/recipe';
 import { heldAt, load } from './gear';
-import { BALL_GRIP, dumbbellShapes, MEDICINE_BALL_RADIUS_M, plateShapes } from './hand-weights';
-import { boneOf, facing, offSkin } from './segments';
-import type { Face, Segment } from './segments';
+import { BALL_GRIP, dumbbellShapes, MEDICINE_BALL_RADIUS_M } from './hand-weights';
 import { sphere } from './shapes';
 
 // Loads that are not, or not always, in the hands.
-
-/** A plate lying on the body, such as `plateOn('trunk', 'back')`. */
-export function plateOn(segment: Segment, face: Face, along = 0.7): Step {
-  return load(`plate on ${segment}`, ({ body }) =>
-    plateShapes(
-      offSkin(body, { segment, face, along }, 'left', 0.018),
-      facing(boneOf(body, segment, 'left'), face, 'left'),
-    ),
-  );
-}
 
 /** A dumbbell clamped between the legs, in line with the shins. */
 export function dumbbellBetween(joints: Extract<Landmark, 'ankles' | 'toes' | 'knees'>): Step {

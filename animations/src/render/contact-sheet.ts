@@ -6,9 +6,9 @@ import { cameraAngleOf, fitCamera } from './camera';
 import { drawFrames } from './draw-frames';
 import type { Picture } from './draw-frames';
 
-const SHEET_WIDTH = 1536;
-const SHEET_HEIGHT = 1300;
-const LABEL_HEIGHT = 20;
+const SHEET_WIDTH_PX = 1536;
+const SHEET_HEIGHT_PX = 1300;
+const LABEL_HEIGHT_PX = 20;
 
 export interface Strip {
   label: string;
@@ -47,12 +47,12 @@ export function stripsOf(
 /** Flows strips into rows, and rows into sheets. */
 export function layOutSheets(strips: Strip[], size: number): PlacedStrip[][] {
   const sheets: PlacedStrip[][] = [];
-  const rowHeight = size + LABEL_HEIGHT;
-  let [left, top] = [0, SHEET_HEIGHT];
+  const rowHeight = size + LABEL_HEIGHT_PX;
+  let [left, top] = [0, SHEET_HEIGHT_PX];
   for (const strip of strips) {
     const width = strip.pictures.length * size;
-    if (left + width > SHEET_WIDTH) [left, top] = [0, top + rowHeight];
-    if (top + rowHeight > SHEET_HEIGHT) {
+    if (left + width > SHEET_WIDTH_PX) [left, top] = [0, top + rowHeight];
+    if (top + rowHeight > SHEET_HEIGHT_PX) {
       sheets.push([]);
       top = 0;
     }
@@ -64,18 +64,18 @@ export function layOutSheets(strips: Strip[], size: number): PlacedStrip[][] {
 
 export async function writeSheet(strips: PlacedStrip[], size: number, file: string): Promise<void> {
   const width = Math.max(...strips.map(({ left, pictures }) => left + pictures.length * size));
-  const height = strips[strips.length - 1].top + size + LABEL_HEIGHT;
+  const height = strips[strips.length - 1].top + size + LABEL_HEIGHT_PX;
   const tiles = strips.flatMap(({ pictures, left, top }) =>
     pictures.map(({ pixels }, index): OverlayOptions => ({
       input: Buffer.from(pixels.buffer),
       raw: { width: size, height: size, channels: 3 },
       left: left + index * size,
-      top: top + LABEL_HEIGHT,
+      top: top + LABEL_HEIGHT_PX,
     })),
   );
   const labels = strips.map(
     ({ label, pictures, left, top }) =>
-      `<rect x="${left}" y="${top}" width="${pictures.length * size}" height="${size + LABEL_HEIGHT}" fill="none" stroke="#bbb"/>` +
+      `<rect x="${left}" y="${top}" width="${pictures.length * size}" height="${size + LABEL_HEIGHT_PX}" fill="none" stroke="#bbb"/>` +
       `<text x="${left + 5}" y="${top + 16}" font-family="sans-serif" font-size="15">${label}</text>`,
   );
   const overlay = Buffer.from(`<svg width="${width}" height="${height}">${labels.join('')}</svg>`);

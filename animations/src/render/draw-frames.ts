@@ -16,7 +16,7 @@ import type { Surface } from './rasterise';
 import { shapeMesh } from './shape-mesh';
 
 /** Each pixel is the mean of this many samples a side. */
-const SAMPLES = 2;
+const SAMPLES_A_SIDE = 2;
 /** Skin is outlined where it stands this far in front of what is beside it. */
 const OUTLINE_STEP_M = 0.035;
 /** Just beyond the pale red of a secondary muscle. */
@@ -77,17 +77,18 @@ function paintPixel(
   const { surface } = lighting;
   const start = (row * size + column) * 3;
   sum.set(0, 0, 0);
-  for (let down = 0; down < SAMPLES; down++) {
-    for (let across = 0; across < SAMPLES; across++) {
-      const sample = (row * SAMPLES + down) * surface.size + column * SAMPLES + across;
+  for (let down = 0; down < SAMPLES_A_SIDE; down++) {
+    for (let across = 0; across < SAMPLES_A_SIDE; across++) {
+      const sample =
+        (row * SAMPLES_A_SIDE + down) * surface.size + column * SAMPLES_A_SIDE + across;
       if (isOutline(surface, sample)) sum.add(OUTLINE_COLOUR);
       else if (surface.paints[sample] === EMPTY) sum.addScalar(pixels[start]);
       else addLitPixel(sum, lighting, sample);
     }
   }
-  pixels[start] = sum.x / SAMPLES ** 2;
-  pixels[start + 1] = sum.y / SAMPLES ** 2;
-  pixels[start + 2] = sum.z / SAMPLES ** 2;
+  pixels[start] = sum.x / SAMPLES_A_SIDE ** 2;
+  pixels[start + 1] = sum.y / SAMPLES_A_SIDE ** 2;
+  pixels[start + 2] = sum.z / SAMPLES_A_SIDE ** 2;
 }
 
 function paintOver(floor: Picture, lighting: Lighting): Picture {
@@ -97,7 +98,7 @@ function paintOver(floor: Picture, lighting: Lighting): Picture {
   const pairs = new Uint16Array(lighting.surface.paints.buffer);
   for (let row = 1; row < size - 1; row++) {
     for (let column = 1; column < size - 1; column++) {
-      const upper = row * SAMPLES * size + column;
+      const upper = row * SAMPLES_A_SIDE * size + column;
       const lower = upper + size;
       const nearby =
         pairs[upper] |
@@ -120,7 +121,7 @@ export function drawFrames(
   size: number,
   camera = fitCamera(scene),
 ): Picture[] {
-  const surface = remember(surfaces, size, () => createSurface(size * SAMPLES));
+  const surface = remember(surfaces, size, () => createSurface(size * SAMPLES_A_SIDE));
   const floor = { size, pixels: drawFloor(camera, size) };
   const lighting = {
     surface,

@@ -34,5 +34,6 @@ export async function loadMovements(
       } else problems.push(`${file}: ${id} is not in the catalogue, or is posed twice`);
     }
   }
+  for (const [id, { file }] of unposed) problems.push(`${file}.yaml: ${id} has no pose`);
   return { posed, problems };
 }

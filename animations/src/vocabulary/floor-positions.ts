@@ -1,7 +1,19 @@
 import type { HandPlace } from '../body/pose';
 import { mat } from '../gear/supports';
 import { handsOnHips } from './holds';
-import { arms, camera, feet, hands, lean, legs, neck, pin, restOn, spine } from './joints';
+import {
+  adjustLegs,
+  arms,
+  camera,
+  feet,
+  hands,
+  lean,
+  legs,
+  neck,
+  pin,
+  restOn,
+  spine,
+} from './joints';
 import type { Recipe } from './recipe';
 import { left, right } from './sides';
 
@@ -126,3 +138,7 @@ export const handstand: Recipe = [
   pin('hands'),
   restOn('hands'),
 ];
+
+export const onFloorKneesUp: Recipe = [supine, kneesUp];
+
+export const feetApart = adjustLegs({ spread: 9 });

@@ -100,3 +100,9 @@ export const staysStill =
 export function allow(limit: LimitName | 'red', value: number): Step {
   return (movement) => ({ ...movement, allowances: { ...movement.allowances, [limit]: value } });
 }
+
+// Each action carries its form rules, and works with any position and load that suit it.
+
+export const FULL_ELBOW_RANGE = form(bendsTo('elbow', 85), straightensTo('elbow'));
+
+export const FULL_PUSH = form(bendsTo('elbow', 90), straightensTo('elbow', 30));

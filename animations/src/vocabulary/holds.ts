@@ -126,3 +126,6 @@ export const handsBesideSeat = hands({
   forward: 0.04,
   thumb: 'forward',
 });
+
+/** The wrists curl just enough for a load to hang straight down. */
+export const hangingPlumb: Recipe = [armsHanging, adjustArms({ wrist: 16 })];

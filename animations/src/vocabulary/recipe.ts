@@ -43,7 +43,7 @@ export const RELAXED_ARM: ArmPose = {
   hand: 'relaxed',
 };
 
-export const STANDING_STILL: Movement = {
+const STANDING_STILL: Movement = {
   poses: [
     {
       lean: {},

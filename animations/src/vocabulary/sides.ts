@@ -1,6 +1,7 @@
+import { bySide, OTHER_SIDE } from '../body/body';
 import type { Side } from '../body/body';
 import { changeArms } from './joints';
-import { follow, RELAXED_ARM } from './recipe';
+import { changePose, follow, RELAXED_ARM } from './recipe';
 import type { Recipe, Step } from './recipe';
 import { atStart, bothSides } from './timing';
 
@@ -33,3 +34,9 @@ export const oneLeg: Step = (movement) => ({ ...movement, workingLegs: ['left'] 
 
 /** The left limbs move while the right wait at their start, and then they swap. */
 export const alternating: Recipe = [right(atStart), bothSides];
+
+/** The left arm and leg take the right's poses, and the other way round. The trunk is unchanged. */
+export const limbsSwapped = changePose((pose) => ({
+  arms: bySide((side) => pose.arms[OTHER_SIDE[side]]),
+  legs: bySide((side) => pose.legs[OTHER_SIDE[side]]),
+}));

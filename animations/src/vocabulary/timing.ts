@@ -60,3 +60,8 @@ export function wave(centre: number, swing: number, peakAt = 0): number[] {
     (_, index) => centre + swing * Math.cos(2 * Math.PI * (index / WAVE_KEYFRAMES - peakAt)),
   );
 }
+
+/** Slows a loop with several moves in it, which the usual pace would rush. */
+export function lasting(seconds: number): Step {
+  return (movement) => ({ ...movement, timing: { ...movement.timing, seconds } });
+}

@@ -2,7 +2,7 @@ import { adjustArms, adjustLegs, camera, legs } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { assistBand, assistedPullUpMachine } from './hanging-gear';
-import { chinUp, neutralPullUp, pullUp } from './pull-up';
+import { chinUp, neutralPullUp, pullUp } from './pull-up-parts';
 
 const onKneePad: Recipe = [
   legs({ plumb: true, hip: 4, knee: 96, ankle: 30 }),

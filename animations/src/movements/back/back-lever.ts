@@ -1,12 +1,11 @@
 import type { Value } from '../../body/pose';
 import { rings } from '../../gear/bands';
+import { PULL_UP_BAR_M } from '../../gear/hanging-bars';
 import { bendsTo, form, keeps } from '../../vocabulary/form';
 import { arms, camera, lean, legs, neck, pin, spine } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { hold } from '../../vocabulary/timing';
-import { lasting } from '../shoulders/pace';
+import { hold, lasting } from '../../vocabulary/timing';
 import { legsLong, legsStraddled, legsTucked, LEVEL_ON_STRAIGHT_ARMS } from './front-lever';
-import { PULL_UP_BAR_M } from './heights';
 
 /** Straight arms at `raise` degrees from the trunk, which hangs from them. */
 const fromRings = (raise: Value): Recipe => [

@@ -1,10 +1,10 @@
 import { band, bandUnderFeet } from '../../gear/bands';
-import { levelRow } from '../../vocabulary/arm-actions';
 import { sittingOnFloor } from '../../vocabulary/floor-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, adjustLegs, camera } from '../../vocabulary/joints';
 import { bentOver, staggered } from '../../vocabulary/positions';
+import { levelRow } from '../../vocabulary/pulls';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { otherHandOnHip } from '../shoulders/postures';
 import { bracedStance, neutralHangingRow } from './row-actions';
 
 const standingBandRow: Recipe = [levelRow, band('front', 1.08), camera(120)];

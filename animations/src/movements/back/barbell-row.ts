@@ -1,11 +1,12 @@
-import { barbell, ezBar, smithMachine, trapBar } from '../../gear/bars';
-import { hangingRow } from '../../vocabulary/arm-actions';
+import { barbell, smithMachine } from '../../gear/bars';
+import { ezBar, trapBar } from '../../gear/specialty-bars';
+import { onPlatform } from '../../gear/underfoot';
 import { bendsTo, form, keeps, straightensTo } from '../../vocabulary/form';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, camera } from '../../vocabulary/joints';
 import { bentOver } from '../../vocabulary/positions';
+import { hangingRow } from '../../vocabulary/pulls';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { onPlatform } from '../squats-and-lunges/underfoot';
 import { neutralHangingRow, underhandHangingRow, wideHangingRow } from './row-actions';
 
 const bentOverRow: Recipe = [bentOver(), hangingRow];

@@ -1,17 +1,17 @@
-import type { Attachment } from '../../gear/anchors';
+import type { Attachment } from '../../gear/attachments';
 import { cable } from '../../gear/cables';
 import { footPlates } from '../../gear/supports';
 import { point } from '../../space';
-import { hangingRow, levelRow } from '../../vocabulary/arm-actions';
+import { seated } from '../../vocabulary/bench-positions';
 import { halfKneeling, kneeling } from '../../vocabulary/floor-positions';
 import { bendsTo, form, moves } from '../../vocabulary/form';
+import { otherHandOnHip, otherHandOnKnee } from '../../vocabulary/free-hand';
 import { underhand } from '../../vocabulary/holds';
 import { adjustArms, camera, feet, hands, lean, neck, spine } from '../../vocabulary/joints';
-import { bentOver, seated, staggered, stance } from '../../vocabulary/positions';
+import { bentOver, staggered, stance } from '../../vocabulary/positions';
+import { hangingRow, levelRow } from '../../vocabulary/pulls';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { bothSides } from '../../vocabulary/timing';
-import { otherHandOnHip } from '../shoulders/postures';
-import { otherHandOnKnee } from '../triceps/free-hand';
 import {
   bracedStance,
   highRow,

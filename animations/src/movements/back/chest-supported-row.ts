@@ -1,13 +1,14 @@
+import { benchTopUnder } from '../../gear/angled-benches';
 import { lightBarbell } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { dumbbells } from '../../gear/hand-weights';
-import { hangingRow } from '../../vocabulary/arm-actions';
+import { chestOnBench } from '../../vocabulary/bench-positions';
 import { form, keeps, moves } from '../../vocabulary/form';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, camera, pin } from '../../vocabulary/joints';
-import { bentOver, chestOnBench } from '../../vocabulary/positions';
+import { bentOver } from '../../vocabulary/positions';
+import { hangingRow } from '../../vocabulary/pulls';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { benchTopUnder } from '../shoulders/postures';
 import { neutralHangingRow } from './row-actions';
 
 /** A bar stops at the frame under the bench, short of the chest. */

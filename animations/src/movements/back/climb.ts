@@ -19,7 +19,7 @@ import {
 } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
-import { lasting } from '../shoulders/pace';
+import { lasting } from '../../vocabulary/timing';
 
 const ROPE_RADIUS_M = 0.019;
 const PEG_PITCH_M = 0.15;

@@ -1,11 +1,11 @@
 import { gripOf } from '../../body/hand';
 import { landmark } from '../../body/landmarks';
-import { flatBenchShapes } from '../../gear/benches';
+import { BENCH_TOP_M, flatBenchShapes } from '../../gear/benches';
 import { load, loadedArms, station } from '../../gear/gear';
 import { dumbbells, kettlebellShapes } from '../../gear/hand-weights';
 import { post, tube } from '../../gear/shapes';
 import { DOWN, FORWARD, LEFT, moved, point } from '../../space';
-import { allFours, highPlank, palmsDown } from '../../vocabulary/floor-positions';
+import { allFours, feetApart, highPlank, palmsDown } from '../../vocabulary/floor-positions';
 import { bendsTo, form, keeps, staysStill } from '../../vocabulary/form';
 import { gripWidth } from '../../vocabulary/holds';
 import {
@@ -24,8 +24,6 @@ import {
 import { bentOver, onOneLeg, stance } from '../../vocabulary/positions';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { alternating, left, loadIn, right } from '../../vocabulary/sides';
-import { feetApart } from '../core/plank-parts';
-import { BENCH_TOP_M } from './heights';
 import {
   neutralHangingRow,
   rightForearmOnThigh,

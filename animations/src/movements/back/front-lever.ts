@@ -1,10 +1,10 @@
+import { ceilingBar } from '../../gear/hanging-bars';
 import { bendsTo, form, getsAbove, keeps, straightensTo } from '../../vocabulary/form';
 import { adjustArms, adjustLegs, camera, lean, legs, spine } from '../../vocabulary/joints';
 import { hanging } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { right } from '../../vocabulary/sides';
 import { hold } from '../../vocabulary/timing';
-import { ceilingBar } from '../core/leg-raise-stations';
 
 export const legsLong = legs({ ankle: 45, spread: -2 });
 export const legsStraddled = legs({ ankle: 45, spread: 34 });

@@ -1,42 +1,22 @@
-import type { Vector3 } from 'three';
 import { OUTWARD, SIDES } from '../../body/body';
 import { gripOf, thumbOf } from '../../body/hand';
 import { landmark } from '../../body/landmarks';
 import { soleOf } from '../../body/leg';
 import { onJoint } from '../../body/trunk';
-import { stirrup } from '../../gear/anchors';
+import { stirrup } from '../../gear/attachments';
 import { bandShapes } from '../../gear/bands';
 import { PAD_THICKNESS_M } from '../../gear/benches';
 import { weightStack } from '../../gear/cables';
 import { load, station } from '../../gear/gear';
-import { beams, box, disc, onFloor, rod, sphere, tube } from '../../gear/shapes';
-import type { Shape } from '../../gear/shapes';
-import { DOWN, FORWARD, LEFT, moved, point, UP } from '../../space';
+import { hungBarShapes } from '../../gear/hanging-bars';
+import { beams, box, onFloor, sphere, tube } from '../../gear/shapes';
+import { FORWARD, LEFT, moved, point, UP } from '../../space';
 
 const ASSIST_COLUMN_AHEAD_M = 0.6;
-const TOWEL_DROP_M = 0.24;
-
-/** A straight bar on two hangers, through `centre` and running along `axis`. */
-function hungBarShapes(centre: Vector3, axis = LEFT): Shape[] {
-  const ends = [-0.6, 0.6].map((along) => moved(centre, axis, along));
-  const mounts = ends.map((end) => moved(end, UP, 0.25));
-  return [
-    ...tube([mounts[0], ...ends, mounts[1]], 0.016, 'trim'),
-    ...mounts.map((mount) => disc(mount, UP, 0.06, 0.02, 'frame')),
-  ];
-}
 
 export const lengthwiseBar = station('lengthwise bar', ({ start }) =>
   hungBarShapes(landmark(start, 'hands'), FORWARD),
 );
-
-export const towelsOverBar = station('towels over a bar', ({ start }) => {
-  const towels = SIDES.map((side) => {
-    const grip = gripOf(start.arms[side]);
-    return rod(moved(grip, DOWN, 0.09), moved(grip, UP, TOWEL_DROP_M + 0.03), 0.028, 'band');
-  });
-  return [hungBarShapes(moved(landmark(start, 'hands'), UP, TOWEL_DROP_M)), towels];
-});
 
 export const vHandleOverBar = station('v-handle over a bar', ({ body, start }) => {
   const hook = moved(landmark(start, 'hands'), UP, 0.14);

@@ -1,9 +1,11 @@
 import { rings, straps } from '../../gear/bands';
-import { benchUnder } from '../../gear/benches';
+import { BENCH_TOP_M, benchUnder } from '../../gear/benches';
 import { rackedBar } from '../../gear/handholds';
 import { boxUnder } from '../../gear/supports';
 import { point } from '../../space';
+import { feetApart } from '../../vocabulary/floor-positions';
 import { bendsTo, form, keeps } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { neutralGrip, underhand } from '../../vocabulary/holds';
 import {
   adjustArms,
@@ -21,9 +23,6 @@ import {
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { bothSides } from '../../vocabulary/timing';
-import { feetApart } from '../core/plank-parts';
-import { otherHandOnHip } from '../shoulders/postures';
-import { BENCH_TOP_M } from './heights';
 
 /** Straight from the heels, under hands that are `height` metres up. */
 export const invertedRow = (height: number): Recipe => [

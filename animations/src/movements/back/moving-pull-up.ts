@@ -1,12 +1,11 @@
 import { rackedBar } from '../../gear/handholds';
+import { PULL_UP_BAR_M } from '../../gear/hanging-bars';
 import { form, getsAbove, straightensTo } from '../../vocabulary/form';
 import { adjustArms, camera, lean, legs, neck, pin, spine, travel } from '../../vocabulary/joints';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
-import { bothSides, cycle } from '../../vocabulary/timing';
-import { lasting } from '../shoulders/pace';
-import { PULL_UP_BAR_M } from './heights';
-import { legsHanging, pullUp } from './pull-up';
+import { bothSides, cycle, lasting } from '../../vocabulary/timing';
+import { legsHanging, pullUp } from './pull-up-parts';
 
 // Pull-ups in which the body also swings, leaps or slides along the bar.
 

@@ -6,8 +6,7 @@ import { bendsTo, form, getsAbove } from '../../vocabulary/form';
 import { adjustArms, camera, feet, lean, legs, pin, spine } from '../../vocabulary/joints';
 import { hanging } from '../../vocabulary/positions';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
-import { phases } from '../../vocabulary/timing';
-import { lasting } from '../shoulders/pace';
+import { lasting, phases } from '../../vocabulary/timing';
 import { footInBand } from './assisted-pull-up';
 
 const JUMPING_BAR_M = 1.95;
@@ -67,7 +66,7 @@ const throughStages = (...stages: Recipe[]): Recipe => [
   camera(124, 6),
 ];
 
-const onRings: Recipe = [without('station'), rings];
+const ringsForBar: Recipe = [without('station'), rings];
 const barMuscleUp = throughStages(hang, halfway, highPull, overBar, onTopOfBar);
 const dipped: Recipe = [hang, feet({ forward: 0.04 })];
 
@@ -81,7 +80,7 @@ export const movements: Movements = {
       ringDip,
       ringSupport,
     ),
-    onRings,
+    ringsForBar,
   ],
   'band-assisted-muscle-up': [barMuscleUp, footInBand, camera(55, 4)],
   'kipping-bar-muscle-up': throughStages(arch, hollow, hipsToHands, overBar, onTopOfBar),
@@ -93,7 +92,7 @@ export const movements: Movements = {
       ringDip,
       ringSupport,
     ),
-    onRings,
+    ringsForBar,
   ],
   'jumping-muscle-up': [
     throughStages(dipped, halfway, highPull, overBar, onTopOfBar),

@@ -1,46 +1,18 @@
 import { rings } from '../../gear/bands';
-import { benchUnder } from '../../gear/benches';
 import { without } from '../../gear/gear';
-import { rackedBar } from '../../gear/handholds';
+import { PULL_UP_BAR_M, towelsOverBar } from '../../gear/hanging-bars';
+import { woodenStep } from '../../gear/underfoot';
 import { point } from '../../space';
-import { closeVerticalPull, verticalPull } from '../../vocabulary/arm-actions';
 import { bendsTo, form, getsAbove, keeps, moves, straightensTo } from '../../vocabulary/form';
-import { gripWidth, overhand, underhand } from '../../vocabulary/holds';
-import { adjustArms, camera, feet, lean, legs, neck, pin, spine } from '../../vocabulary/joints';
+import { gripWidth, overhand } from '../../vocabulary/holds';
+import { adjustArms, camera, lean, legs, neck, pin, spine } from '../../vocabulary/joints';
 import { hanging } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, oneArm, right } from '../../vocabulary/sides';
-import { atEnd, cycle, hold, oneWay, reversed } from '../../vocabulary/timing';
-import { lasting } from '../shoulders/pace';
-import { woodenStep } from '../squats-and-lunges/underfoot';
-import { lengthwiseBar, towelsOverBar, vHandleOverBar } from './hanging-gear';
-import { PULL_UP_BAR_M } from './heights';
+import { atEnd, cycle, hold, lasting, oneWay, reversed } from '../../vocabulary/timing';
+import { lengthwiseBar, vHandleOverBar } from './hanging-gear';
 import { pullBehindTheNeck } from './lat-pulldown';
-
-const CHIN_OVER_BAR = form(getsAbove('head', 'leftHand', 0.1), straightensTo('elbow'));
-export const legsHanging = legs({ hip: 10, knee: 4, ankle: 30, spread: -2 });
-
-export const pullUp: Recipe = [
-  hanging,
-  verticalPull,
-  lean({ pitch: [0, -10] }),
-  spine({ bend: [0, -10] }),
-  legs({ hip: [2, -6], knee: 72, ankle: 30, spread: -2 }),
-  CHIN_OVER_BAR,
-  camera(152, 6),
-];
-
-export const neutralPullUp: Recipe = [pullUp, closeVerticalPull, camera(128, 10)];
-export const chinUp: Recipe = [neutralPullUp, underhand];
-
-/** The trunk stays upright under a low bar while the heels rest in front. */
-const legsOutInFront = (barUp: number, heelsUp: number, heelsAhead: number): Recipe => [
-  pullUp,
-  pin('leftHand', { up: barUp }),
-  feet({ out: 0.1, up: heelsUp, forward: heelsAhead, tilt: 55 }),
-  rackedBar,
-  camera(125, 8),
-];
+import { chinUp, neutralPullUp, pullUp } from './pull-up-parts';
 
 const sternumPullUp: Recipe = [
   chinUp,
@@ -146,8 +118,6 @@ export const movements: Movements = {
     woodenStep(point(0, 0.6, 0.4)),
     camera(138, 6),
   ],
-  'jackknife-pull-up': [legsOutInFront(1.5, 0.44, 0.79), benchUnder('feet', 'across')],
-  'seated-pull-up': legsOutInFront(1.33, 0, 0.58),
   'one-arm-pull-up': [
     chinUp,
     adjustArms({ out: [0.14, 0.08] }),

@@ -2,22 +2,21 @@ import type { Vector3 } from 'three';
 import { OUTWARD, SIDES } from '../../body/body';
 import { landmark } from '../../body/landmarks';
 import { lowest } from '../../figure/regions';
-import { ezBar, lightBarbell } from '../../gear/bars';
+import { lightBarbell } from '../../gear/bars';
 import { benchUnder, flatBenchShapes, PAD_GIVE_M } from '../../gear/benches';
 import { cable, weightStack } from '../../gear/cables';
 import { load, station } from '../../gear/gear';
 import { offSkin } from '../../gear/segments';
 import { beams, disc, post, rod, tube } from '../../gear/shapes';
+import { ezBar } from '../../gear/specialty-bars';
+import { danglingDumbbell, kettlebellByHorns } from '../../gear/two-hand-weights';
 import { FORWARD, LEFT, point } from '../../space';
+import { bridgedOnBall, onBench, onDeclineBench } from '../../vocabulary/bench-positions';
 import { kneesUp, supine } from '../../vocabulary/floor-positions';
 import { bendsTo, form, keeps, straightensTo } from '../../vocabulary/form';
 import { adjustArms, arms, camera, feet, lean, pin, spine } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { reversed } from '../../vocabulary/timing';
-import { bridgedOnBall } from '../chest/press-parts';
-import { onDeclineBench } from '../core/lying-parts';
-import { danglingDumbbell, kettlebellByHorns } from '../triceps/two-hand-weights';
 
 /** From over the chest to in line with the trunk. */
 const pullover: Recipe = [

@@ -1,7 +1,7 @@
-import { hangingRow, levelRow } from '../../vocabulary/arm-actions';
 import { gripWidth, neutralGrip, overhand, underhand } from '../../vocabulary/holds';
 import { adjustArms, arms, feet, lean, pin } from '../../vocabulary/joints';
 import { bentOver } from '../../vocabulary/positions';
+import { hangingRow, levelRow } from '../../vocabulary/pulls';
 import type { Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
 

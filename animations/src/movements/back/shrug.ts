@@ -1,23 +1,31 @@
 import { OUTWARD, SIDES } from '../../body/body';
 import { landmark } from '../../body/landmarks';
 import { bandUnderFeet } from '../../gear/bands';
-import { barbell, smithMachine, trapBar } from '../../gear/bars';
+import { barbell, smithMachine } from '../../gear/bars';
 import { cable, weightStack } from '../../gear/cables';
 import { load } from '../../gear/gear';
 import { dumbbells, kettlebells } from '../../gear/hand-weights';
 import { rackedBar } from '../../gear/handholds';
 import { leverHandles, ROLLER_RADIUS_M } from '../../gear/machines';
 import { disc, rod } from '../../gear/shapes';
+import { trapBar } from '../../gear/specialty-bars';
 import { LEFT, point, towards } from '../../space';
-import { levelRow, shrug } from '../../vocabulary/arm-actions';
+import { shrug } from '../../vocabulary/arm-actions';
+import { chestOnBench, seated } from '../../vocabulary/bench-positions';
 import { form, keeps, moves } from '../../vocabulary/form';
-import { armsHanging, armsHangingInFront, armsOverhead, gripWidth } from '../../vocabulary/holds';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
+import {
+  armsHanging,
+  armsHangingInFront,
+  armsOverhead,
+  gripWidth,
+  hangingPlumb,
+} from '../../vocabulary/holds';
 import { adjustArms, adjustLegs, camera, hands, lean, tip } from '../../vocabulary/joints';
-import { chestOnBench, onDipBars, seated } from '../../vocabulary/positions';
+import { onDipBars } from '../../vocabulary/positions';
+import { levelRow } from '../../vocabulary/pulls';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { atStart } from '../../vocabulary/timing';
-import { hangingPlumb } from '../carries/hanging-load';
-import { otherHandOnHip } from '../shoulders/postures';
 import { rowingSeat, rowPulley } from './cable-row';
 import { invertedRow } from './inverted-row';
 

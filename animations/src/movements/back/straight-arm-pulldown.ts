@@ -1,10 +1,10 @@
 import { band } from '../../gear/bands';
 import { kneeling } from '../../vocabulary/floor-positions';
 import { form, keeps, moves } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, adjustLegs, arms, camera, lean, spine } from '../../vocabulary/joints';
 import { bentOver } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { otherHandOnHip } from '../shoulders/postures';
 import { highPulleyAhead } from './cable-row';
 
 const STRAIGHT_ARM_SWEEP = form(keeps('elbow', 0, 25), moves('leftHand', 0.8));

@@ -1,18 +1,18 @@
 import type { Vector3 } from 'three';
 import { gripOf, thumbOf } from '../../body/hand';
-import { landmine } from '../../gear/bars';
 import { heldAt, load, loadedArms, prop } from '../../gear/gear';
+import { landmine, landmineShapes } from '../../gear/landmine';
 import { beams, crossFoot, disc, onFloor, rod, tube } from '../../gear/shapes';
 import type { Shape } from '../../gear/shapes';
 import { footPlates } from '../../gear/supports';
 import { DOWN, LEFT, moved, point, towards } from '../../space';
-import { hangingRow } from '../../vocabulary/arm-actions';
+import { chestOnBench } from '../../vocabulary/bench-positions';
+import { otherHandOnKnee } from '../../vocabulary/free-hand';
 import { neutralGrip } from '../../vocabulary/holds';
 import { adjustArms, adjustLegs, camera } from '../../vocabulary/joints';
-import { bentOver, chestOnBench, stance } from '../../vocabulary/positions';
+import { bentOver, stance } from '../../vocabulary/positions';
+import { hangingRow } from '../../vocabulary/pulls';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
-import { landmineShapes } from '../squats-and-lunges/bar-gear';
-import { otherHandOnKnee } from '../triceps/free-hand';
 import { neutralHangingRow, rightForearmOnThigh, splitHinge, wideHangingRow } from './row-actions';
 
 const PIVOT_BEHIND_M = 1.35;

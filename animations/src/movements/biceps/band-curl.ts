@@ -1,9 +1,9 @@
 import { band, bandUnderFeet } from '../../gear/bands';
 import { curl } from '../../vocabulary/arm-actions';
+import { curlWithArmsAt } from '../../vocabulary/braced-curls';
 import { camera, lean } from '../../vocabulary/joints';
 import { staggered } from '../../vocabulary/positions';
 import type { Movements } from '../../vocabulary/recipe';
-import { curlWithArmsAt } from './curl-parts';
 
 export const movements: Movements = {
   'band-curl': [curl, bandUnderFeet],

@@ -1,10 +1,11 @@
-import { ezBar, lightBarbell } from '../../gear/bars';
+import { lightBarbell } from '../../gear/bars';
+import { ezBar } from '../../gear/specialty-bars';
 import { wall } from '../../gear/supports';
 import { curl } from '../../vocabulary/arm-actions';
+import { seated } from '../../vocabulary/bench-positions';
 import { bendsTo, form, keeps, straightensTo } from '../../vocabulary/form';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, adjustLegs, camera, feet, lean, pin } from '../../vocabulary/joints';
-import { seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { cycle, frozenAt, phases } from '../../vocabulary/timing';
 import { curlInFront } from './curl-parts';

@@ -1,11 +1,12 @@
 import { landmark } from '../../body/landmarks';
-import { stirrup } from '../../gear/anchors';
+import { stirrup } from '../../gear/attachments';
 import { bandShapes, rings, straps } from '../../gear/bands';
 import { load } from '../../gear/gear';
 import { rackedBar } from '../../gear/handholds';
 import { disc } from '../../gear/shapes';
 import { moved, point, towards, UP } from '../../space';
 import { bendsTo, form, keeps, straightensTo } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import {
   adjustLegs,
   arms,
@@ -18,9 +19,8 @@ import {
   restOn,
   tip,
 } from '../../vocabulary/joints';
+import { plankAt } from '../../vocabulary/push-ups';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { plankAt } from '../chest/push-up-parts';
-import { otherHandOnHip } from '../shoulders/postures';
 
 const BODY_CURL = form(bendsTo('elbow', 105), straightensTo('elbow'), keeps('hip', 0, 15));
 

@@ -3,14 +3,16 @@ import { leverHandles } from '../../gear/machines';
 import { roller } from '../../gear/supports';
 import { point } from '../../space';
 import { curl } from '../../vocabulary/arm-actions';
+import { onBench, seated } from '../../vocabulary/bench-positions';
+import { curlWithArmsAt } from '../../vocabulary/braced-curls';
 import { supine } from '../../vocabulary/floor-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, arms, camera, lean } from '../../vocabulary/joints';
-import { onBench, seated, staggered, stance } from '../../vocabulary/positions';
+import { staggered, stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { otherHandOnHip } from '../shoulders/postures';
 import { ezBarCable } from '../triceps/cable-attachments';
-import { curlBesideSeat, curlWithArmsAt, inDeepSquat } from './curl-parts';
+import { curlBesideSeat, inDeepSquat } from './curl-parts';
 
 const lowPulleyBar: Recipe = [cable('front', 'low', 'bar'), camera(62)];
 const armsDrawnBack: Recipe = [

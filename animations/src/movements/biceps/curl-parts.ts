@@ -4,12 +4,6 @@ import { squat } from '../../vocabulary/leg-actions';
 import type { Recipe } from '../../vocabulary/recipe';
 import { atEnd } from '../../vocabulary/timing';
 
-/** A curl with the upper arms held `raise` degrees forward of hanging, or behind if negative. */
-export const curlWithArmsAt = (raise: number): Recipe => [
-  curl,
-  adjustArms({ raise, plane: raise < 0 ? -22 : 0, rotate: 0, elbow: [12, 122] }),
-];
-
 /** The arms hang wide enough to pass a seat or the thighs. */
 export const curlBesideSeat: Recipe = [
   curl,

@@ -1,13 +1,14 @@
-import { dumbbells, gobletDumbbell } from '../../gear/hand-weights';
-import { curl, shoulderPress } from '../../vocabulary/arm-actions';
+import { dumbbells } from '../../gear/hand-weights';
+import { gobletDumbbell, plateByItsSides } from '../../gear/two-hand-weights';
+import { curl } from '../../vocabulary/arm-actions';
+import { onBench, seated } from '../../vocabulary/bench-positions';
 import { bendsTo, form, getsAbove, keeps, staysStill } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, arms, camera, pin } from '../../vocabulary/joints';
-import { onBench, seated } from '../../vocabulary/positions';
+import { shoulderPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { alternating } from '../../vocabulary/sides';
 import { atEnd, atStart, frozenAt, hold, phases } from '../../vocabulary/timing';
-import { otherHandOnHip } from '../shoulders/postures';
-import { plateByItsSides } from '../triceps/two-hand-weights';
 import { curlBesideSeat, curlInFront, supinating } from './curl-parts';
 
 const seatedCurl: Recipe = [seated, curlBesideSeat, dumbbells];

@@ -1,14 +1,14 @@
 import { bandUnderFeet } from '../../gear/bands';
 import { cable } from '../../gear/cables';
 import { dumbbells } from '../../gear/hand-weights';
+import { swissBar } from '../../gear/specialty-bars';
 import { curl } from '../../vocabulary/arm-actions';
+import { onBench, seated } from '../../vocabulary/bench-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { neutralGrip } from '../../vocabulary/holds';
 import { adjustArms, camera } from '../../vocabulary/joints';
-import { onBench, seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { alternating } from '../../vocabulary/sides';
-import { swissBar } from '../chest/specialty-bars';
-import { otherHandOnHip } from '../shoulders/postures';
 import { curlBesideSeat, curlInFront } from './curl-parts';
 
 const hammerCurl: Recipe = [curl, neutralGrip, dumbbells];

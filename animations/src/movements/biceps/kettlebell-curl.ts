@@ -1,6 +1,7 @@
 import { gripOf, thumbOf } from '../../body/hand';
 import { load, loadedArms } from '../../gear/gear';
-import { gobletKettlebell, kettlebellShapes } from '../../gear/hand-weights';
+import { kettlebellShapes } from '../../gear/hand-weights';
+import { gobletKettlebell } from '../../gear/two-hand-weights';
 import { DOWN, FORWARD, moved, squareTo } from '../../space';
 import { curl } from '../../vocabulary/arm-actions';
 import { adjustArms, camera } from '../../vocabulary/joints';

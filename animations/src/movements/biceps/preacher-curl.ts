@@ -1,4 +1,4 @@
-import { ezBar, lightBarbell } from '../../gear/bars';
+import { lightBarbell } from '../../gear/bars';
 import { flatBenchShapes, PAD_THICKNESS_M } from '../../gear/benches';
 import { cable } from '../../gear/cables';
 import { station } from '../../gear/gear';
@@ -6,23 +6,15 @@ import { dumbbells } from '../../gear/hand-weights';
 import { leverHandles } from '../../gear/machines';
 import { offSkin } from '../../gear/segments';
 import { box, post } from '../../gear/shapes';
-import { limbPad } from '../../gear/supports';
+import { ezBar } from '../../gear/specialty-bars';
 import { aimed, DOWN, FORWARD, LEFT, moved, towards } from '../../space';
+import { curlWithArmsAt, preacherCurl } from '../../vocabulary/braced-curls';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { gripWidth, neutralGrip } from '../../vocabulary/holds';
 import { adjustArms, camera, lean } from '../../vocabulary/joints';
-import { seated, staggered } from '../../vocabulary/positions';
+import { staggered } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { loadIn, right } from '../../vocabulary/sides';
-import { otherHandOnHip } from '../shoulders/postures';
-import { curlWithArmsAt } from './curl-parts';
-
-export const preacherCurl: Recipe = [
-  seated,
-  lean({ pitch: 12 }),
-  curlWithArmsAt(48),
-  adjustArms({ elbow: [18, 118] }),
-  limbPad('upperArm', 'back', 0.7),
-];
 
 /** The right arm rests over the pad. */
 const oneArmPreacherCurl: Recipe = [

@@ -1,11 +1,13 @@
-import { ezBar, lightBarbell } from '../../gear/bars';
+import { lightBarbell } from '../../gear/bars';
 import { chestPad } from '../../gear/benches';
 import { dumbbells } from '../../gear/hand-weights';
+import { ezBar } from '../../gear/specialty-bars';
+import { chestOnBench } from '../../vocabulary/bench-positions';
+import { curlWithArmsAt } from '../../vocabulary/braced-curls';
 import { gripWidth, neutralGrip } from '../../vocabulary/holds';
 import { camera } from '../../vocabulary/joints';
-import { chestOnBench, stationOf } from '../../vocabulary/positions';
+import { stationOf } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { curlWithArmsAt } from './curl-parts';
 
 const spiderCurl: Recipe = [
   chestOnBench(40),

@@ -1,9 +1,9 @@
 import { dumbbells } from '../../gear/hand-weights';
 import { curl } from '../../vocabulary/arm-actions';
+import { preacherCurl } from '../../vocabulary/braced-curls';
 import { adjustArms } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { cycle, frozenAt } from '../../vocabulary/timing';
-import { preacherCurl } from './preacher-curl';
 
 /** Palms up on the way up, and palms down on the way down. */
 const zottman = (straight: number, bent: number): Recipe => {

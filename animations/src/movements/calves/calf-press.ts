@@ -11,14 +11,14 @@ import { fixedHandles } from '../../gear/handholds';
 import { beams, box, crossFoot, disc, onFloor } from '../../gear/shapes';
 import type { Shape } from '../../gear/shapes';
 import { about, FORWARD, LEFT, moved, point, turned } from '../../space';
+import { onBench } from '../../vocabulary/bench-positions';
 import { sittingOnFloor } from '../../vocabulary/floor-positions';
 import { form, keeps, moves, staysStill } from '../../vocabulary/form';
 import { handsBesideSeat } from '../../vocabulary/holds';
 import { adjustLegs, arms, camera, lean, legs, pin } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 
-const SLED_SLOPE = 45;
+const SLED_SLOPE_DEGREES = 45;
 /** From the ball of the foot to the middle of a plate under it. */
 const PLATE_DEPTH_M = 0.036;
 
@@ -63,7 +63,7 @@ function footPlate(body: Body, slope: number, height: number): Shape {
 const angledCalfSled = load('machine leg press', ({ body, start }) => {
   const sides = [-0.36, 0.36].flatMap((sideways) => {
     const at = (posed: Body, up: number, beyond: number): Vector3 =>
-      onPlate(posed, SLED_SLOPE, up, beyond).setX(sideways);
+      onPlate(posed, SLED_SLOPE_DEGREES, up, beyond).setX(sideways);
     const [bottom, top] = [at(start, -0.48, -0.75), at(start, -0.48, 0.6)];
     return [
       beams(onFloor(bottom), bottom, top, onFloor(top), onFloor(bottom)),
@@ -72,8 +72,8 @@ const angledCalfSled = load('machine leg press', ({ body, start }) => {
     ];
   });
   return [
-    footPlate(body, SLED_SLOPE, 0.48),
-    disc(onPlate(body, SLED_SLOPE, -0.2, 0.26), LEFT, 0.024, 1.1, 'steel'),
+    footPlate(body, SLED_SLOPE_DEGREES, 0.48),
+    disc(onPlate(body, SLED_SLOPE_DEGREES, -0.2, 0.26), LEFT, 0.024, 1.1, 'steel'),
     ...sides,
   ];
 });
@@ -130,7 +130,11 @@ const bandCalfPress: Recipe = [
   camera(92, 6),
 ];
 
-export const legPressCalfRaise: Recipe = [onBench(32), calfPress(SLED_SLOPE), angledCalfSled];
+export const legPressCalfRaise: Recipe = [
+  onBench(32),
+  calfPress(SLED_SLOPE_DEGREES),
+  angledCalfSled,
+];
 
 export const movements: Movements = {
   'leg-press-calf-raise': legPressCalfRaise,

@@ -1,9 +1,9 @@
 import { lightBarbell, smithMachine } from '../../gear/bars';
 import { dumbbells } from '../../gear/hand-weights';
 import type { Material } from '../../gear/shapes';
+import { seated } from '../../vocabulary/bench-positions';
 import { form, keeps, moves, staysStill } from '../../vocabulary/form';
 import { camera, feet, hands, lean, pin } from '../../vocabulary/joints';
-import { seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { MACHINE_STEP_M, seatedCalfMachine } from './calf-machines';
 import { heelsOffBlock } from './calf-parts';

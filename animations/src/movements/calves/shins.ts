@@ -2,17 +2,17 @@ import type { Vector3 } from 'three';
 import type { Body } from '../../body/body';
 import { soleOf } from '../../body/leg';
 import { bandShapes } from '../../gear/bands';
-import { flatBenchShapes } from '../../gear/benches';
+import { BENCH_TOP_M, flatBenchShapes } from '../../gear/benches';
 import { load, station } from '../../gear/gear';
 import { dumbbellShapes } from '../../gear/hand-weights';
 import { box, disc, post, ring, rod, sphere, tube } from '../../gear/shapes';
 import { wall } from '../../gear/supports';
 import { FORWARD, LEFT, moved, point, turned, UP } from '../../space';
+import { seated } from '../../vocabulary/bench-positions';
 import { palmsDown, sittingOnFloor } from '../../vocabulary/floor-positions';
 import { form, getsAbove, moves, staysStill } from '../../vocabulary/form';
 import { adjustLegs, camera, feet, hands, lean, legs, neck, pin } from '../../vocabulary/joints';
 import { walk } from '../../vocabulary/leg-actions';
-import { seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, oneLeg } from '../../vocabulary/sides';
 
@@ -32,7 +32,7 @@ const legsAlongBench: Recipe = [
   neck({ bend: 14 }),
   legs({ plumb: true, hip: 90, knee: 2, ankle: [42, -16] }),
   hands({ from: 'knee', out: 0.02, up: 0.12, forward: -0.2, hand: 'relaxed', palm: 'down' }),
-  station('bench', () => flatBenchShapes(point(0, 0.44, 0.2), 1.05, FORWARD, 0.36)),
+  station('bench', () => flatBenchShapes(point(0, BENCH_TOP_M, 0.2), 1.05, FORWARD, 0.36)),
   toeLift,
 ];
 

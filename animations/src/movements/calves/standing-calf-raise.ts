@@ -1,9 +1,10 @@
 import { bandUnderFeet } from '../../gear/bands';
-import { barbell, smithMachine, trapBar } from '../../gear/bars';
-import { benchUnder } from '../../gear/benches';
+import { barbell, smithMachine } from '../../gear/bars';
+import { BENCH_TOP_M, benchUnder } from '../../gear/benches';
 import { cable } from '../../gear/cables';
 import { dumbbells, kettlebells } from '../../gear/hand-weights';
 import type { Material } from '../../gear/shapes';
+import { trapBar } from '../../gear/specialty-bars';
 import { wall } from '../../gear/supports';
 import { palmsDown } from '../../vocabulary/floor-positions';
 import { form, getsAbove, keeps, moves } from '../../vocabulary/form';
@@ -12,6 +13,7 @@ import {
   barOnBack,
   gripWidth,
   handsOnHips,
+  hangingPlumb,
   shoulderRack,
 } from '../../vocabulary/holds';
 import {
@@ -27,7 +29,6 @@ import {
 } from '../../vocabulary/joints';
 import { walk } from '../../vocabulary/leg-actions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { hangingPlumb } from '../carries/hanging-load';
 import {
   donkeyCalfMachine,
   hackSquatSled,
@@ -37,7 +38,7 @@ import {
 } from './calf-machines';
 import { floorRaise, holdingPole, raiseOnBlock } from './calf-parts';
 
-const HACK_SQUAT_SLOPE = 38;
+const HACK_SQUAT_SLOPE_DEGREES = 38;
 
 const loadAtSides: Recipe = [floorRaise, hangingPlumb];
 
@@ -49,8 +50,8 @@ export const machineRaise: Recipe = [
 
 const hackSquatRaise: Recipe = [
   floorRaise,
-  lean({ pitch: -HACK_SQUAT_SLOPE }),
-  feet({ up: 0.24, tilt: HACK_SQUAT_SLOPE, heel: [-16, 38] }),
+  lean({ pitch: -HACK_SQUAT_SLOPE_DEGREES }),
+  feet({ up: 0.24, tilt: HACK_SQUAT_SLOPE_DEGREES, heel: [-16, 38] }),
   pin('hips', { up: [0.985, 1.065, 1.125], forward: [-0.58, -0.6, -0.595] }),
   holdingPadArms,
   hackSquatSled,
@@ -133,7 +134,7 @@ export const movements: Movements = {
   'donkey-calf-raise': [
     donkeyRaise(0.08),
     lean({ pitch: [88, 102] }),
-    palmsDown({ from: 'room', up: 0.44, forward: 0.64 }),
+    palmsDown({ from: 'room', up: BENCH_TOP_M, forward: 0.64 }),
     benchUnder('hands', 'across'),
   ],
   'bent-knee-calf-raise': bentKneeRaise,

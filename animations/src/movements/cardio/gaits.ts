@@ -1,10 +1,11 @@
 import { MathUtils } from 'three';
 import type { Vector3 } from 'three';
+import { pumpingArms } from '../../vocabulary/arm-actions';
 import { bendsTo, form, straightensTo } from '../../vocabulary/form';
-import { adjustLegs, arms, feet, lean, neck, pin, travel } from '../../vocabulary/joints';
+import { adjustLegs, feet, lean, neck, pin, travel } from '../../vocabulary/joints';
 import { run, walk } from '../../vocabulary/leg-actions';
-import type { Recipe, Step } from '../../vocabulary/recipe';
-import { strides, wave } from '../../vocabulary/timing';
+import type { Recipe } from '../../vocabulary/recipe';
+import { strides } from '../../vocabulary/timing';
 import { STAIR } from './ground';
 import type { Slope } from './ground';
 
@@ -21,11 +22,6 @@ interface FootPath {
   heel: number[];
   /** Added to the ground's own tilt. */
   tilt: number[];
-}
-
-/** Bent arms that swing `degrees` each way, the left reaching forward at `peakAt`. */
-export function pumpingArms(degrees: number, peakAt: number): Step {
-  return arms({ raise: wave(-4, degrees, peakAt), out: 0.26, elbow: wave(90, 12, peakAt) });
 }
 
 function feetOnSlope(slope: Slope, hipHeight: number, path: FootPath): Recipe {

@@ -9,7 +9,7 @@ import { bendsTo, form, getsAbove, keeps, moves, staysStill } from '../../vocabu
 import { arms, camera, feet, hands, lean, neck, travel } from '../../vocabulary/joints';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { cycle, strides, wave } from '../../vocabulary/timing';
-import { quarterSquat } from './drills';
+import { quarterSquat } from './agility';
 
 const ROPE_PIECES = 36;
 const ROPE_SHARES = Array.from({ length: ROPE_PIECES + 1 }, (_, piece) => piece / ROPE_PIECES);

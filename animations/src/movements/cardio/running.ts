@@ -1,6 +1,7 @@
 import { prop, station } from '../../gear/gear';
 import { disc } from '../../gear/shapes';
 import { point, UP } from '../../space';
+import { pumpingArms } from '../../vocabulary/arm-actions';
 import { bendsTo, form, getsAbove, moves } from '../../vocabulary/form';
 import {
   arms,
@@ -17,11 +18,10 @@ import {
 } from '../../vocabulary/joints';
 import { run } from '../../vocabulary/leg-actions';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
-import { left, right } from '../../vocabulary/sides';
+import { left, limbsSwapped, right } from '../../vocabulary/sides';
 import { cycle, phases, strides } from '../../vocabulary/timing';
-import { pumpingArms, runUphill, runUpstairs } from './gaits';
+import { runUphill, runUpstairs } from './gaits';
 import { hill, LEVEL_DECK, slopeOf, stairShapes, treadmill } from './ground';
-import { limbsSwapped } from './limbs-swapped';
 
 const STEEP_HILL = slopeOf(13);
 const LANDING_STAIR = point(0, 0.36, 0.02);

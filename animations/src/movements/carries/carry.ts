@@ -1,26 +1,26 @@
 import type { Vector3 } from 'three';
 import { OUTWARD, SIDES } from '../../body/body';
 import { onJoint } from '../../body/trunk';
-import { barbell, barbellInElbows, trapBar } from '../../gear/bars';
+import { barbell, barbellInElbows } from '../../gear/bars';
 import { load } from '../../gear/gear';
 import {
   bottomsUpKettlebells,
   dumbbells,
-  gobletDumbbell,
   kettlebells,
   pinchedPlates,
 } from '../../gear/hand-weights';
+import { huggedSandbag } from '../../gear/sandbags';
 import { beams, disc, rod } from '../../gear/shapes';
+import { trapBar } from '../../gear/specialty-bars';
+import { gobletDumbbell } from '../../gear/two-hand-weights';
 import { LEFT, point } from '../../space';
 import { form, getsAbove, keeps, moves, staysStill } from '../../vocabulary/form';
-import { armsHanging, armsOverhead, handsAtChest } from '../../vocabulary/holds';
+import { armsHanging, armsOverhead, handsAtChest, hangingPlumb } from '../../vocabulary/holds';
 import { arms, camera, hands, lean, legs, pin } from '../../vocabulary/joints';
 import { walk } from '../../vocabulary/leg-actions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
 import { strides } from '../../vocabulary/timing';
-import { huggedSandbag } from '../squats-and-lunges/sandbags';
-import { hangingPlumb } from './hanging-load';
 
 const tallWalk: Recipe = [
   walk,

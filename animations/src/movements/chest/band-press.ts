@@ -1,6 +1,6 @@
-import { forwardPress } from '../../vocabulary/arm-actions';
 import { camera } from '../../vocabulary/joints';
 import { staggered } from '../../vocabulary/positions';
+import { forwardPress } from '../../vocabulary/presses';
 import type { Movements } from '../../vocabulary/recipe';
 import { bandFromBehind } from './band-from-behind';
 import { upwardPress } from './press-parts';

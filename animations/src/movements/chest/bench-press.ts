@@ -1,13 +1,13 @@
+import { barBands, barChains, rackPins } from '../../gear/bar-rigging';
 import { barbell, smithMachine } from '../../gear/bars';
-import { lyingPress } from '../../vocabulary/arm-actions';
+import { camberedBar, swissBar } from '../../gear/specialty-bars';
+import { onBench } from '../../vocabulary/bench-positions';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, camera, legs } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
+import { lyingPress, pressedFrom, tuckedPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { barBands, barChains, rackPins } from '../squats-and-lunges/bar-gear';
 import { bandsFromRackTop, boardOnChest } from './bench-rigging';
-import { pressedFrom, reverseGrip, tuckedPress } from './press-parts';
-import { camberedBar, swissBar } from './specialty-bars';
+import { reverseGrip } from './press-parts';
 
 const benchPress = (incline: number): Recipe => [onBench(incline), lyingPress, barbell];
 const reverseGripPress = (incline: number): Recipe => [

@@ -1,13 +1,15 @@
 import type { Height } from '../../gear/anchors';
 import { cable } from '../../gear/cables';
 import { point } from '../../space';
+import { chestFly } from '../../vocabulary/arm-actions';
+import { onBench } from '../../vocabulary/bench-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, camera, lean } from '../../vocabulary/joints';
-import { bentOver, onBench, staggered, stance } from '../../vocabulary/positions';
+import { bentOver, staggered, stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
-import { otherHandOnHip } from '../shoulders/postures';
 import { bandFromBehind } from './band-from-behind';
-import { chestFly, downwardFly, upwardFly } from './fly-parts';
+import { downwardFly, upwardFly } from './fly-parts';
 
 /** Between two towers, a step ahead of their pulleys. */
 const crossoverStation = (height: Height): Recipe => [

@@ -1,12 +1,13 @@
 import type { Height } from '../../gear/anchors';
 import { cable } from '../../gear/cables';
 import { point } from '../../space';
-import { forwardPress, lyingPress } from '../../vocabulary/arm-actions';
+import { onBench } from '../../vocabulary/bench-positions';
 import { halfKneeling } from '../../vocabulary/floor-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, camera } from '../../vocabulary/joints';
-import { onBench, staggered } from '../../vocabulary/positions';
+import { staggered } from '../../vocabulary/positions';
+import { forwardPress, lyingPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { otherHandOnHip } from '../shoulders/postures';
 import { downwardPress, upwardPress } from './press-parts';
 
 /** Wide enough apart for the cables to pass outside the arms. */

@@ -1,4 +1,5 @@
 import { rackedBar } from '../../gear/handholds';
+import { onAssistMachine, onRings, uprightDip } from '../../vocabulary/dips';
 import { gripWidth } from '../../vocabulary/holds';
 import {
   adjustArms,
@@ -11,7 +12,6 @@ import {
   spine,
 } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { onAssistMachine, onRings, uprightDip } from '../triceps/dip-parts';
 
 const chestDip: Recipe = [
   uprightDip,

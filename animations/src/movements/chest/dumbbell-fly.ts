@@ -1,14 +1,16 @@
 import { dumbbells } from '../../gear/hand-weights';
-import { lyingPress } from '../../vocabulary/arm-actions';
+import { chestFly } from '../../vocabulary/arm-actions';
+import { bridgedOnBall, onBench } from '../../vocabulary/bench-positions';
+import { onFloorKneesUp } from '../../vocabulary/floor-positions';
 import { bendsTo, form, keeps, moves, straightensTo } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { neutralGrip } from '../../vocabulary/holds';
 import { adjustArms, arms, camera } from '../../vocabulary/joints';
-import { onBench, stance } from '../../vocabulary/positions';
+import { stance } from '../../vocabulary/positions';
+import { lyingPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { atEnd, atStart, cycle, frozenAt, phases } from '../../vocabulary/timing';
-import { otherHandOnHip } from '../shoulders/postures';
-import { chestFly, upwardFly } from './fly-parts';
-import { bridgedOnBall, onFloorKneesUp } from './press-parts';
+import { upwardFly } from './fly-parts';
 
 const dumbbellFly = (incline: number): Recipe => [onBench(incline), chestFly, dumbbells];
 

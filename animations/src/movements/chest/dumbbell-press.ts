@@ -1,13 +1,14 @@
 import { dumbbells, kettlebells } from '../../gear/hand-weights';
-import { lyingPress } from '../../vocabulary/arm-actions';
+import { bridgedOnBall, onBench } from '../../vocabulary/bench-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { neutralGrip } from '../../vocabulary/holds';
 import { adjustArms, camera } from '../../vocabulary/joints';
-import { onBench, stance } from '../../vocabulary/positions';
+import { stance } from '../../vocabulary/positions';
+import { lyingPress, tuckedPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { alternating } from '../../vocabulary/sides';
 import { reversed } from '../../vocabulary/timing';
-import { otherHandOnHip } from '../shoulders/postures';
-import { bridgedOnBall, reverseGrip, tuckedPress } from './press-parts';
+import { reverseGrip } from './press-parts';
 
 const dumbbellPress = (incline: number): Recipe => [onBench(incline), lyingPress, dumbbells];
 const tuckedDumbbellPress = (incline: number): Recipe => [

@@ -1,10 +1,11 @@
 import { bandRoundBack } from '../../gear/bands';
 import { barbell } from '../../gear/bars';
 import { dumbbells, kettlebells } from '../../gear/hand-weights';
+import { onFloorKneesUp } from '../../vocabulary/floor-positions';
 import { adjustArms, adjustLegs, camera, lean, neck, pin, spine } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { alternating, loadIn, right } from '../../vocabulary/sides';
-import { floorPress, onFloorKneesUp } from './press-parts';
+import { floorPress } from './press-parts';
 
 const kettlebellFloorPress: Recipe = [
   floorPress,

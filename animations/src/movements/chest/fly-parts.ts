@@ -1,15 +1,6 @@
-import { fly } from '../../vocabulary/arm-actions';
-import { form, keeps, moves } from '../../vocabulary/form';
-import { adjustArms, arms } from '../../vocabulary/joints';
+import { FLY_FORM } from '../../vocabulary/arm-actions';
+import { arms } from '../../vocabulary/joints';
 import type { Recipe } from '../../vocabulary/recipe';
-
-const FLY_FORM = form(keeps('elbow', 5, 45), moves('leftHand', 0.5));
-
-/** With the palms facing each other as the hands meet. */
-export const chestFly: Recipe = [
-  fly,
-  adjustArms({ turn: -80, plane: [98, -2], rotate: [8, -92], elbow: [32, 20] }),
-];
 
 /** From shoulder height to in front of the waist. */
 export const downwardFly: Recipe = [

@@ -9,11 +9,11 @@ import type { View } from '../../gear/gear';
 import { offSkin } from '../../gear/segments';
 import { beams, box, disc, rod } from '../../gear/shapes';
 import { BACK, LEFT, moved, point, turned, UP } from '../../space';
+import { chestFly } from '../../vocabulary/arm-actions';
+import { onBench } from '../../vocabulary/bench-positions';
 import { form, keeps, moves } from '../../vocabulary/form';
 import { adjustArms, arms, camera } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { chestFly } from './fly-parts';
 
 const HUB_ABOVE_SHOULDERS_M = 0.52;
 

@@ -1,10 +1,10 @@
 import { leverHandles } from '../../gear/machines';
-import { forwardPress, lyingPress } from '../../vocabulary/arm-actions';
+import { onBench } from '../../vocabulary/bench-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, camera } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
+import { forwardPress, lyingPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { otherHandOnHip } from '../shoulders/postures';
 import { downwardPress } from './press-parts';
 
 const seatedPress: Recipe = [onBench(82), forwardPress, leverHandles('above')];

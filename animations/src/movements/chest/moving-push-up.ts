@@ -1,9 +1,6 @@
 import { footStraps } from '../../gear/bands';
 import { bendsTo, form, moves } from '../../vocabulary/form';
 import { arms, camera, feet, hands, lean, legs, pin, spine, tip } from '../../vocabulary/joints';
-import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { left, right } from '../../vocabulary/sides';
-import { bothSides, cycle, phases } from '../../vocabulary/timing';
 import {
   palmOnMedicineBall,
   palmsAt,
@@ -11,7 +8,10 @@ import {
   plankBottom,
   plankTop,
   pushUp,
-} from './push-up-parts';
+} from '../../vocabulary/push-ups';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { left, right } from '../../vocabulary/sides';
+import { bothSides, cycle, phases } from '../../vocabulary/timing';
 import { medicineBallUnderHand } from './push-up-props';
 
 const spidermanPushUp: Recipe = [

@@ -1,10 +1,11 @@
 import type { HandPlace } from '../../body/pose';
-import { benchUnder } from '../../gear/benches';
+import { BENCH_TOP_M, benchUnder } from '../../gear/benches';
+import { FULL_PUSH } from '../../vocabulary/form';
 import { adjustLegs, camera, hands, lean, pin } from '../../vocabulary/joints';
+import { palmsAt, plankAt } from '../../vocabulary/push-ups';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
 import { bothSides } from '../../vocabulary/timing';
-import { FULL_PUSH, palmsAt, plankAt } from './push-up-parts';
 
 /** On the left hand, with the feet wide and the right hand in the small of the back. */
 const onOneHand = (place: HandPlace): Recipe => [
@@ -30,7 +31,7 @@ export const movements: Movements = {
   'one-arm-push-up': [plankAt([70, 83]), onOneHand({ forward: 1.27 })],
   'incline-one-arm-push-up': [
     plankAt([47.7, 64]),
-    onOneHand({ up: 0.44, forward: 1.12 }),
+    onOneHand({ up: BENCH_TOP_M, forward: 1.12 }),
     adjustLegs({ toes: [46, 60] }),
     benchUnder('leftHand', 'across'),
   ],

@@ -1,10 +1,16 @@
 import type { HandPlace } from '../../body/pose';
-import { benchUnder } from '../../gear/benches';
+import { BENCH_TOP_M, benchUnder } from '../../gear/benches';
 import { palmsDown } from '../../vocabulary/floor-positions';
 import { adjustLegs, arms, camera, lean, legs, travel } from '../../vocabulary/joints';
+import {
+  BOTTOM_PITCH_DEGREES,
+  palmsAt,
+  plankAt,
+  plankBottom,
+  plankTop,
+} from '../../vocabulary/push-ups';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { cycle, phases } from '../../vocabulary/timing';
-import { BOTTOM_PITCH, palmsAt, plankAt, plankBottom, plankTop } from './push-up-parts';
 import { handBlocks } from './push-up-props';
 
 const handsInFlight = (place: HandPlace = {}): Recipe =>
@@ -37,7 +43,10 @@ const flying = (raise: number, height: number): Recipe => [
   travel({ up: height }),
 ];
 
-const onBenchAt = (pitch: number): Recipe => [plankAt(pitch), palmsAt({ up: 0.44, forward: 1.18 })];
+const onBenchAt = (pitch: number): Recipe => [
+  plankAt(pitch),
+  palmsAt({ up: BENCH_TOP_M, forward: 1.18 }),
+];
 const betweenBlocks = (pitch: number): Recipe => [
   plankAt(pitch),
   palmsAt({ out: 0.27, flare: 30 }),
@@ -64,7 +73,7 @@ export const movements: Movements = {
       [plankAt(69), palmsAt({ out: 0.48, up: 0.1 })],
       [plankAt(63), handsInFlight({ out: 0.33 })],
       betweenBlocks(73),
-      betweenBlocks(BOTTOM_PITCH),
+      betweenBlocks(BOTTOM_PITCH_DEGREES),
     ),
     handBlocks,
     camera(30, 12),

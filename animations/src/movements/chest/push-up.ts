@@ -1,16 +1,13 @@
 import { bandRoundBack, footStraps, rings, straps } from '../../gear/bands';
 import { ballUnder, wall } from '../../gear/supports';
 import { palmsDown } from '../../vocabulary/floor-positions';
+import { FULL_PUSH } from '../../vocabulary/form';
 import { gripWidth, overhand } from '../../vocabulary/holds';
 import { adjustArms, camera, legs, neck, tip } from '../../vocabulary/joints';
-import type { Movements } from '../../vocabulary/recipe';
-import { left, right } from '../../vocabulary/sides';
-import { hold, phases } from '../../vocabulary/timing';
 import {
-  BOTTOM_PITCH,
+  BOTTOM_PITCH_DEGREES,
   declinePushUp,
   feetRaised,
-  FULL_PUSH,
   handsRaised,
   inclinePushUp,
   kneePushUp,
@@ -20,8 +17,11 @@ import {
   plankAt,
   plankTop,
   pushUp,
-  TOP_PITCH,
-} from './push-up-parts';
+  TOP_PITCH_DEGREES,
+} from '../../vocabulary/push-ups';
+import type { Movements } from '../../vocabulary/recipe';
+import { left, right } from '../../vocabulary/sides';
+import { hold, phases } from '../../vocabulary/timing';
 import {
   bandUnderHips,
   handBlocks,
@@ -66,7 +66,7 @@ export const movements: Movements = {
     adjustArms({ hand: 0.2, palm: { up: -1, forward: -0.8 }, fingers: 'forward' }),
   ],
   'staggered-push-up': [
-    plankAt([71.7, BOTTOM_PITCH]),
+    plankAt([71.7, BOTTOM_PITCH_DEGREES]),
     left(palmsAt({ forward: 1.18, out: 0.36, fingers: { out: 1, forward: 0.5 }, flare: 15 })),
     right(palmsAt({ forward: 1.58 })),
   ],
@@ -105,7 +105,7 @@ export const movements: Movements = {
   ],
   'balance-trainer-push-up': [pushUp, onFists(0.3), handsRaised(0.19), upturnedBalanceTrainer],
   'uneven-push-up': [
-    plankAt([TOP_PITCH, 81]),
+    plankAt([TOP_PITCH_DEGREES, 81]),
     palmsAt(),
     right(palmOnMedicineBall),
     medicineBallUnderHand,

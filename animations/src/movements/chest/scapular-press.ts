@@ -1,12 +1,11 @@
 import { bandRoundBack } from '../../gear/bands';
 import { dumbbells } from '../../gear/hand-weights';
-import { highPlank } from '../../vocabulary/floor-positions';
+import { highPlank, onFloorKneesUp } from '../../vocabulary/floor-positions';
 import { form, keeps, moves } from '../../vocabulary/form';
 import { adjustArms, arms, camera, spine, tip } from '../../vocabulary/joints';
+import { pushUp } from '../../vocabulary/push-ups';
 import type { Movements } from '../../vocabulary/recipe';
 import { left, loadIn } from '../../vocabulary/sides';
-import { onFloorKneesUp } from './press-parts';
-import { pushUp } from './push-up-parts';
 
 const SHOULDERS_GLIDE = form(keeps('elbow', 0, 25), moves('leftShoulder', 0.04));
 

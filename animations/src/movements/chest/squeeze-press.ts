@@ -1,11 +1,10 @@
 import { heldAt, load } from '../../gear/gear';
 import { dumbbells, plateShapes } from '../../gear/hand-weights';
 import { LEFT } from '../../space';
-import { forwardPress, lyingPress } from '../../vocabulary/arm-actions';
+import { onBench } from '../../vocabulary/bench-positions';
 import { adjustArms, hands } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
+import { forwardPress, lyingPress, pressedFrom } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { pressedFrom } from './press-parts';
 
 const platesBetweenPalms = load('plate between palms', (view) =>
   plateShapes(heldAt(view), LEFT, 0.12),

@@ -1,4 +1,4 @@
-import { landmine } from '../../gear/bars';
+import { landmine } from '../../gear/landmine';
 import { pushedSled } from '../../gear/sleds';
 import { kneeling } from '../../vocabulary/floor-positions';
 import { bendsTo, form, straightensTo } from '../../vocabulary/form';

@@ -1,12 +1,12 @@
 import type { Value } from '../../body/pose';
 import { rings, straps } from '../../gear/bands';
 import { without } from '../../gear/gear';
+import { chestFly } from '../../vocabulary/arm-actions';
 import { highPlank, palmsDown } from '../../vocabulary/floor-positions';
 import { form, keeps, moves } from '../../vocabulary/form';
 import { adjustArms, adjustLegs, camera, restOn, tip } from '../../vocabulary/joints';
+import { kneePushUp } from '../../vocabulary/push-ups';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { chestFly } from './fly-parts';
-import { kneePushUp } from './push-up-parts';
 import { handSliders } from './push-up-props';
 
 const BODY_FLY = form(keeps('elbow', 5, 50), moves('chest', 0.25), keeps('hip', 0, 15));

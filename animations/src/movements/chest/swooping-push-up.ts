@@ -1,9 +1,9 @@
 import { bendsTo, form, getsAbove } from '../../vocabulary/form';
 import { camera, feet, lean, neck, pin, spine } from '../../vocabulary/joints';
 import { stance } from '../../vocabulary/positions';
+import { palmsAt } from '../../vocabulary/push-ups';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { cycle, phases } from '../../vocabulary/timing';
-import { palmsAt } from './push-up-parts';
 
 /** Hips high, head diving, chest low, chest up. A Hindu push-up adds a plank on the way back. */
 const SWOOP = [

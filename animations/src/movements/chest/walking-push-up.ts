@@ -1,8 +1,9 @@
+import { FULL_PUSH } from '../../vocabulary/form';
 import { adjustArms, adjustLegs, camera, feet, lean, pin, travel } from '../../vocabulary/joints';
+import { palmsAt, plankAt, plankBottom, plankTop } from '../../vocabulary/push-ups';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { oneWay, phases } from '../../vocabulary/timing';
-import { FULL_PUSH, palmsAt, plankAt, plankBottom, plankTop } from './push-up-parts';
 
 const SIDE_STEP_M = 0.17;
 /** `steps` counts half-steps to the left: the body moves half as far as the stepping hand. */

@@ -1,5 +1,6 @@
-import { plate } from '../../gear/hand-weights';
 import { ballUnder } from '../../gear/supports';
+import { plate } from '../../gear/two-hand-weights';
+import { onDeclineBench } from '../../vocabulary/bench-positions';
 import { kneesUp } from '../../vocabulary/floor-positions';
 import { bendsTo, form, keeps, moves, staysStill } from '../../vocabulary/form';
 import { gripWidth } from '../../vocabulary/holds';
@@ -20,7 +21,6 @@ import {
   backOnMat,
   faceUp,
   handsBesideHead,
-  onDeclineBench,
   solesTogether,
   straightArms,
   straightLegs,

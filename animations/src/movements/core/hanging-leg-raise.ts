@@ -1,3 +1,4 @@
+import { ceilingBar, PULL_UP_BAR_M } from '../../gear/hanging-bars';
 import { form, getsAbove, keeps, moves, staysStill, straightensTo } from '../../vocabulary/form';
 import { gripWidth } from '../../vocabulary/holds';
 import {
@@ -16,7 +17,7 @@ import { hanging, onDipBars } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { atEnd, bothSides } from '../../vocabulary/timing';
 import { hipsTurning } from './hips-turning';
-import { abStraps, captainsChair, ceilingBar } from './leg-raise-stations';
+import { abStraps, captainsChair } from './leg-raise-stations';
 import { straightLegs } from './lying-parts';
 
 const kneeRaise: Recipe = [
@@ -73,7 +74,7 @@ function foldToBar(pitch: number): Recipe {
 }
 
 /** Fixed in the room, because a turning trunk would carry them along the bar. */
-const handsOnBar = hands({ from: 'room', out: 0.3, up: 2.36, thumb: 'in', flare: 60 });
+const handsOnBar = hands({ from: 'room', out: 0.3, up: PULL_UP_BAR_M, thumb: 'in', flare: 60 });
 
 const obliqueKneeRaise: Recipe = [
   fromBar,

@@ -5,7 +5,7 @@ import { lowest } from '../../figure/regions';
 import { bandShapes } from '../../gear/bands';
 import { PAD_THICKNESS_M, trunkPadShape } from '../../gear/benches';
 import { station } from '../../gear/gear';
-import { beams, box, disc, onFloor, post, rod, tube } from '../../gear/shapes';
+import { beams, box, disc, onFloor, post, rod } from '../../gear/shapes';
 import { between, FORWARD, LEFT, moved, point, towards, UNTURNED, UP } from '../../space';
 
 export const captainsChair = station("captain's chair", ({ start }) => {
@@ -45,15 +45,5 @@ export const abStraps = station('ab straps', ({ start }) => {
     disc(bar, LEFT, 0.016, 1.3, 'trim'),
     slings,
     ...[-0.65, 0.65].map((sideways) => post(moved(bar, LEFT, sideways), 0.3, FORWARD)),
-  ];
-});
-
-/** Hung from above, with no wall brackets for the feet to strike. */
-export const ceilingBar = station('ceiling bar', ({ start }) => {
-  const ends = [-0.5, 0.5].map((sideways) => moved(landmark(start, 'hands'), LEFT, sideways));
-  const mounts = ends.map((end) => moved(end, UP, 0.4));
-  return [
-    tube([mounts[0], ...ends, mounts[1]], 0.016, 'trim'),
-    mounts.map((mount) => disc(mount, UP, 0.06, 0.02, 'frame')),
   ];
 });

@@ -1,6 +1,6 @@
 import { landmark } from '../../body/landmarks';
 import { barbell } from '../../gear/bars';
-import { flatBenchShapes } from '../../gear/benches';
+import { BENCH_TOP_M, flatBenchShapes } from '../../gear/benches';
 import { station } from '../../gear/gear';
 import { point } from '../../space';
 import { palmsDown } from '../../vocabulary/floor-positions';
@@ -60,7 +60,7 @@ const floorWiper: Recipe = [
 ];
 
 const benchUnderShoulders = station('bench', ({ start }) =>
-  flatBenchShapes(point(0, 0.44, landmark(start, 'chest').z + 0.15), 1.25),
+  flatBenchShapes(point(0, BENCH_TOP_M, landmark(start, 'chest').z + 0.15), 1.25),
 );
 
 const dragonFlag: Recipe = [

@@ -1,13 +1,9 @@
-import { landmark } from '../../body/landmarks';
 import { bench, trunkPadShape } from '../../gear/benches';
-import { prop, station } from '../../gear/gear';
-import { ROLLER_RADIUS_M } from '../../gear/machines';
-import { offSkin } from '../../gear/segments';
-import { beams, disc, post } from '../../gear/shapes';
-import { about, DOWN, LEFT, moved, point, turned } from '../../space';
+import { station } from '../../gear/gear';
+import { beams, post } from '../../gear/shapes';
+import { about, LEFT, moved, point, turned } from '../../space';
 import { supine } from '../../vocabulary/floor-positions';
 import { arms, camera, hands, lean, legs, pin, restOn } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
 import type { Recipe } from '../../vocabulary/recipe';
 
 const SLOPE_DEGREES = 22;
@@ -83,20 +79,6 @@ const slantBoard = station('slant board', ({ start }) => {
   );
   return [pad, beams(...ends), ...ends.map((end) => post(end))];
 });
-
-const kneeRollerFrame = prop('knee roller frame', ({ start }) => {
-  const [underKnees, overAnkles] = [
-    offSkin(start, { segment: 'thigh', face: 'back', along: 0.74 }, 'left', 0.035),
-    offSkin(start, { segment: 'shin', face: 'front', along: 0.8 }, 'left', 0.045),
-  ].map((spot) => spot.setX(0));
-  return [
-    disc(underKnees, LEFT, ROLLER_RADIUS_M, 0.44, 'pad'),
-    beams(moved(landmark(start, 'hips'), DOWN, 0.2), moved(underKnees, DOWN, 0.03), overAnkles),
-    post(overAnkles),
-  ];
-});
-
-export const onDeclineBench: Recipe = [onBench(-20), kneeRollerFrame];
 
 export const holdingSlantBoard: Recipe = [
   holdingFlatBench,

@@ -1,4 +1,4 @@
-import { palmsDown } from '../../vocabulary/floor-positions';
+import { feetApart, palmsDown } from '../../vocabulary/floor-positions';
 import { bendsTo, form, keeps, moves, staysStill, straightensTo } from '../../vocabulary/form';
 import {
   adjustArms,
@@ -16,7 +16,7 @@ import type { FormRule, Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { bothSides, cycle, phases } from '../../vocabulary/timing';
 import { hipsTurning } from './hips-turning';
-import { feetApart, feetInCradles, onForearms, onHands, toeSliders } from './plank-parts';
+import { feetInCradles, onForearms, onHands, toeSliders } from './plank-parts';
 
 const STEP_M = 0.4;
 

@@ -3,7 +3,7 @@ import { ballOfFoot } from '../../body/leg';
 import type { Value } from '../../body/pose';
 import type { Region } from '../../figure/regions';
 import { footStraps } from '../../gear/bands';
-import { benchUnder } from '../../gear/benches';
+import { BENCH_TOP_M, benchUnder } from '../../gear/benches';
 import { prop } from '../../gear/gear';
 import { disc } from '../../gear/shapes';
 import { ballUnder } from '../../gear/supports';
@@ -14,7 +14,6 @@ import { adjustArms, adjustLegs, camera, neck, restOn, spine } from '../../vocab
 import type { Recipe } from '../../vocabulary/recipe';
 
 const SLIDER_THICKNESS_M = 0.028;
-const BENCH_TOP_M = 0.44;
 
 /** The pelvis is tucked, and the camera looks up from floor level to see the abs. */
 const braced: Recipe = [spine({ bend: 7 }), neck({ bend: -12 }), camera(64, -6)];
@@ -23,8 +22,6 @@ export const straightBody = form(keeps('hip', 0, 12), keeps('knee', 0, 10), keep
 
 export const onHands: Recipe = [highPlank, braced];
 export const onForearms: Recipe = [forearmPlank, braced];
-
-export const feetApart = adjustLegs({ spread: 9 });
 
 export function feetInCradles(support: Region, height: Value = 0.25): Recipe {
   return [adjustLegs({ ankle: 35, toes: 0 }), restOn(support, ['feet', height]), footStraps];

@@ -3,13 +3,13 @@ import { OUTWARD } from '../../body/body';
 import { load } from '../../gear/gear';
 import { dumbbellShapes } from '../../gear/hand-weights';
 import { FORWARD, point } from '../../space';
-import { palmsDown } from '../../vocabulary/floor-positions';
+import { feetApart, palmsDown } from '../../vocabulary/floor-positions';
 import { form, keeps, moves, staysStill } from '../../vocabulary/form';
 import { camera, hands, lean, restOn, spine } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left } from '../../vocabulary/sides';
 import { bothSides, cycle, phases } from '../../vocabulary/timing';
-import { feetApart, onHands } from './plank-parts';
+import { onHands } from './plank-parts';
 
 const DRAG = { outM: 0.24, upM: 0.064, forwardM: 1.06 };
 

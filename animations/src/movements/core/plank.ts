@@ -1,4 +1,4 @@
-import { palmsDown } from '../../vocabulary/floor-positions';
+import { feetApart, palmsDown } from '../../vocabulary/floor-positions';
 import { form, keeps, moves } from '../../vocabulary/form';
 import {
   adjustArms,
@@ -16,7 +16,6 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left } from '../../vocabulary/sides';
 import { hold } from '../../vocabulary/timing';
 import {
-  feetApart,
   feetInCradles,
   forearmsOnBall,
   onForearms,

@@ -4,7 +4,7 @@ import { heldAt, load } from '../../gear/gear';
 import { disc } from '../../gear/shapes';
 import { ballUnder } from '../../gear/supports';
 import { LEFT } from '../../space';
-import { kneeling } from '../../vocabulary/floor-positions';
+import { feetApart, kneeling } from '../../vocabulary/floor-positions';
 import { bendsTo, form, keeps, moves, staysStill, straightensTo } from '../../vocabulary/form';
 import {
   adjustLegs,
@@ -20,7 +20,7 @@ import {
 } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { cycle, wave } from '../../vocabulary/timing';
-import { feetApart, forearmsOnBall } from './plank-parts';
+import { forearmsOnBall } from './plank-parts';
 
 const WHEEL_RADIUS_M = 0.1;
 const SMALL_PLATE_RADIUS_M = 0.13;

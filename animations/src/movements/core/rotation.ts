@@ -1,25 +1,21 @@
-import type { Vector3 } from 'three';
-import { OUTWARD, SIDES } from '../../body/body';
-import { gripOf } from '../../body/hand';
-import { landmark } from '../../body/landmarks';
 import type { Value } from '../../body/pose';
-import { onJoint } from '../../body/trunk';
-import { anchorFor, ATTACHMENT_GRIPS, linesOf } from '../../gear/anchors';
-import type { Attachment, Height } from '../../gear/anchors';
+import { anchorFor, linesOf } from '../../gear/anchors';
+import type { Height } from '../../gear/anchors';
+import { ATTACHMENT_GRIPS } from '../../gear/attachments';
+import type { Attachment } from '../../gear/attachments';
 import { bandShapes } from '../../gear/bands';
-import { landmine, lightBarbell } from '../../gear/bars';
-import { cable, weightStack } from '../../gear/cables';
+import { cable } from '../../gear/cables';
 import { load } from '../../gear/gear';
-import { crosswiseDumbbell, medicineBall } from '../../gear/hand-weights';
-import { ROLLER_RADIUS_M } from '../../gear/machines';
-import { offSkin } from '../../gear/segments';
-import { beams, disc, onFloor, post, rod, sphere, tube } from '../../gear/shapes';
-import { DOWN, LEFT, moved, point, UP } from '../../space';
+import { medicineBall } from '../../gear/hand-weights';
+import { landmine } from '../../gear/landmine';
+import { post, sphere } from '../../gear/shapes';
+import { crosswiseDumbbell } from '../../gear/two-hand-weights';
+import { moved, point, UP } from '../../space';
 import { halfKneeling, kneeling } from '../../vocabulary/floor-positions';
-import { bendsTo, form, getsAbove, keeps, moves, staysStill } from '../../vocabulary/form';
-import { barOnBack, gripWidth } from '../../vocabulary/holds';
+import { bendsTo, form, getsAbove, keeps, moves } from '../../vocabulary/form';
+import { gripWidth } from '../../vocabulary/holds';
 import { adjustLegs, camera, feet, hands, lean, pin, restOn, spine } from '../../vocabulary/joints';
-import { seated, stance } from '../../vocabulary/positions';
+import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 
@@ -101,68 +97,10 @@ const landmineRotation: Recipe = [
   camera(32, 14),
 ];
 
-const seatedTurn: Recipe = [
-  seated,
-  spine({ twist: [-46, 46] }),
-  form(bendsTo('spine', 40), staysStill('knees')),
-];
-
-/** The chest pads and handles hang from a hub over the head and turn with the shoulders. */
-const rotaryTorsoMachine = load('machine rotary torso', ({ body, start, progress }) => {
-  const hub = point(0, 1.62, 0);
-  const stackTop = point(0, hub.y, -0.55);
-  const sides = SIDES.flatMap((side) => {
-    const onChest = (up: number, forward: number): Vector3 =>
-      onJoint(body.trunk.chest, point(OUTWARD[side] * 0.17, up, forward));
-    const grip = gripOf(body.arms[side]);
-    const kneePad = offSkin(start, { segment: 'thigh', face: 'inner', along: 0.85 }, side, 0.025);
-    return [
-      disc(onChest(-0.02, 0.15), UP, ROLLER_RADIUS_M, 0.2, 'pad'),
-      ...tube(
-        [
-          hub,
-          onChest(0, 0.15).setY(hub.y - 0.08),
-          onChest(-0.14, 0.15),
-          moved(grip, DOWN, 0.08),
-          moved(grip, UP, 0.08),
-        ],
-        0.016,
-        'trim',
-      ),
-      disc(kneePad, UP, ROLLER_RADIUS_M, 0.2, 'pad'),
-      rod(kneePad, onFloor(kneePad).setX(0), 0.018, 'frame'),
-    ];
-  });
-  return [
-    sides,
-    disc(hub, UP, 0.1, 0.06, 'trim'),
-    beams(hub, stackTop),
-    weightStack(stackTop, LEFT, progress * 0.3),
-    beams(onFloor(stackTop), onFloor(landmark(start, 'knees'))),
-  ];
-});
-
-const machineRotation: Recipe = [
-  seatedTurn,
-  stance(0.56, 18),
-  hands({
-    from: 'chest',
-    out: 0.19,
-    up: -0.06,
-    forward: 0.34,
-    thumb: 'up',
-    elbowToward: { out: 0.5, up: -1 },
-  }),
-  rotaryTorsoMachine,
-  camera(10, 12),
-];
-
 export const movements: Movements = {
-  'machine-torso-rotation': machineRotation,
   'cable-twist': [twist, sidePulley('level')],
   'band-twist': [twist, sideBand('level')],
   'landmine-rotation': landmineRotation,
-  'seated-barbell-twist': [seatedTurn, stance(0.6, 20), barOnBack, lightBarbell, camera(10, 14)],
   'cable-woodchop': [chop, sidePulley('high')],
   'half-kneeling-cable-chop': [
     kneelingTurn,

@@ -1,5 +1,6 @@
-import { crosswiseDumbbell, gobletKettlebell, medicineBall, plate } from '../../gear/hand-weights';
+import { medicineBall } from '../../gear/hand-weights';
 import { ballUnder } from '../../gear/supports';
+import { crosswiseDumbbell, gobletKettlebell, plate } from '../../gear/two-hand-weights';
 import { sittingOnFloor } from '../../vocabulary/floor-positions';
 import { bendsTo, form, moves, staysStill } from '../../vocabulary/form';
 import {

@@ -9,12 +9,11 @@ import { ROLLER_RADIUS_M } from '../../gear/machines';
 import { beams, box, disc, onFloor, post } from '../../gear/shapes';
 import { DOWN, LEFT, moved, point } from '../../space';
 import { bendsTo, form, moves, staysStill } from '../../vocabulary/form';
-import { handsBehindHead } from '../../vocabulary/holds';
+import { handsBehindHead, hangingPlumb } from '../../vocabulary/holds';
 import { adjustArms, camera, lean, legs, pin, spine } from '../../vocabulary/joints';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
-import { hangingPlumb } from '../carries/hanging-load';
 import { handsBesideHead } from './lying-parts';
 
 /** The load is in the right hand, so the left of the waist lifts it. */

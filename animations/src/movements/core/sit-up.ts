@@ -1,10 +1,11 @@
 import { landmark } from '../../body/landmarks';
 import { prop } from '../../gear/gear';
-import { plate } from '../../gear/hand-weights';
 import { offSkin } from '../../gear/segments';
 import { beams, crossFoot, disc, onFloor, post } from '../../gear/shapes';
 import { roller } from '../../gear/supports';
+import { plate } from '../../gear/two-hand-weights';
 import { DOWN, LEFT, moved } from '../../space';
+import { onDeclineBench } from '../../vocabulary/bench-positions';
 import { bendsTo, form, staysStill, straightensTo } from '../../vocabulary/form';
 import { armsCrossed } from '../../vocabulary/holds';
 import {
@@ -22,14 +23,7 @@ import { stationOf } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { bothSides } from '../../vocabulary/timing';
-import {
-  backOnMat,
-  faceUp,
-  handsBesideHead,
-  onDeclineBench,
-  solesTogether,
-  straightArms,
-} from './lying-parts';
+import { backOnMat, faceUp, handsBesideHead, solesTogether, straightArms } from './lying-parts';
 
 /** The spine curls first, and the hips then fold to bring it upright. */
 const rollUp: Recipe = [

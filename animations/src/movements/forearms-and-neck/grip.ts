@@ -4,15 +4,14 @@ import { load } from '../../gear/gear';
 import { pinchedPlates } from '../../gear/hand-weights';
 import { ring, rod } from '../../gear/shapes';
 import { moved } from '../../space';
+import { seated } from '../../vocabulary/bench-positions';
+import { sideDumbbells } from '../../vocabulary/carried-loads';
 import { form, keeps, staysStill } from '../../vocabulary/form';
-import { armsHangingInFront } from '../../vocabulary/holds';
+import { armsHangingInFront, hangingPlumb } from '../../vocabulary/holds';
 import { adjustArms, arms, camera } from '../../vocabulary/joints';
-import { seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { oneArm } from '../../vocabulary/sides';
 import { hold } from '../../vocabulary/timing';
-import { hangingPlumb } from '../carries/hanging-load';
-import { sideDumbbells } from '../squats-and-lunges/carried-loads';
 
 const STANDING_HOLD: Recipe = [hold, form(keeps('elbow', 0, 20), keeps('lean', 0, 10))];
 

@@ -1,5 +1,6 @@
 import { landmark } from '../../body/landmarks';
 import { station } from '../../gear/gear';
+import { PULL_UP_BAR_M, towelsOverBar } from '../../gear/hanging-bars';
 import { box } from '../../gear/shapes';
 import { FORWARD, moved, point } from '../../space';
 import { form, getsAbove, keeps } from '../../vocabulary/form';
@@ -9,8 +10,6 @@ import { hanging } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { oneArm } from '../../vocabulary/sides';
 import { hold } from '../../vocabulary/timing';
-import { towelsOverBar } from '../back/hanging-gear';
-import { PULL_UP_BAR_M } from '../back/heights';
 
 const deadHang: Recipe = [
   hanging,

@@ -5,6 +5,7 @@ import { load } from '../../gear/gear';
 import { plateShapes } from '../../gear/hand-weights';
 import { tube } from '../../gear/shapes';
 import { DOWN, LEFT, moved, point } from '../../space';
+import { seated } from '../../vocabulary/bench-positions';
 import { palmsDown, prone, supine } from '../../vocabulary/floor-positions';
 import { form, getsAbove } from '../../vocabulary/form';
 import { handsOnHips } from '../../vocabulary/holds';
@@ -20,7 +21,7 @@ import {
   restOn,
   spine,
 } from '../../vocabulary/joints';
-import { seated, staggered, stance } from '../../vocabulary/positions';
+import { staggered, stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { hold } from '../../vocabulary/timing';
 import {

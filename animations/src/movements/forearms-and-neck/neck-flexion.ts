@@ -1,6 +1,7 @@
+import { onBench } from '../../vocabulary/bench-positions';
 import { handsOnHips } from '../../vocabulary/holds';
 import { camera, hands, neck } from '../../vocabulary/joints';
-import { onBench, staggered } from '../../vocabulary/positions';
+import { staggered } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import {
   bandRoundHead,

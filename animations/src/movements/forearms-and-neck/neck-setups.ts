@@ -3,7 +3,7 @@ import type { Body } from '../../body/body';
 import { landmark } from '../../body/landmarks';
 import { onJoint } from '../../body/trunk';
 import { bandShapes } from '../../gear/bands';
-import { flatBenchShapes } from '../../gear/benches';
+import { BENCH_TOP_M, flatBenchShapes } from '../../gear/benches';
 import { load, station } from '../../gear/gear';
 import { plateShapes } from '../../gear/hand-weights';
 import { fixedHandles } from '../../gear/handholds';
@@ -12,12 +12,11 @@ import type { Face } from '../../gear/segments';
 import { post, ring, sphere } from '../../gear/shapes';
 import type { Shape } from '../../gear/shapes';
 import { FORWARD, moved, point, turned, UP } from '../../space';
+import { seated } from '../../vocabulary/bench-positions';
 import { form, moves, staysStill } from '../../vocabulary/form';
 import { handsBesideSeat } from '../../vocabulary/holds';
 import { hands } from '../../vocabulary/joints';
-import { seated } from '../../vocabulary/positions';
 import type { Recipe, Step } from '../../vocabulary/recipe';
-import { BENCH_TOP_M } from '../back/heights';
 
 export const ONLY_THE_HEAD_MOVES = form(moves('head', 0.06), staysStill('chest', 0.02));
 

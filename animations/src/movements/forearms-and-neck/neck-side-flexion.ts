@@ -1,8 +1,8 @@
 import { LEFT, point } from '../../space';
+import { onSideOnBench } from '../../vocabulary/bench-positions';
 import { arms, camera, hands, neck } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
-import { onSideOnBench } from '../shoulders/postures';
 import { benchToShoulders, inNeckMachine, ONLY_THE_HEAD_MOVES, plateOnHead } from './neck-setups';
 
 const sideFlexion: Recipe = [neck({ side: [-26, 28] }), ONLY_THE_HEAD_MOVES];

@@ -1,13 +1,13 @@
 import { bandUnderFeet } from '../../gear/bands';
-import { ezBar, lightBarbell } from '../../gear/bars';
+import { lightBarbell } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { dumbbells } from '../../gear/hand-weights';
+import { ezBar } from '../../gear/specialty-bars';
 import { curl } from '../../vocabulary/arm-actions';
+import { concentrationCurl, preacherCurl } from '../../vocabulary/braced-curls';
 import { gripWidth, overhand } from '../../vocabulary/holds';
 import { adjustArms, camera } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { movements as concentrationCurls } from '../biceps/concentration-curl';
-import { preacherCurl } from '../biceps/preacher-curl';
 
 const reverseCurl: Recipe = [curl, overhand, adjustArms({ rotate: 0 })];
 
@@ -19,7 +19,8 @@ export const movements: Movements = {
   'reverse-preacher-curl': [preacherCurl, overhand, ezBar],
   'band-reverse-curl': [reverseCurl, bandUnderFeet],
   'reverse-grip-concentration-curl': [
-    concentrationCurls['dumbbell-concentration-curl'],
+    concentrationCurl,
+    dumbbells,
     overhand,
     adjustArms({ elbow: [12, 119] }),
   ],

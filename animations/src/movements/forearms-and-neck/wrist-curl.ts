@@ -7,6 +7,8 @@ import { also, load } from '../../gear/gear';
 import { dumbbells, plateShapes } from '../../gear/hand-weights';
 import { disc, rod } from '../../gear/shapes';
 import { DOWN, LEFT, moved, point } from '../../space';
+import { seated } from '../../vocabulary/bench-positions';
+import { sideDumbbells } from '../../vocabulary/carried-loads';
 import { kneeling } from '../../vocabulary/floor-positions';
 import { form, getsAbove, moves, staysStill } from '../../vocabulary/form';
 import { gripWidth, overhand, underhand } from '../../vocabulary/holds';
@@ -22,12 +24,9 @@ import {
   pin,
   spine,
 } from '../../vocabulary/joints';
-import { seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
-import { atStart } from '../../vocabulary/timing';
-import { lasting } from '../shoulders/pace';
-import { sideDumbbells } from '../squats-and-lunges/carried-loads';
+import { atStart, lasting } from '../../vocabulary/timing';
 
 const ONLY_THE_WRISTS_MOVE = form(staysStill('leftElbow'), moves('leftHand', 0.06));
 

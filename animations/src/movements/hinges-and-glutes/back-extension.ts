@@ -6,16 +6,16 @@ import { load } from '../../gear/gear';
 import { leverPad } from '../../gear/machines';
 import { footPlates } from '../../gear/supports';
 import { point } from '../../space';
+import { seated } from '../../vocabulary/bench-positions';
+import { sideDumbbells } from '../../vocabulary/carried-loads';
 import { bendsTo, form, moves, staysStill, straightensTo } from '../../vocabulary/form';
 import { armsCrossed, barOnBack, handsBehindHead } from '../../vocabulary/holds';
 import { adjustLegs, camera, feet, lean, legs, neck, pin, spine } from '../../vocabulary/joints';
-import { seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { oneLeg, right } from '../../vocabulary/sides';
 import { hold, reversed } from '../../vocabulary/timing';
-import { sideDumbbells } from '../squats-and-lunges/carried-loads';
-import { ballAt } from './shared-setups';
 import { romanChair } from './roman-chair';
+import { ballAt } from './shared-setups';
 
 /** Face down with the legs locked `slope` degrees from upright, folding by `fold` at the hips. */
 function hipFold(slope: number, fold: number, hipHeight: number): Recipe {

@@ -1,12 +1,12 @@
 import type { Vector3 } from 'three';
 import { loopBand } from '../../gear/bands';
 import { between, moved, point } from '../../space';
+import { handsClasped } from '../../vocabulary/carried-loads';
 import { form, keeps, moves } from '../../vocabulary/form';
 import { camera, feet, lean, neck, pin } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { phases } from '../../vocabulary/timing';
-import { handsClasped } from '../squats-and-lunges/carried-loads';
 
 const FOOT_LIFT_M = 0.07;
 

@@ -1,11 +1,11 @@
 import { footStraps } from '../../gear/bands';
 import { ballUnder } from '../../gear/supports';
+import { sliderUnder } from '../../gear/underfoot';
 import { bendsTo, form, keeps, straightensTo } from '../../vocabulary/form';
 import { adjustLegs, camera, feet } from '../../vocabulary/joints';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { phases } from '../../vocabulary/timing';
-import { sliderUnder } from '../squats-and-lunges/underfoot';
 import { bridgeThrough, rightLegInAir } from './glute-bridge';
 
 /** The trunk rises from one slope to the other as the heels come in. */

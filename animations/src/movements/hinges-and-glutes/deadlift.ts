@@ -1,11 +1,16 @@
 import { landmark } from '../../body/landmarks';
 import { bandUnderFeet } from '../../gear/bands';
-import { barbell, barbellShapes, landmine, smithMachine, trapBar } from '../../gear/bars';
+import { barBands, barChains } from '../../gear/bar-rigging';
+import { barbell, barbellShapes, smithMachine } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { load } from '../../gear/gear';
 import { dumbbells, kettlebells } from '../../gear/hand-weights';
+import { landmine } from '../../gear/landmine';
 import { leverHandles } from '../../gear/machines';
+import { trapBar } from '../../gear/specialty-bars';
+import { onPlatform } from '../../gear/underfoot';
 import { FORWARD } from '../../space';
+import { hangingKettlebell } from '../../vocabulary/carried-loads';
 import { form, getsAbove, keeps, straightensTo } from '../../vocabulary/form';
 import { armsHanging, armsHangingInFront, gripWidth } from '../../vocabulary/holds';
 import {
@@ -22,13 +27,10 @@ import {
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
-import { barBands, barChains } from '../squats-and-lunges/bar-gear';
-import { hangingKettlebell } from '../squats-and-lunges/carried-loads';
-import { onPlatform } from '../squats-and-lunges/underfoot';
 import { fromBehindTheSide, handsBesideLegs, handsBetweenLegs } from './shared-setups';
 
 /** From the floor to lockout. */
-export const deadlift: Recipe = [
+const deadlift: Recipe = [
   feet({ out: 0.13, toeOut: 8, knee: [70, 34, 6] }),
   lean({ pitch: [66, 50, 0] }),
   neck({ bend: [-22, 0] }),

@@ -13,7 +13,7 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, oneLeg, right } from '../../vocabulary/sides';
 import { bothSides, hold, phases } from '../../vocabulary/timing';
 
-export const bridge: Recipe = [
+const bridge: Recipe = [
   supine,
   feet({ out: 0.15, forward: 0.45 }),
   lean({ pitch: [-90, -117] }),

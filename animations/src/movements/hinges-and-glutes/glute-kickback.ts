@@ -3,18 +3,18 @@ import { OUTWARD, SIDES } from '../../body/body';
 import { gripOf } from '../../body/hand';
 import { soleOf } from '../../body/leg';
 import { band, bandShapes } from '../../gear/bands';
-import { chestPad, flatBenchShapes } from '../../gear/benches';
+import { BENCH_TOP_M, chestPad, flatBenchShapes } from '../../gear/benches';
 import { cable } from '../../gear/cables';
 import { load, station } from '../../gear/gear';
 import { dumbbellShapes } from '../../gear/hand-weights';
 import { between, LEFT, moved, point, towards } from '../../space';
 import { allFours, palmsDown } from '../../vocabulary/floor-positions';
 import { form, keeps, moves, staysStill } from '../../vocabulary/form';
+import { holdingPole } from '../../vocabulary/free-hand';
 import { handsOnHips } from '../../vocabulary/holds';
 import { adjustLegs, camera, feet, lean, legs, neck, restOn } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, oneLeg } from '../../vocabulary/sides';
-import { holdingPole } from '../squats-and-lunges/carried-loads';
 import { kickbackLever, smithBarOnSole } from './glute-machines';
 import { holdingAnkleCableTower, holdingRail, onRightLeg } from './shared-setups';
 
@@ -48,7 +48,7 @@ const benchKickback: Recipe = [
   palmsDown({ out: 0.08, left: -0.12, up: -0.545, forward: 0.1 }),
   restOn(['rightKnee', 0.43], ['rightHand', 0.43]),
   left(legs({ plumb: true, hip: [8, -92], knee: [75, 10], spread: 3 })),
-  station('bench', () => flatBenchShapes(point(-0.13, 0.44, 0.17), 1.25)),
+  station('bench', () => flatBenchShapes(point(-0.13, BENCH_TOP_M, 0.17), 1.25)),
   kickbackForm,
 ];
 

@@ -2,13 +2,13 @@ import type { Vector3 } from 'three';
 import { landmark } from '../../body/landmarks';
 import { soleOf } from '../../body/leg';
 import { bandShapes } from '../../gear/bands';
+import { guidePoleShapes } from '../../gear/bar-rigging';
 import { barbellShapes, PLATE_RADIUS_M } from '../../gear/bars';
 import { trunkPadShape } from '../../gear/benches';
 import { weightStack } from '../../gear/cables';
 import { load, station } from '../../gear/gear';
 import { beams, box, disc, onFloor, post, rod } from '../../gear/shapes';
 import { DOWN, FORWARD, LEFT, moved, point, towards, turned } from '../../space';
-import { guidePoleShapes } from '../squats-and-lunges/leg-press-machines';
 
 /** A plate on the left sole, swinging from a post on the figure's right. */
 export const kickbackLever = load('machine kickback', ({ body, start }) => {

@@ -8,14 +8,14 @@ import { prop } from '../../gear/gear';
 import { leverPad } from '../../gear/machines';
 import { offSkin } from '../../gear/segments';
 import { beams, box } from '../../gear/shapes';
+import { woodenStep } from '../../gear/underfoot';
 import { moved, point, turned } from '../../space';
+import { onBench, seated } from '../../vocabulary/bench-positions';
 import { form, keeps, moves, staysStill } from '../../vocabulary/form';
 import { armsCrossed, handsOnHips } from '../../vocabulary/holds';
 import { adjustLegs, camera, feet, lean, legs, neck, pin, spine } from '../../vocabulary/joints';
-import { onBench, seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, oneLeg, right } from '../../vocabulary/sides';
-import { woodenStep } from '../squats-and-lunges/underfoot';
 import { bridgeThrough } from './glute-bridge';
 import { holdingRail, onRightLeg, restingOnSide } from './shared-setups';
 

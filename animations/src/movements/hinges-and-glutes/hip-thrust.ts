@@ -7,6 +7,7 @@ import { cable } from '../../gear/cables';
 import { load, station } from '../../gear/gear';
 import { disc } from '../../gear/shapes';
 import { LEFT, point, UP } from '../../space';
+import { backBarbell } from '../../vocabulary/carried-loads';
 import { kneeling } from '../../vocabulary/floor-positions';
 import { bendsTo, form, moves, staysStill, straightensTo } from '../../vocabulary/form';
 import { armsCrossed, handsOnLap } from '../../vocabulary/holds';
@@ -22,7 +23,6 @@ import {
 } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, oneLeg, right } from '../../vocabulary/sides';
-import { backBarbell } from '../squats-and-lunges/carried-loads';
 import { dumbbellOnLap } from './glute-bridge';
 import { hipThrustMachine } from './glute-machines';
 

@@ -1,3 +1,4 @@
+import { lowestBarSpot, rackPins } from '../../gear/bar-rigging';
 import { barbell, PLATE_RADIUS_M } from '../../gear/bars';
 import { prop } from '../../gear/gear';
 import { box } from '../../gear/shapes';
@@ -5,7 +6,6 @@ import { point } from '../../space';
 import { form, getsAbove, keeps, straightensTo } from '../../vocabulary/form';
 import { camera, pin } from '../../vocabulary/joints';
 import type { Movements } from '../../vocabulary/recipe';
-import { lowestBarSpot, rackPins } from '../squats-and-lunges/bar-gear';
 import { deadliftFrom } from './deadlift';
 import { sumoDeadlift } from './sumo-deadlift';
 

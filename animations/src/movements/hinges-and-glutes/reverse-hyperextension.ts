@@ -1,10 +1,11 @@
 import { loopBand } from '../../gear/bands';
 import { chestPad } from '../../gear/benches';
 import { also } from '../../gear/gear';
+import { chestOnBench } from '../../vocabulary/bench-positions';
 import { palmsDown } from '../../vocabulary/floor-positions';
 import { form, moves, staysStill, straightensTo } from '../../vocabulary/form';
 import { camera, hands, lean, legs, neck, pin } from '../../vocabulary/joints';
-import { chestOnBench, stationOf } from '../../vocabulary/positions';
+import { stationOf } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { reverseHyperPendulum } from './glute-machines';
 import { ballAt } from './shared-setups';

@@ -1,8 +1,12 @@
 import { bandUnderFeet } from '../../gear/bands';
-import { barbell, landmine, smithMachine, trapBar } from '../../gear/bars';
+import { barbell, smithMachine } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { dumbbells } from '../../gear/hand-weights';
+import { landmine } from '../../gear/landmine';
+import { trapBar } from '../../gear/specialty-bars';
+import { onPlatform } from '../../gear/underfoot';
 import { point } from '../../space';
+import { hangingKettlebell } from '../../vocabulary/carried-loads';
 import { bendsTo, form, keeps } from '../../vocabulary/form';
 import { armsHangingInFront, gripWidth } from '../../vocabulary/holds';
 import { adjustArms, camera, feet, pin } from '../../vocabulary/joints';
@@ -10,8 +14,6 @@ import { hinge } from '../../vocabulary/leg-actions';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { oneLeg, right } from '../../vocabulary/sides';
-import { hangingKettlebell } from '../squats-and-lunges/carried-loads';
-import { onPlatform } from '../squats-and-lunges/underfoot';
 import { fromBehindTheSide, handsBesideLegs, handsBetweenLegs } from './shared-setups';
 
 export const barAlongLegs: Recipe = [armsHangingInFront(), adjustArms({ over: 0.1 }), barbell];

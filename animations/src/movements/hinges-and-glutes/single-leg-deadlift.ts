@@ -1,15 +1,15 @@
 import type { Value } from '../../body/pose';
-import { landmine } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { kettlebells } from '../../gear/hand-weights';
+import { landmine } from '../../gear/landmine';
 import { point } from '../../space';
 import { armsHanging, handsOnHips } from '../../vocabulary/holds';
 import { adjustArms, adjustLegs, camera, hands, legs } from '../../vocabulary/joints';
 import { hinge } from '../../vocabulary/leg-actions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, oneLeg, right } from '../../vocabulary/sides';
-import { fromBehindTheSide } from './shared-setups';
 import { barAlongLegs, dumbbellsAlongLegs } from './romanian-deadlift';
+import { fromBehindTheSide } from './shared-setups';
 
 const singleLegHinge: Recipe = [
   hinge(82, 22),

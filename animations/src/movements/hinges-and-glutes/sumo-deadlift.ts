@@ -1,12 +1,12 @@
 import { barbell, smithMachine } from '../../gear/bars';
 import { dumbbells } from '../../gear/hand-weights';
+import { onTwoSteps } from '../../gear/underfoot';
+import { hangingKettlebell } from '../../vocabulary/carried-loads';
 import { form, getsAbove, keeps, straightensTo } from '../../vocabulary/form';
 import { gripWidth, neutralGrip } from '../../vocabulary/holds';
 import { camera, pin } from '../../vocabulary/joints';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { hangingKettlebell } from '../squats-and-lunges/carried-loads';
-import { onTwoSteps } from '../squats-and-lunges/underfoot';
 import { deadliftFrom } from './deadlift';
 import { handsBetweenLegs } from './shared-setups';
 

@@ -1,8 +1,9 @@
-import { barbell, trapBar } from '../../gear/bars';
+import { barbell } from '../../gear/bars';
 import { dumbbells } from '../../gear/hand-weights';
+import { trapBar } from '../../gear/specialty-bars';
 import { mat } from '../../gear/supports';
 import { kneeling } from '../../vocabulary/floor-positions';
-import { bendsTo, form, getsAbove, keeps, moves } from '../../vocabulary/form';
+import { bendsTo, form, moves } from '../../vocabulary/form';
 import { armsForward, armsHanging, barOnBack, handsAtChest } from '../../vocabulary/holds';
 import {
   adjustArms,
@@ -19,9 +20,8 @@ import {
 } from '../../vocabulary/joints';
 import { splitSquat } from '../../vocabulary/leg-actions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { left, right } from '../../vocabulary/sides';
-import { atEnd, atStart, cycle, oneWay, phases, strides, wave } from '../../vocabulary/timing';
-import { limbsSwapped } from '../cardio/limbs-swapped';
+import { left, limbsSwapped, right } from '../../vocabulary/sides';
+import { atEnd, atStart, cycle, oneWay, phases } from '../../vocabulary/timing';
 import {
   armsSwungBack,
   armsSwungUp,
@@ -29,7 +29,6 @@ import {
   jumpForm,
   landed,
   loaded,
-  onLeftLeg,
   onTiptoe,
   springingUp,
   tucked,
@@ -109,31 +108,6 @@ const sittingBack: Recipe = [
 ];
 const hipsSnapped: Recipe = [kneeling, armsForward, travel({ up: 0.1 })];
 
-function bounce(height: number): Recipe {
-  return [
-    feet({ out: 0.11, knee: [26, 8, 6, 6, 8], heel: [8, 34, 30, 30, 30] }),
-    travel({ up: [0, 0, height * 0.8, height, height * 0.8, 0] }),
-    arms({ raise: wave(2, 14, 0.45), elbow: 85, out: 0.27 }),
-    cycle(0.66),
-    form(keeps('knee', 0, 35), moves('leftAnkle', height)),
-    camera(112),
-  ];
-}
-
-const powerSkip: Recipe = [
-  legs({
-    plumb: true,
-    hip: [-8, -4, 6, -10, 55, 98, 75, 22, 22, -4],
-    knee: [6, 8, 24, 35, 95, 100, 75, 22, 40, 8],
-    ankle: [36, 24, -14, 10, 0, -5, 0, 0, -18, 26],
-  }),
-  arms({ raise: wave(25, 75), elbow: 80, out: 0.27 }),
-  pin('hips'),
-  travel({ up: [0.26, 0.14, 0, 0, 0.12, 0.26, 0.14, 0, 0, 0.12] }),
-  strides(1.7),
-  form(getsAbove('leftKnee', 'hips'), getsAbove('leftHand', 'head')),
-];
-
 export const movements: Movements = {
   'jump-squat': [squatJump(112, 38, 0.26), handsAtChest],
   'dumbbell-jump-squat': [
@@ -192,7 +166,4 @@ export const movements: Movements = {
     form(moves('hips', 0.25), moves('ankles', 0.4)),
     camera(108),
   ],
-  'pogo-jump': bounce(0.13),
-  'single-leg-hop': [bounce(0.1), onLeftLeg],
-  'power-skip': [powerSkip, camera(68)],
 };

@@ -1,22 +1,11 @@
 import { kettlebells } from '../../gear/hand-weights';
-import { adjustArms, adjustLegs, arms, camera } from '../../vocabulary/joints';
+import { adjustLegs, arms, camera } from '../../vocabulary/joints';
 import { hinge } from '../../vocabulary/leg-actions';
+import { overWeight } from '../../vocabulary/lift-stages';
 import { stance } from '../../vocabulary/positions';
 import type { Recipe } from '../../vocabulary/recipe';
 import { loadIn, right } from '../../vocabulary/sides';
-import { atEnd, atStart, frozenAt } from '../../vocabulary/timing';
-import type { PressGrip } from '../olympic-lifts/grips';
-import { overWeight } from '../olympic-lifts/stages';
-import { pressFromRack } from '../shoulders/kettlebell-press';
-
-// The places that a kettlebell passes through, as phases for the ballistic lifts.
-
-export const KETTLEBELL_PRESS_GRIP: PressGrip = {
-  load: kettlebells,
-  racked: [pressFromRack, atStart],
-  driven: [pressFromRack, frozenAt(0.5)],
-  lockedOut: [pressFromRack, atEnd, adjustArms({ plumb: true })],
-};
+import { atEnd, frozenAt } from '../../vocabulary/timing';
 
 /** The height of the handle when the bell stands on the floor. */
 export const HANDLE_HEIGHT_M = 0.25;

@@ -1,6 +1,7 @@
 import { bottomsUpKettlebells } from '../../gear/hand-weights';
 import { bendsTo, form, getsAbove, straightensTo } from '../../vocabulary/form';
 import { arms, camera } from '../../vocabulary/joints';
+import { KETTLEBELL_PRESS_GRIP } from '../../vocabulary/lift-grips';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { cycle, phases } from '../../vocabulary/timing';
 import {
@@ -10,7 +11,6 @@ import {
   elbowTucked,
   HANDLE_HEIGHT_M,
   hipsSnapped,
-  KETTLEBELL_PRESS_GRIP,
   oneBell,
   twoBells,
   zippedUp,

@@ -1,11 +1,16 @@
+import { KETTLEBELL_PRESS_GRIP } from '../../vocabulary/lift-grips';
+import {
+  jerk,
+  jerkPhases,
+  LEGS_DRIVE_IT_OVERHEAD,
+  pressPhases,
+} from '../../vocabulary/lift-phases';
+import { POWER_CATCH, standingTall } from '../../vocabulary/lift-stages';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { oneArm } from '../../vocabulary/sides';
 import { oneWay, phases } from '../../vocabulary/timing';
-import { jerk } from '../olympic-lifts/jerk';
-import { jerkPhases, LEGS_DRIVE_IT_OVERHEAD, pressPhases } from '../olympic-lifts/lift';
-import { POWER_CATCH, standingTall } from '../olympic-lifts/stages';
-import { KETTLEBELL_PRESS_GRIP, oneBell, twoBells } from './bell-path';
+import { oneBell, twoBells } from './bell-path';
 import { SWING_CLEAN_PHASES } from './clean-and-snatch';
 
 const bellJerk: Recipe = [jerk(KETTLEBELL_PRESS_GRIP, POWER_CATCH), stance(0.34, 14)];

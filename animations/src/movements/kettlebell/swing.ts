@@ -1,13 +1,14 @@
 import type { Value } from '../../body/pose';
-import { cuppedDumbbell, kettlebells, sharedKettlebell } from '../../gear/hand-weights';
+import { kettlebells } from '../../gear/hand-weights';
+import { cuppedDumbbell, sharedKettlebell } from '../../gear/two-hand-weights';
 import { bendsTo, form, getsAbove, straightensTo } from '../../vocabulary/form';
+import { sumoHighPull } from '../../vocabulary/high-pulls';
 import { adjustArms, arms, camera } from '../../vocabulary/joints';
 import { hinge } from '../../vocabulary/leg-actions';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { loadIn, right } from '../../vocabulary/sides';
 import { atEnd, atStart, bothSides, frozenAt, phases, reversed } from '../../vocabulary/timing';
-import { sumoHighPull } from '../olympic-lifts/pull';
 import { backswing, HANDLE_HEIGHT_M, hipsSnapped, oneBell, twoBells } from './bell-path';
 
 /** The arms stay low until the hips have driven, then float up to `top` degrees. */

@@ -1,4 +1,3 @@
-import type { Side } from '../../body/body';
 import { rackedBar } from '../../gear/handholds';
 import { about, moved, point, turned } from '../../space';
 import { allFours, sittingOnFloor } from '../../vocabulary/floor-positions';
@@ -11,17 +10,14 @@ import {
   staysStill,
   straightensTo,
 } from '../../vocabulary/form';
-import { armsForward, handsOnHips } from '../../vocabulary/holds';
-import { camera, feet, hands, lean, legs, pin, spine, travel } from '../../vocabulary/joints';
-import { stance } from '../../vocabulary/positions';
+import { handsOnHips } from '../../vocabulary/holds';
+import { camera, feet, hands, lean, legs, pin, spine } from '../../vocabulary/joints';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { left, oneLeg, right } from '../../vocabulary/sides';
-import { bothSides, cycle, oneWay, phases, wave } from '../../vocabulary/timing';
-import { limbsSwapped } from '../cardio/limbs-swapped';
+import { bothSides, cycle, phases, wave } from '../../vocabulary/timing';
 import { legsPointing } from './aimed-limbs';
-import { hipsStill, holdingPole, huggingKnee, onRightFoot } from './stretch-positions';
+import { hipsStill, holdingPole, onRightFoot } from './stretch-positions';
 
-const STEP_LENGTH_M = 0.5;
 /** From a hip to its ankle, sitting with the feet wide. */
 const HIP_TO_HEEL = point(0.31, -0.05, 0.45);
 const UPRIGHT_THIGH = point(0.165, 0.33, 0.24);
@@ -70,40 +66,6 @@ function kneesTurnedLeft(degrees: number): Recipe {
     lean({ pitch: -10, spin: degrees * 0.4 }),
   ];
 }
-
-/** Two steps forward, each after `lifted` has raised that side's leg. */
-function walkingDrill(lifted: (side: Side) => Recipe): Recipe {
-  const stride: Recipe = [
-    left(feet({ out: 0.08, forward: STEP_LENGTH_M, knee: 10 })),
-    right(feet({ out: 0.08, heel: 18, knee: 8 })),
-    pin('hips', { forward: STEP_LENGTH_M * 0.6 }),
-  ];
-  const stepsOn = (count: number): Step => travel({ forward: count * STEP_LENGTH_M });
-  return [
-    stance(0.16),
-    hipsStill,
-    phases(
-      [],
-      lifted('left'),
-      stride,
-      [lifted('right'), stepsOn(1)],
-      [stride, limbsSwapped, stepsOn(1)],
-      stepsOn(2),
-    ),
-    oneWay,
-  ];
-}
-
-const ON_SIDE = { left, right };
-const kneeHugged = (side: Side): Recipe => [
-  ON_SIDE[side](legs({ hip: 125, knee: 132, ankle: 15 })),
-  huggingKnee(side),
-];
-const legKicked = (side: Side): Recipe => [
-  ON_SIDE[side](legs({ plumb: true, hip: 96, knee: 4, ankle: -8 })),
-  lean({ pitch: -8 }),
-  spine({ bend: 10 }),
-];
 
 export const movements: Movements = {
   'forward-leg-swings': [
@@ -159,16 +121,5 @@ export const movements: Movements = {
     phases(...[84, 42, 0, -42, -84].map(kneesTurnedLeft)),
     form(staysStill('leftAnkle', 0.15), moves('leftKnee', 0.5)),
     camera(48, 26),
-  ],
-  'walking-knee-hug': [
-    walkingDrill(kneeHugged),
-    form(bendsTo('hip', 120), keeps('lean', 0, 10)),
-    camera(104),
-  ],
-  'frankenstein-walk': [
-    walkingDrill(legKicked),
-    armsForward,
-    form(getsAbove('leftAnkle', 'hips'), keeps('lean', 0, 10)),
-    camera(98),
   ],
 };

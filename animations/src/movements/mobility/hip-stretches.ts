@@ -1,6 +1,7 @@
 import { benchUnder } from '../../gear/benches';
 import { mat, wall } from '../../gear/supports';
 import { point } from '../../space';
+import { seated } from '../../vocabulary/bench-positions';
 import { halfKneeling, supine } from '../../vocabulary/floor-positions';
 import {
   bendsTo,
@@ -13,11 +14,9 @@ import {
 } from '../../vocabulary/form';
 import { handsOnHips } from '../../vocabulary/holds';
 import { adjustLegs, camera, feet, lean, legs, pin, spine } from '../../vocabulary/joints';
-import { seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { left, oneLeg, right } from '../../vocabulary/sides';
+import { left, limbsSwapped, oneLeg, right } from '../../vocabulary/sides';
 import { hold } from '../../vocabulary/timing';
-import { limbsSwapped } from '../cardio/limbs-swapped';
 import { handsOn, legsPointing, onSkin } from './aimed-limbs';
 import { lowLunge } from './floor-flows';
 import {

@@ -1,4 +1,4 @@
-import { benchUnder } from '../../gear/benches';
+import { BENCH_TOP_M, benchUnder } from '../../gear/benches';
 import { supportPole } from '../../gear/handholds';
 import { kneeling, sideLying } from '../../vocabulary/floor-positions';
 import {
@@ -92,7 +92,7 @@ const elbowsOnBench: Recipe = [
     out: 0.02,
     palm: 'in',
   }),
-  restOn('knees', ['forearms', 0.44]),
+  restOn('knees', ['forearms', BENCH_TOP_M]),
   benchUnder('forearms', 'across'),
   form(bendsTo('shoulder', 145), staysStill('elbows', 0.06)),
 ];

@@ -27,7 +27,7 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
 import { hold } from '../../vocabulary/timing';
 import { handsOn, legsPointing } from './aimed-limbs';
-import { lyingTwist } from './spine-drills';
+import { lyingTwist } from './spine-rotations';
 import { forearmsLevel, leftArmOverhead, palmsBehind, palmsOnFloor } from './stretch-positions';
 
 const backbendForm = form(bendsTo('spine', 38), getsAbove('chest', 'hips', 0.18));

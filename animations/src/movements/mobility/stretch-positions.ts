@@ -11,7 +11,7 @@ import { handsOn, legsPointing, onSkin } from './aimed-limbs';
 
 const THIGH_LENGTH_M = 0.44;
 /** With the thigh upright and the shin along the floor. */
-const KNEELING_KNEE = 93;
+const KNEELING_KNEE_DEGREES = 93;
 
 /** Keeps a standing body from swaying to balance its arms. */
 export const hipsStill = pin('hips', { forward: 0.02 });
@@ -28,7 +28,7 @@ export function kneelingBack(degrees: number[]): Step {
   return legs({
     plumb: true,
     hip: degrees,
-    knee: degrees.map((hip) => KNEELING_KNEE + hip),
+    knee: degrees.map((hip) => KNEELING_KNEE_DEGREES + hip),
     spread: 2,
     ankle: 60,
   });

@@ -1,18 +1,14 @@
+import { uprightPlate } from '../../gear/two-hand-weights';
 import { gripWidth, neutralGrip } from '../../vocabulary/holds';
 import { camera, hands } from '../../vocabulary/joints';
-import { stance } from '../../vocabulary/positions';
-import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { frozenAt, oneWay, phases } from '../../vocabulary/timing';
-import { twoHandPress } from '../shoulders/dumbbell-shoulder-press';
-import { uprightPlate } from '../shoulders/front-raise';
 import {
   CLEAN_GRIP,
   DUMBBELL_CLEAN_GRIP,
   DUMBBELL_PRESS_GRIP,
   FRONT_RACK_GRIP,
   LANDMINE_PRESS_GRIP,
-} from './grips';
-import type { PullGrip } from './grips';
+} from '../../vocabulary/lift-grips';
+import type { PullGrip } from '../../vocabulary/lift-grips';
 import {
   DUMBBELLS_FROM_FLOOR,
   FROM_FLOOR,
@@ -20,7 +16,7 @@ import {
   LEGS_DRIVE_IT_OVERHEAD,
   liftPhases,
   pressPhases,
-} from './lift';
+} from '../../vocabulary/lift-phases';
 import {
   atKnees,
   overWeight,
@@ -30,8 +26,12 @@ import {
   SQUAT_CATCH,
   squatting,
   THRUSTER_CATCH,
-} from './stages';
-import type { Catch } from './stages';
+} from '../../vocabulary/lift-stages';
+import type { Catch } from '../../vocabulary/lift-stages';
+import { stance } from '../../vocabulary/positions';
+import { twoHandPress } from '../../vocabulary/presses';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { frozenAt, oneWay, phases } from '../../vocabulary/timing';
 
 const cleanThen = (grip: PullGrip, ...stages: Recipe[][]): Recipe => [
   phases(...stages.flat()),

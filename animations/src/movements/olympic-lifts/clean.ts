@@ -6,10 +6,8 @@ import { about, DOWN, LEFT, moved, turned } from '../../space';
 import { bendsTo, form, getsAbove, straightensTo } from '../../vocabulary/form';
 import { armsHangingInFront, gripWidth, neutralGrip } from '../../vocabulary/holds';
 import { camera, hands } from '../../vocabulary/joints';
-import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { oneWay, phases } from '../../vocabulary/timing';
-import { CLEAN_GRIP, DUMBBELL_CLEAN_GRIP } from './grips';
-import type { PullGrip } from './grips';
+import { CLEAN_GRIP, DUMBBELL_CLEAN_GRIP } from '../../vocabulary/lift-grips';
+import type { PullGrip } from '../../vocabulary/lift-grips';
 import {
   DUMBBELLS_FROM_FLOOR,
   FROM_BLOCKS,
@@ -19,7 +17,7 @@ import {
   FROM_LOW_HANG,
   liftingBlocks,
   liftPhases,
-} from './lift';
+} from '../../vocabulary/lift-phases';
 import {
   MUSCLE_CATCH,
   overWeight,
@@ -27,8 +25,10 @@ import {
   SPLIT_CATCH,
   SQUAT_CATCH,
   standingTall,
-} from './stages';
-import type { Catch } from './stages';
+} from '../../vocabulary/lift-stages';
+import type { Catch } from '../../vocabulary/lift-stages';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { oneWay, phases } from '../../vocabulary/timing';
 
 const SANDBAG_RADIUS_M = 0.11;
 

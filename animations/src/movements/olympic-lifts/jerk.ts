@@ -1,17 +1,12 @@
-import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { oneWay, phases } from '../../vocabulary/timing';
-import { behindNeckGrip, DUMBBELL_PRESS_GRIP, FRONT_RACK_GRIP, LANDMINE_PRESS_GRIP } from './grips';
-import type { PressGrip } from './grips';
-import { jerkPhases, LEGS_DRIVE_IT_OVERHEAD } from './lift';
-import { POWER_CATCH, SPLIT_CATCH, SQUAT_CATCH, standingTall } from './stages';
-import type { Catch } from './stages';
-
-export const jerk = (grip: PressGrip, under: Catch): Recipe => [
-  phases([standingTall, grip.racked], ...jerkPhases(grip, under)),
-  grip.load,
-  oneWay,
-  LEGS_DRIVE_IT_OVERHEAD,
-];
+import {
+  behindNeckGrip,
+  DUMBBELL_PRESS_GRIP,
+  FRONT_RACK_GRIP,
+  LANDMINE_PRESS_GRIP,
+} from '../../vocabulary/lift-grips';
+import { jerk } from '../../vocabulary/lift-phases';
+import { POWER_CATCH, SPLIT_CATCH, SQUAT_CATCH } from '../../vocabulary/lift-stages';
+import type { Movements } from '../../vocabulary/recipe';
 
 export const movements: Movements = {
   'split-jerk': jerk(FRONT_RACK_GRIP, SPLIT_CATCH),

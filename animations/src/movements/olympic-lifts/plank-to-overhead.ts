@@ -2,22 +2,22 @@ import { dumbbells } from '../../gear/hand-weights';
 import { bendsTo, form, getsAbove, straightensTo } from '../../vocabulary/form';
 import { arms, camera, feet, hands, lean, legs, neck, pin, restOn } from '../../vocabulary/joints';
 import { hinge } from '../../vocabulary/leg-actions';
+import { DUMBBELL_CLEAN_GRIP, DUMBBELL_PRESS_GRIP } from '../../vocabulary/lift-grips';
+import { liftPhases } from '../../vocabulary/lift-phases';
+import { recovered, THRUSTER_CATCH } from '../../vocabulary/lift-stages';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { atEnd, oneWay, phases } from '../../vocabulary/timing';
-import { DUMBBELL_CLEAN_GRIP, DUMBBELL_PRESS_GRIP } from './grips';
-import { liftPhases } from './lift';
-import { recovered, THRUSTER_CATCH } from './stages';
 
-const PLANK_PITCH = 66;
+const PLANK_PITCH_DEGREES = 66;
 const HANDLE = { up: 0.066, forward: 0.36 };
 
 /** On dumbbells that lie on the floor, each `out` metres from the midline. */
 const onHandles = (out: number): Recipe =>
   hands({ from: 'room', out, ...HANDLE, thumb: 'forward', flare: 25 });
 
-const plankAt = (pitch: number, out: number): Recipe => [
+const plankOnHandles = (pitch: number, out: number): Recipe => [
   lean({ pitch }),
   neck({ bend: -8 }),
   legs({ spread: 6, ankle: -4, toes: 68, stay: true }),
@@ -27,7 +27,7 @@ const plankAt = (pitch: number, out: number): Recipe => [
 ];
 
 const pushUpPhases = (out: number): Recipe[] =>
-  [PLANK_PITCH, 84, PLANK_PITCH].map((pitch) => plankAt(pitch, out));
+  [PLANK_PITCH_DEGREES, 84, PLANK_PITCH_DEGREES].map((pitch) => plankOnHandles(pitch, out));
 
 /** The feet jump in, with the hips high, and land `feetOut` metres from the midline. */
 const jumpInPhases = (out: number, feetOut: number): Recipe[] => [
@@ -65,10 +65,10 @@ const devilPress = phases(
 
 const manMaker = phases(
   ...pushUpPhases(0.33),
-  [plankAt(PLANK_PITCH, 0.33), left(rowed)],
-  plankAt(PLANK_PITCH, 0.33),
-  [plankAt(PLANK_PITCH, 0.33), right(rowed)],
-  plankAt(PLANK_PITCH, 0.33),
+  [plankOnHandles(PLANK_PITCH_DEGREES, 0.33), left(rowed)],
+  plankOnHandles(PLANK_PITCH_DEGREES, 0.33),
+  [plankOnHandles(PLANK_PITCH_DEGREES, 0.33), right(rowed)],
+  plankOnHandles(PLANK_PITCH_DEGREES, 0.33),
   ...jumpInPhases(0.33, 0.15),
   ...liftPhases(DUMBBELL_CLEAN_GRIP, [], THRUSTER_CATCH),
   [recovered, DUMBBELL_PRESS_GRIP.lockedOut],

@@ -1,11 +1,10 @@
 import { form, getsAbove, keeps, straightensTo } from '../../vocabulary/form';
+import { behindNeckGrip, FRONT_RACK_GRIP, SNATCH_WIDTH_M } from '../../vocabulary/lift-grips';
+import type { PressGrip } from '../../vocabulary/lift-grips';
+import { pressPhases, pushPress } from '../../vocabulary/lift-phases';
+import { fullSquat } from '../../vocabulary/lift-stages';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { phases } from '../../vocabulary/timing';
-import { pushPress } from '../shoulders/push-press';
-import { behindNeckGrip, FRONT_RACK_GRIP, SNATCH_WIDTH_M } from './grips';
-import type { PressGrip } from './grips';
-import { pressPhases } from './lift';
-import { fullSquat } from './stages';
 
 const sotsPress = (grip: PressGrip): Recipe => [
   phases(...pressPhases(grip, fullSquat)),

@@ -1,9 +1,10 @@
 import { arms, camera } from '../../vocabulary/joints';
-import { stance } from '../../vocabulary/positions';
-import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { loadIn, right } from '../../vocabulary/sides';
-import { oneWay, phases } from '../../vocabulary/timing';
-import { behindNeckGrip, dumbbellSnatchGrip, SNATCH_GRIP, SNATCH_WIDTH_M } from './grips';
+import {
+  behindNeckGrip,
+  dumbbellSnatchGrip,
+  SNATCH_GRIP,
+  SNATCH_WIDTH_M,
+} from '../../vocabulary/lift-grips';
 import {
   DUMBBELLS_FROM_FLOOR,
   FROM_BLOCKS,
@@ -16,7 +17,7 @@ import {
   liftingBlocks,
   liftPhases,
   onRiser,
-} from './lift';
+} from '../../vocabulary/lift-phases';
 import {
   atKnees,
   dipped,
@@ -26,8 +27,12 @@ import {
   SPLIT_CATCH,
   SQUAT_CATCH,
   standingTall,
-} from './stages';
-import type { Catch } from './stages';
+} from '../../vocabulary/lift-stages';
+import type { Catch } from '../../vocabulary/lift-stages';
+import { stance } from '../../vocabulary/positions';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { loadIn, right } from '../../vocabulary/sides';
+import { oneWay, phases } from '../../vocabulary/timing';
 
 const snatch = (start: Recipe[], under: Catch, grip = SNATCH_GRIP): Recipe => [
   phases(...liftPhases(grip, start, under)),

@@ -1,10 +1,11 @@
 import { bandUnderFeet } from '../../gear/bands';
 import { cable } from '../../gear/cables';
-import { shoulderPress } from '../../vocabulary/arm-actions';
+import { onBench } from '../../vocabulary/bench-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, camera } from '../../vocabulary/joints';
-import { onBench, stance } from '../../vocabulary/positions';
+import { stance } from '../../vocabulary/positions';
+import { shoulderPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { otherHandOnHip } from './postures';
 
 const cablePress: Recipe = [shoulderPress, cable('sides', 'low'), camera(20)];
 

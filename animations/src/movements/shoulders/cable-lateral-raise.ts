@@ -3,10 +3,11 @@ import { point } from '../../space';
 import { lateralRaise } from '../../vocabulary/arm-actions';
 import { supine } from '../../vocabulary/floor-positions';
 import { bendsTo, form, keeps } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, arms, camera } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { raiseFromAcross } from './lateral-raise';
-import { leaningAway, otherHandOnHip } from './postures';
+import { leaningAway } from './postures';
 
 const fromLowPulley: Recipe = [cable('right', 'low'), otherHandOnHip];
 

@@ -1,12 +1,11 @@
 import { dumbbells } from '../../gear/hand-weights';
 import { frontRaise, lateralRaise } from '../../vocabulary/arm-actions';
+import { seated } from '../../vocabulary/bench-positions';
 import { form, getsAbove, keeps } from '../../vocabulary/form';
 import { adjustArms, arms, camera } from '../../vocabulary/joints';
-import { seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left } from '../../vocabulary/sides';
-import { atEnd, bothSides, cycle, phases } from '../../vocabulary/timing';
-import { lasting } from './pace';
+import { atEnd, bothSides, cycle, lasting, phases } from '../../vocabulary/timing';
 
 const lowered = arms({ raise: 12, plane: 70, elbow: 12 });
 const toFront: Recipe = [frontRaise, atEnd];

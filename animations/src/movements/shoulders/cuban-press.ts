@@ -4,8 +4,7 @@ import { bendsTo, form, getsAbove, staysStill } from '../../vocabulary/form';
 import { gripWidth } from '../../vocabulary/holds';
 import { arms, camera } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { atEnd, atStart, frozenAt, phases } from '../../vocabulary/timing';
-import { lasting } from './pace';
+import { atEnd, atStart, frozenAt, lasting, phases } from '../../vocabulary/timing';
 
 /** With the elbows out at shoulder height, the forearms turn from hanging to upright. */
 const cubanRotation: Recipe = [

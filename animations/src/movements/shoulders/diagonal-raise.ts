@@ -6,9 +6,9 @@ import { load } from '../../gear/gear';
 import { dumbbells } from '../../gear/hand-weights';
 import { point } from '../../space';
 import { bendsTo, form, getsAbove, keeps } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { arms, camera } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { otherHandOnHip } from './postures';
 
 const swordDraw: Recipe = [
   arms({

@@ -1,26 +1,15 @@
 import { dumbbells } from '../../gear/hand-weights';
-import { frontPress, shoulderPress } from '../../vocabulary/arm-actions';
+import { uprightPlate } from '../../gear/two-hand-weights';
+import { onBench, seated } from '../../vocabulary/bench-positions';
 import { halfKneeling, kneeling } from '../../vocabulary/floor-positions';
 import { bendsTo, form, getsAbove, keeps, straightensTo } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { gripWidth, neutralGrip } from '../../vocabulary/holds';
-import { adjustArms, arms, camera, hands } from '../../vocabulary/joints';
-import { onBench, seated } from '../../vocabulary/positions';
+import { adjustArms, arms, camera } from '../../vocabulary/joints';
+import { neutralPress, shoulderPress, twoHandPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { alternating } from '../../vocabulary/sides';
-import { uprightPlate } from './front-raise';
-import { otherHandOnHip, zSit } from './postures';
-
-/** Palms facing each other, with the elbows in front. */
-export const neutralPress: Recipe = [
-  shoulderPress,
-  hands({
-    out: [0.29, 0.3, 0.23],
-    forward: [0.22, 0.2, 0.02],
-    reachUp: [0.06, 0.995],
-    thumb: 'back',
-    elbowToward: { out: 0.35, up: [-1, -0.2], forward: 1 },
-  }),
-];
+import { zSit } from './postures';
 
 const arnoldPress: Recipe = [
   arms({
@@ -44,16 +33,6 @@ const scottPress: Recipe = [
     elbow: [116, 98, 82],
   }),
   form(keeps('elbow', 60, 130), getsAbove('hands', 'head', 0.15)),
-];
-
-/** One weight in both hands, from the upper chest and past the face. */
-export const twoHandPress: Recipe = [
-  frontPress,
-  hands({
-    forward: [0.28, 0.28, 0.06],
-    reachUp: [-0.15, 0.995],
-    elbowToward: { out: 0.5, up: [-1, -0.2], forward: 0.6 },
-  }),
 ];
 
 const dumbbellPress: Recipe = [shoulderPress, dumbbells];

@@ -4,6 +4,7 @@ import { cable } from '../../gear/cables';
 import { station } from '../../gear/gear';
 import { dumbbells } from '../../gear/hand-weights';
 import { point } from '../../space';
+import { chestOnBench, seated } from '../../vocabulary/bench-positions';
 import { sideLying } from '../../vocabulary/floor-positions';
 import {
   bendsTo,
@@ -14,11 +15,10 @@ import {
   staysStill,
   straightensTo,
 } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, arms, camera, feet, lean, spine } from '../../vocabulary/joints';
-import { chestOnBench, seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
-import { otherHandOnHip } from './postures';
 
 const ABOUT_A_STILL_ELBOW = form(
   keeps('elbow', 80, 100),

@@ -7,8 +7,7 @@ import { bendsTo, form, straightensTo } from '../../vocabulary/form';
 import { adjustArms, camera, hands } from '../../vocabulary/joints';
 import { bentOver, stance } from '../../vocabulary/positions';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
-import { atEnd, atStart, frozenAt, phases } from '../../vocabulary/timing';
-import { lasting } from './pace';
+import { atEnd, atStart, frozenAt, lasting, phases } from '../../vocabulary/timing';
 import { atRowStation, leaningOnStraps } from './postures';
 
 const TO_THE_EARS = form(straightensTo('elbow'), bendsTo('elbow', 95), bendsTo('shoulder', 80));

@@ -1,24 +1,18 @@
 import { bandUnderFeet } from '../../gear/bands';
 import { lightBarbell } from '../../gear/bars';
 import { cable } from '../../gear/cables';
-import { heldAt, load } from '../../gear/gear';
-import {
-  dumbbells,
-  gobletDumbbell,
-  gobletKettlebell,
-  plate,
-  plateShapes,
-} from '../../gear/hand-weights';
-import { FORWARD } from '../../space';
+import { dumbbells } from '../../gear/hand-weights';
+import { gobletDumbbell, gobletKettlebell, plate, uprightPlate } from '../../gear/two-hand-weights';
 import { frontRaise } from '../../vocabulary/arm-actions';
+import { chestOnBench, onBench, seated } from '../../vocabulary/bench-positions';
 import { form, keeps, moves, staysStill } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, camera, hands, lean } from '../../vocabulary/joints';
-import { chestOnBench, onBench, seated, stance } from '../../vocabulary/positions';
+import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { alternating, left, right } from '../../vocabulary/sides';
 import { cycle, wave } from '../../vocabulary/timing';
-import { otherHandOnHip } from './postures';
 
 const dumbbellRaise: Recipe = [frontRaise, dumbbells];
 /** A weight in both hands starts farther out, to clear the thighs. */
@@ -38,9 +32,6 @@ const steering = (peakAt: number): Recipe =>
     thumb: { up: 1, out: wave(0, -1.3, peakAt) },
     flare: wave(35, 25, peakAt),
   });
-
-/** It faces forward however the hands turn. */
-export const uprightPlate = load('plate upright', (view) => plateShapes(heldAt(view), FORWARD));
 
 export const movements: Movements = {
   'dumbbell-front-raise': dumbbellRaise,

@@ -14,9 +14,8 @@ import {
 } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
-import { bothSides, hold, phases, strides, wave } from '../../vocabulary/timing';
+import { bothSides, hold, lasting, phases, strides, wave } from '../../vocabulary/timing';
 import { feetOnBox, LOCKED_CHEST_HEIGHT_M, onHands, upsideDown } from './inverted';
-import { lasting } from './pace';
 
 const STACKED = form(bendsTo('lean', 160), keeps('elbow', 0, 35));
 const lockedOut = (chestAhead: number): Recipe => onHands([LOCKED_CHEST_HEIGHT_M], [chestAhead]);

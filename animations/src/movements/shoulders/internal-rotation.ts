@@ -1,12 +1,13 @@
 import { band } from '../../gear/bands';
 import { cable } from '../../gear/cables';
 import { dumbbells } from '../../gear/hand-weights';
+import { onSideOnBench } from '../../vocabulary/bench-positions';
 import { form, moves, staysStill } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { arms, camera } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { loadIn, right } from '../../vocabulary/sides';
 import { rotationAtSide } from './external-rotation';
-import { onSideOnBench, otherHandOnHip } from './postures';
 
 const standingRotation: Recipe = [rotationAtSide(50, -50), otherHandOnHip, camera(140, 22)];
 

@@ -1,25 +1,13 @@
-import { bottomsUpKettlebells, gobletKettlebell, kettlebells } from '../../gear/hand-weights';
+import { bottomsUpKettlebells, kettlebells } from '../../gear/hand-weights';
+import { gobletKettlebell } from '../../gear/two-hand-weights';
 import { halfKneeling } from '../../vocabulary/floor-positions';
-import { bendsTo, form, getsAbove, straightensTo } from '../../vocabulary/form';
 import { adjustArms, arms, camera, lean, neck, pin, spine } from '../../vocabulary/joints';
 import { stance } from '../../vocabulary/positions';
+import { pressFromRack, twoHandPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, oneArm } from '../../vocabulary/sides';
 import { strides } from '../../vocabulary/timing';
-import { twoHandPress } from './dumbbell-shoulder-press';
 import { zSit } from './postures';
-
-/** From the rack, with the fist at the collarbone, and up on an upright forearm. */
-export const pressFromRack: Recipe = [
-  arms({
-    raise: [26, 88, 176],
-    plane: [12, 40, 55],
-    rotate: [-18, 38, 55],
-    elbow: [138, 92, 5],
-    turn: [10, 0, 15],
-  }),
-  form(bendsTo('elbow', 120), straightensTo('elbow'), getsAbove('leftHand', 'head', 0.35)),
-];
 
 const singlePress: Recipe = [pressFromRack, kettlebells, oneArm, camera(52, 22)];
 

@@ -1,20 +1,13 @@
-import { landmine } from '../../gear/bars';
+import { landmine } from '../../gear/landmine';
 import { halfKneeling } from '../../vocabulary/floor-positions';
 import { bendsTo, form, straightensTo } from '../../vocabulary/form';
-import { adjustArms, arms, camera, hands, lean, spine } from '../../vocabulary/joints';
+import { adjustArms, camera, hands, lean, spine } from '../../vocabulary/joints';
 import { staggered, stance } from '../../vocabulary/positions';
+import { landminePress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { left, oneArm } from '../../vocabulary/sides';
-import { lasting } from './pace';
+import { left } from '../../vocabulary/sides';
+import { lasting } from '../../vocabulary/timing';
 import { zSit } from './postures';
-
-export const landminePress: Recipe = [
-  arms({ raise: [15, 125], elbow: [130, 8], out: 0.22 }),
-  landmine(),
-  oneArm,
-  form(bendsTo('elbow', 110), straightensTo('elbow')),
-  camera(65),
-];
 
 /** The nearer the floor the bar starts, the more steeply its end rises. */
 const pressUpTo = (raise: number): Recipe => [

@@ -1,21 +1,22 @@
 import { lowest } from '../../figure/regions';
 import { bandUnderFeet } from '../../gear/bands';
-import { landmine } from '../../gear/bars';
 import { chestPad, flatBenchShapes, trunkPadShape } from '../../gear/benches';
 import { station } from '../../gear/gear';
 import { dumbbells, kettlebells, pinchedPlates } from '../../gear/hand-weights';
 import { supportPole } from '../../gear/handholds';
+import { landmine } from '../../gear/landmine';
 import { leverHandles, leverPad } from '../../gear/machines';
 import { post } from '../../gear/shapes';
 import { about, DOWN, LEFT, moved, point } from '../../space';
 import { lateralRaise } from '../../vocabulary/arm-actions';
+import { onBench, onSideOnBench, seated } from '../../vocabulary/bench-positions';
 import { bendsTo, form, getsAbove, keeps, straightensTo } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, adjustLegs, arms, camera, lean, legs, pin } from '../../vocabulary/joints';
-import { onBench, seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
 import { cycle, hold } from '../../vocabulary/timing';
-import { leaningAway, onSideOnBench, otherHandOnHip } from './postures';
+import { leaningAway } from './postures';
 
 const sideRaise: Recipe = [lateralRaise, camera(28, 20)];
 const dumbbellRaise: Recipe = [sideRaise, dumbbells];
@@ -45,10 +46,10 @@ const topArmRaise: Recipe = [
   camera(70, 30),
 ];
 
-const INCLINE_PITCH = 48;
+const INCLINE_PITCH_DEGREES = 48;
 
 const onSideOnIncline: Recipe = [
-  lean({ pitch: INCLINE_PITCH, spin: 90 }),
+  lean({ pitch: INCLINE_PITCH_DEGREES, spin: 90 }),
   pin('hips', { up: 0.64 }),
   left(legs({ hip: 8, knee: 10, spread: -7 })),
   right(
@@ -56,7 +57,7 @@ const onSideOnIncline: Recipe = [
     arms({ raise: 75, plane: -25, elbow: 110, rotate: -40, hand: 'relaxed' }),
   ),
   station('incline bench', ({ start }) => {
-    const slope = about(LEFT, INCLINE_PITCH);
+    const slope = about(LEFT, INCLINE_PITCH_DEGREES);
     const pad = trunkPadShape(start, 'front', [0.05, 0.85], slope);
     return [
       pad,

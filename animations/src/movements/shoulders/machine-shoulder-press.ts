@@ -1,11 +1,10 @@
 import { chestPad } from '../../gear/benches';
 import { leverHandles } from '../../gear/machines';
-import { shoulderPress } from '../../vocabulary/arm-actions';
+import { onBench, seated } from '../../vocabulary/bench-positions';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, camera, lean } from '../../vocabulary/joints';
-import { onBench, seated } from '../../vocabulary/positions';
+import { neutralPress, shoulderPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { neutralPress } from './dumbbell-shoulder-press';
 
 /** A machine's handles stay the same distance apart. */
 const leverPress: Recipe = [

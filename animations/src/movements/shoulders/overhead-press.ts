@@ -5,14 +5,14 @@ import type { Value } from '../../body/pose';
 import { barbell, lightBarbell, smithMachine } from '../../gear/bars';
 import { heldAt, load, loadedArms, prop } from '../../gear/gear';
 import { disc, post, rod } from '../../gear/shapes';
+import { swissBar } from '../../gear/specialty-bars';
 import { BACK, FORWARD, LEFT, moved, point, UP } from '../../space';
-import { frontPress } from '../../vocabulary/arm-actions';
+import { onBench, seated } from '../../vocabulary/bench-positions';
 import { form, getsAbove, keeps } from '../../vocabulary/form';
 import { adjustArms, camera, hands, lean, neck, pin, spine } from '../../vocabulary/joints';
-import { onBench, seated } from '../../vocabulary/positions';
+import { frontPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { hold } from '../../vocabulary/timing';
-import { swissBar } from '../chest/specialty-bars';
 import { zSit } from './postures';
 
 const LOG_RADIUS_M = 0.115;
@@ -73,7 +73,7 @@ const log = load('log', (view) => {
 });
 
 /** Two uprights with an arm each under the bar as it starts. */
-const rackPins = prop('rack pins', ({ start }) =>
+const spotterArms = prop('spotter arms', ({ start }) =>
   [-0.55, 0.55].flatMap((sideways) => {
     const rest = point(sideways, -0.035, 0).add(landmark(start, 'hands'));
     const upright = moved(rest, BACK, 0.4);
@@ -107,7 +107,7 @@ export const movements: Movements = {
     strictPress,
     adjustArms({ reachUp: [0.12, 0.995] }),
     barbell,
-    rackPins,
+    spotterArms,
     camera(28),
   ],
   'bradford-press': [bradfordPress, lightBarbell],

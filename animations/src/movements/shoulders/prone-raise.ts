@@ -3,8 +3,7 @@ import { prone } from '../../vocabulary/floor-positions';
 import { form, getsAbove, moves, staysStill } from '../../vocabulary/form';
 import { arms, camera, neck } from '../../vocabulary/joints';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
-import { atEnd, atStart, cycle, phases } from '../../vocabulary/timing';
-import { lasting } from './pace';
+import { atEnd, atStart, cycle, lasting, phases } from '../../vocabulary/timing';
 
 const faceDown: Recipe = [
   prone,

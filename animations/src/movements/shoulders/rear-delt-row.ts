@@ -1,10 +1,11 @@
 import { lightBarbell } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { dumbbells } from '../../gear/hand-weights';
+import { chestOnBench } from '../../vocabulary/bench-positions';
 import { bendsTo, form, keeps, straightensTo } from '../../vocabulary/form';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, camera, hands } from '../../vocabulary/joints';
-import { bentOver, chestOnBench } from '../../vocabulary/positions';
+import { bentOver } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { atRowStation, leaningOnStraps } from './postures';
 

@@ -1,5 +1,6 @@
 import { gripOf } from '../../body/hand';
 import { landmark } from '../../body/landmarks';
+import { benchTopUnder } from '../../gear/angled-benches';
 import { band } from '../../gear/bands';
 import { benchUnder, chestPad } from '../../gear/benches';
 import { cable, weightStack } from '../../gear/cables';
@@ -8,14 +9,16 @@ import { dumbbells } from '../../gear/hand-weights';
 import { beams, disc, rod } from '../../gear/shapes';
 import { DOWN, LEFT, moved, point, UP } from '../../space';
 import { reverseFly } from '../../vocabulary/arm-actions';
+import { chestOnBench, onBench, onSideOnBench, seated } from '../../vocabulary/bench-positions';
 import { palmsDown } from '../../vocabulary/floor-positions';
 import { form, keeps, moves } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, adjustLegs, arms, camera, lean, neck, spine } from '../../vocabulary/joints';
-import { bentOver, chestOnBench, onBench, seated } from '../../vocabulary/positions';
+import { bentOver } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
 import { cycle } from '../../vocabulary/timing';
-import { benchTopUnder, leaningOnStraps, onSideOnBench, otherHandOnHip } from './postures';
+import { leaningOnStraps } from './postures';
 
 const dumbbellFly: Recipe = [reverseFly, dumbbells];
 /** At shoulder height all the way, for an upright body. */

@@ -1,13 +1,14 @@
 import { bandUnderFeet } from '../../gear/bands';
-import { ezBar, lightBarbell, smithMachine } from '../../gear/bars';
+import { lightBarbell, smithMachine } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { heldAt, load } from '../../gear/gear';
 import { dumbbells, kettlebellShapes } from '../../gear/hand-weights';
+import { ezBar } from '../../gear/specialty-bars';
 import { DOWN, LEFT } from '../../space';
 import { allow, bendsTo, form, getsAbove, straightensTo } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, camera, hands } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { otherHandOnHip } from './postures';
 
 /** `gap` is the room that the load needs in front of the body. */
 const uprightRow = (width: number, gap = 0.02): Recipe => [
@@ -27,7 +28,7 @@ const uprightRow = (width: number, gap = 0.02): Recipe => [
 /** With no bar to hold them level, close hands follow the forearms. */
 const handsTilting = adjustArms({ thumb: { out: -1, up: [0, 0.4] } });
 
-const hangingKettlebell = load('kettlebell hanging', (view) =>
+const plumbKettlebell = load('kettlebell hanging', (view) =>
   kettlebellShapes(heldAt(view), LEFT, DOWN),
 );
 
@@ -57,7 +58,7 @@ export const movements: Movements = {
   ],
   'wide-grip-barbell-upright-row': [uprightRow(0.8), lightBarbell],
   'smith-machine-upright-row': [uprightRow(0.5), adjustArms({ forward: 0.18 }), smithMachine],
-  'kettlebell-upright-row': [uprightRow(0.1, 0.07), handsTilting, hangingKettlebell],
+  'kettlebell-upright-row': [uprightRow(0.1, 0.07), handsTilting, plumbKettlebell],
   'band-upright-row': [uprightRow(0.36), handsTilting, bandUnderFeet],
   'single-arm-dumbbell-upright-row': [uprightRow(0.46, 0.06), dumbbells, otherHandOnHip],
   'dumbbell-monkey-row': [monkeyRow, dumbbells],

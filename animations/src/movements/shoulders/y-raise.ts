@@ -1,13 +1,15 @@
+import { benchTopUnder } from '../../gear/angled-benches';
 import { band } from '../../gear/bands';
 import { cable } from '../../gear/cables';
 import { dumbbells } from '../../gear/hand-weights';
 import { point } from '../../space';
+import { chestOnBench } from '../../vocabulary/bench-positions';
 import { bendsTo, form, keeps } from '../../vocabulary/form';
 import { adjustArms, arms, camera, hands } from '../../vocabulary/joints';
-import { bentOver, chestOnBench } from '../../vocabulary/positions';
+import { bentOver } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { loadIn, right } from '../../vocabulary/sides';
-import { benchTopUnder, leaningOnStraps } from './postures';
+import { leaningOnStraps } from './postures';
 
 const INTO_A_Y = form(keeps('elbow', 0, 30), bendsTo('shoulder', 135));
 

@@ -1,14 +1,15 @@
+import { barBands, barChains, rackPins } from '../../gear/bar-rigging';
 import { smithMachine } from '../../gear/bars';
 import { rackedBar } from '../../gear/handholds';
+import { safetyBar, safetyBarYoke } from '../../gear/safety-bar';
+import { heelsOnWedges } from '../../gear/underfoot';
+import { backBarbell } from '../../vocabulary/carried-loads';
 import { bendsTo, form, keeps } from '../../vocabulary/form';
 import { adjustArms, camera, hands, pin } from '../../vocabulary/joints';
 import { barOverMidFoot, squat } from '../../vocabulary/leg-actions';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { reversed } from '../../vocabulary/timing';
-import { barBands, barChains, rackPins, safetyBar, safetyBarYoke } from './bar-gear';
-import { backBarbell } from './carried-loads';
-import { heelsOnWedges } from './underfoot';
 
 const backSquat = (pitch?: number, knee?: number): Recipe => [
   squat(pitch, knee),

@@ -6,10 +6,10 @@ import { linesOf } from '../../gear/anchors';
 import { bandShapes } from '../../gear/bands';
 import { load } from '../../gear/gear';
 import type { View } from '../../gear/gear';
+import { landmineShapes } from '../../gear/landmine';
 import { beams, disc, post } from '../../gear/shapes';
 import type { Shape } from '../../gear/shapes';
 import { between, LEFT, moved, point } from '../../space';
-import { landmineShapes } from './bar-gear';
 
 export const BELT_PLATFORM_M = 0.26;
 

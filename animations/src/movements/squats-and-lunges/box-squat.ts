@@ -1,15 +1,15 @@
 import { lowest } from '../../figure/regions';
 import { prop } from '../../gear/gear';
+import { safetyBar } from '../../gear/safety-bar';
 import { box } from '../../gear/shapes';
 import { point } from '../../space';
+import { backBarbell, chestDumbbell, frontBarbell } from '../../vocabulary/carried-loads';
 import { bendsTo, form, straightensTo } from '../../vocabulary/form';
 import { armsForward } from '../../vocabulary/holds';
 import { camera, pin } from '../../vocabulary/joints';
 import { squat } from '../../vocabulary/leg-actions';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { safetyBar } from './bar-gear';
-import { backBarbell, chestDumbbell, frontBarbell } from './carried-loads';
 
 /** A box that the seat meets at the end of the movement. */
 export const boxBehind = prop('box', ({ end }) => {

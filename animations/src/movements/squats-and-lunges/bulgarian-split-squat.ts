@@ -5,22 +5,22 @@ import { smithMachine } from '../../gear/bars';
 import { benchUnder } from '../../gear/benches';
 import { load } from '../../gear/gear';
 import { disc } from '../../gear/shapes';
+import { LOW_STEP_M, woodenStep } from '../../gear/underfoot';
 import { point, UP } from '../../space';
-import { form, getsAbove, staysStill, straightensTo } from '../../vocabulary/form';
-import { barOnBack, handsOnHips } from '../../vocabulary/holds';
-import { adjustLegs, camera, feet, lean, neck, pin } from '../../vocabulary/joints';
-import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { left, loadIn, right } from '../../vocabulary/sides';
 import {
   backBarbell,
   chestDumbbell,
   frontBarbell,
   handsClasped,
-  holdingPole,
   sideDumbbells,
   sideKettlebells,
-} from './carried-loads';
-import { LOW_STEP_M, woodenStep } from './underfoot';
+} from '../../vocabulary/carried-loads';
+import { form, getsAbove, staysStill, straightensTo } from '../../vocabulary/form';
+import { holdingPole } from '../../vocabulary/free-hand';
+import { barOnBack, handsOnHips } from '../../vocabulary/holds';
+import { adjustLegs, camera, feet, lean, neck, pin } from '../../vocabulary/joints';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { left, loadIn, right } from '../../vocabulary/sides';
 
 /** The right foot is laces down at the height of a bench. */
 const rearFootRaised: Recipe = [

@@ -1,18 +1,18 @@
 import { barbell } from '../../gear/bars';
 import { dumbbells, medicineBall } from '../../gear/hand-weights';
-import { bendsTo, form, moves } from '../../vocabulary/form';
-import { armsOverhead, gripWidth, handsOnHips, neutralGrip } from '../../vocabulary/holds';
-import { adjustLegs, camera, feet, hands, lean, pin, spine } from '../../vocabulary/joints';
-import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { left, right } from '../../vocabulary/sides';
-import { phases } from '../../vocabulary/timing';
 import {
   backBarbell,
   chestDumbbell,
   frontBarbell,
   sideDumbbells,
   sideKettlebells,
-} from './carried-loads';
+} from '../../vocabulary/carried-loads';
+import { bendsTo, form, moves } from '../../vocabulary/form';
+import { armsOverhead, gripWidth, handsOnHips, neutralGrip } from '../../vocabulary/holds';
+import { adjustLegs, camera, feet, hands, lean, pin, spine } from '../../vocabulary/joints';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { left, right } from '../../vocabulary/sides';
+import { phases } from '../../vocabulary/timing';
 
 const landed: Recipe = [
   left(feet({ forward: 1.04 })),

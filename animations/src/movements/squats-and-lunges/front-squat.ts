@@ -3,15 +3,19 @@ import { bandThrough, bandUnderFeet } from '../../gear/bands';
 import { barbellShapes, smithMachine } from '../../gear/bars';
 import { also, load } from '../../gear/gear';
 import { dumbbells } from '../../gear/hand-weights';
+import { huggedSandbag } from '../../gear/sandbags';
 import { point } from '../../space';
+import {
+  chestRackedKettlebells,
+  frontBarbell,
+  zercherBarbell,
+} from '../../vocabulary/carried-loads';
 import { armsForward, frontRack, shoulderRack } from '../../vocabulary/holds';
 import { adjustArms, arms, hands, pin } from '../../vocabulary/joints';
 import { squat } from '../../vocabulary/leg-actions';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { loadIn, right } from '../../vocabulary/sides';
-import { chestRackedKettlebells, frontBarbell, zercherBarbell } from './carried-loads';
-import { huggedSandbag } from './sandbags';
 
 export const frontSquat: Recipe = [
   squat(24),

@@ -1,11 +1,11 @@
 import { cable } from '../../gear/cables';
+import { heelsOnWedges } from '../../gear/underfoot';
 import { point } from '../../space';
+import { chestDumbbell, chestKettlebell, chestLandmine } from '../../vocabulary/carried-loads';
 import { handsAtChest } from '../../vocabulary/holds';
 import { camera, lean, pin } from '../../vocabulary/joints';
 import { squat } from '../../vocabulary/leg-actions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { chestDumbbell, chestKettlebell, chestLandmine } from './carried-loads';
-import { heelsOnWedges } from './underfoot';
 
 /** Leans into the bar at the top and sits back from it, as its end swings through an arc. */
 export const landmineSquat: Recipe = [

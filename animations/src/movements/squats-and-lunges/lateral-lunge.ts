@@ -1,13 +1,18 @@
-import { landmine } from '../../gear/bars';
 import { dumbbells } from '../../gear/hand-weights';
+import { landmine } from '../../gear/landmine';
+import { sliderUnder } from '../../gear/underfoot';
+import {
+  backBarbell,
+  chestKettlebell,
+  handsClasped,
+  sideDumbbells,
+} from '../../vocabulary/carried-loads';
 import { bendsTo, form, moves, staysStill } from '../../vocabulary/form';
 import { armsForward } from '../../vocabulary/holds';
 import { adjustLegs, camera, feet, hands, lean, neck, pin } from '../../vocabulary/joints';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { bothSides, phases } from '../../vocabulary/timing';
-import { backBarbell, chestKettlebell, handsClasped, sideDumbbells } from './carried-loads';
-import { sliderUnder } from './underfoot';
 
 const sideLungeForm: Recipe = [
   form(bendsTo('knee', 88), moves('hips', 0.35), staysStill('rightAnkle', 0.08)),

@@ -1,14 +1,11 @@
 import { band } from '../../gear/bands';
-import { benchUnder } from '../../gear/benches';
 import { cable } from '../../gear/cables';
-import { fixedHandles } from '../../gear/handholds';
 import { dumbbellBetween } from '../../gear/loose-loads';
 import { leverPad } from '../../gear/machines';
-import { point } from '../../space';
+import { inMachineSeat, onBenchEnd } from '../../vocabulary/bench-positions';
 import { bendsTo, form, keeps, staysStill, straightensTo } from '../../vocabulary/form';
 import { handsBesideSeat, handsOnHips } from '../../vocabulary/holds';
-import { adjustLegs, camera, feet, hands, lean, legs, pin } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
+import { adjustLegs, camera, feet, legs, pin } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, oneLeg, right } from '../../vocabulary/sides';
 import { atStart } from '../../vocabulary/timing';
@@ -18,29 +15,6 @@ const kneeExtension: Recipe = [
   handsBesideSeat,
   form(bendsTo('knee', 85), straightensTo('knee', 10), staysStill('knees')),
   camera(52, 14),
-];
-
-/** Leaning on the back pad of a machine's seat, which is too high for the feet to reach the floor. */
-export const inMachineSeat: Recipe = [
-  onBench(76),
-  pin('hips', { up: 0.66 }),
-  handsBesideSeat,
-  fixedHandles,
-];
-
-/** On the end of a flat bench, leaning back on hands that grip its edges. */
-export const onBenchEnd: Recipe = [
-  pin('hips', { up: 0.67 }),
-  lean({ pitch: -12 }),
-  hands({
-    from: 'room',
-    out: 0.19,
-    up: 0.55,
-    forward: -0.22,
-    thumb: 'forward',
-    elbowToward: { out: 0.3, forward: -1 },
-  }),
-  benchUnder('seat', 'along', point(0, 0, -0.25)),
 ];
 
 const legExtension: Recipe = [inMachineSeat, kneeExtension, leverPad('shin', 'front')];

@@ -2,16 +2,15 @@ import type { Vector3 } from 'three';
 import type { Body } from '../../body/body';
 import { landmark } from '../../body/landmarks';
 import { soleOf } from '../../body/leg';
+import { guidePoleShapes } from '../../gear/bar-rigging';
 import { weightStack } from '../../gear/cables';
 import { load } from '../../gear/gear';
 import { beams, box, crossFoot, disc, onFloor, rod } from '../../gear/shapes';
-import type { Shape } from '../../gear/shapes';
-import { about, FORWARD, LEFT, moved, point, UP } from '../../space';
+import { about, FORWARD, LEFT, moved, point, RIGHT_AND_LEFT, UP } from '../../space';
 import type { Step } from '../../vocabulary/recipe';
 
 const RAIL = point(0, 1, 1).normalize();
 const UP_THE_PLATFORM = point(0, 1, -1).normalize();
-const RAIL_SIDES = [-1, 1];
 
 function beyondSoles(body: Body, push: Vector3): Vector3 {
   return moved(soleOf(body.legs.left).setX(0), push, 0.02);
@@ -22,7 +21,7 @@ export function angledSled(footRise: number): Step {
   const platformAt = (body: Body): Vector3 =>
     moved(beyondSoles(body, RAIL), UP_THE_PLATFORM, -footRise);
   return load('machine leg press', ({ body, start }) => {
-    const sides = RAIL_SIDES.flatMap((side) => {
+    const sides = RIGHT_AND_LEFT.flatMap((side) => {
       const rail = moved(platformAt(start), point(side * 0.42, -0.26, 0.26));
       const [bottom, top] = [moved(rail, RAIL, -0.7), moved(rail, RAIL, 0.5)];
       const carriage = moved(platformAt(body), point(side * 0.42, -0.1, 0.36));
@@ -49,16 +48,6 @@ export const levelSled = load('machine seated leg press', ({ body, start, end })
     weightStack(point(-0.6, 1.35, 0.4), FORWARD, platform.z - beyondSoles(end, FORWARD).z),
   ];
 });
-
-/** Two upright poles, `out` metres to each side, joined by a beam through `top`. */
-export function guidePoleShapes(top: Vector3, out: number): Shape[] {
-  const corners = RAIL_SIDES.map((side) => moved(top, LEFT, side * out));
-  const poles = corners.flatMap((corner) => [
-    rod(corner, onFloor(corner), 0.018, 'frame'),
-    ...crossFoot(corner, 0.35, FORWARD),
-  ]);
-  return [...beams(...corners), ...poles];
-}
 
 /** A level platform, loaded from above, that slides up two poles. */
 export const verticalSled = load('machine vertical leg press', ({ body, start }) => {

@@ -1,9 +1,10 @@
 import { fixedHandles } from '../../gear/handholds';
 import { about, LEFT, point, turned } from '../../space';
+import { onBench } from '../../vocabulary/bench-positions';
 import { bendsTo, form, staysStill, straightensTo } from '../../vocabulary/form';
 import { handsBesideSeat } from '../../vocabulary/holds';
 import { adjustLegs, camera, feet } from '../../vocabulary/joints';
-import { onBench, stance } from '../../vocabulary/positions';
+import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { oneLeg, right } from '../../vocabulary/sides';
 import { angledSled, levelSled, verticalSled } from './leg-press-machines';

@@ -1,12 +1,7 @@
 import { smithMachine } from '../../gear/bars';
 import { cable } from '../../gear/cables';
+import { LOW_STEP_M, sliderUnder, woodenStep } from '../../gear/underfoot';
 import { point } from '../../space';
-import { bendsTo, form, moves, staysStill } from '../../vocabulary/form';
-import { barOnBack, handsOnHips } from '../../vocabulary/holds';
-import { adjustArms, adjustLegs, arms, camera, feet, lean, pin } from '../../vocabulary/joints';
-import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { left, right } from '../../vocabulary/sides';
-import { phases } from '../../vocabulary/timing';
 import {
   backBarbell,
   chestDumbbell,
@@ -17,8 +12,13 @@ import {
   sideDumbbells,
   sideKettlebells,
   zercherBarbell,
-} from './carried-loads';
-import { LOW_STEP_M, sliderUnder, woodenStep } from './underfoot';
+} from '../../vocabulary/carried-loads';
+import { bendsTo, form, moves, staysStill } from '../../vocabulary/form';
+import { barOnBack, handsOnHips } from '../../vocabulary/holds';
+import { adjustArms, adjustLegs, arms, camera, feet, lean, pin } from '../../vocabulary/joints';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { left, right } from '../../vocabulary/sides';
+import { phases } from '../../vocabulary/timing';
 
 const upright: Recipe = [feet({ knee: 6 }), pin('hips', { forward: 0.02 })];
 const stepping: Recipe = [

@@ -1,4 +1,5 @@
-import { gobletKettlebell } from '../../gear/hand-weights';
+import { gobletKettlebell } from '../../gear/two-hand-weights';
+import { chestDumbbell, holdingStraps } from '../../vocabulary/carried-loads';
 import { bendsTo, form, straightensTo } from '../../vocabulary/form';
 import { armsForward } from '../../vocabulary/holds';
 import {
@@ -17,7 +18,6 @@ import { onOneLeg } from '../../vocabulary/positions';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { boxBehind } from './box-squat';
-import { chestDumbbell, holdingStraps } from './carried-loads';
 
 /** Down on the left leg until its knee is bent by `knee` and the hips are `back` metres behind it. */
 function singleLegSquat(pitch: number, knee: number, back: number): Recipe {

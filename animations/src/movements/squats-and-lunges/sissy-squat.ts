@@ -4,6 +4,7 @@ import { beams, box, crossFoot, disc } from '../../gear/shapes';
 import { LEFT, point } from '../../space';
 import { kneeling } from '../../vocabulary/floor-positions';
 import { bendsTo, form, keeps, staysStill } from '../../vocabulary/form';
+import { holdingPole } from '../../vocabulary/free-hand';
 import { armsCrossed, armsForward } from '../../vocabulary/holds';
 import {
   adjustLegs,
@@ -19,7 +20,6 @@ import {
 import { squat } from '../../vocabulary/leg-actions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left } from '../../vocabulary/sides';
-import { holdingPole } from './carried-loads';
 
 const sissySquat: Recipe = [
   feet({ heel: [22, 52], knee: [8, 106] }),

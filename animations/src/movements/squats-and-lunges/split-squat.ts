@@ -4,14 +4,8 @@ import { bandShapes } from '../../gear/bands';
 import { smithMachine } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { load } from '../../gear/gear';
+import { LOW_STEP_M, woodenStep } from '../../gear/underfoot';
 import { LEFT, moved, point } from '../../space';
-import { bendsTo, form } from '../../vocabulary/form';
-import { barOnBack, handsOnHips } from '../../vocabulary/holds';
-import { adjustLegs, arms, camera, lean, pin } from '../../vocabulary/joints';
-import { splitSquat } from '../../vocabulary/leg-actions';
-import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { left, loadIn, right } from '../../vocabulary/sides';
-import { hold } from '../../vocabulary/timing';
 import {
   backBarbell,
   chestDumbbell,
@@ -20,8 +14,14 @@ import {
   fistsAtShoulders,
   sideDumbbells,
   zercherBarbell,
-} from './carried-loads';
-import { LOW_STEP_M, woodenStep } from './underfoot';
+} from '../../vocabulary/carried-loads';
+import { bendsTo, form } from '../../vocabulary/form';
+import { barOnBack, handsOnHips } from '../../vocabulary/holds';
+import { adjustLegs, arms, camera, lean, pin } from '../../vocabulary/joints';
+import { splitSquat } from '../../vocabulary/leg-actions';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { left, loadIn, right } from '../../vocabulary/sides';
+import { hold } from '../../vocabulary/timing';
 
 const staticLunge: Recipe = [splitSquat, camera(62)];
 const barbellSplitSquat: Recipe = [splitSquat, camera(50)];

@@ -2,17 +2,22 @@ import { bandUnderFeet, loopBand } from '../../gear/bands';
 import { barbell, smithMachine } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { heldAt, load } from '../../gear/gear';
-import { plate } from '../../gear/hand-weights';
+import { landmineShapes } from '../../gear/landmine';
+import { plate } from '../../gear/two-hand-weights';
+import { onTwoSteps } from '../../gear/underfoot';
 import { point } from '../../space';
+import {
+  fistsAtShoulders,
+  handsClasped,
+  holdingStraps,
+  sideDumbbells,
+} from '../../vocabulary/carried-loads';
 import { armsForward, barOnBack, handsBehindHead } from '../../vocabulary/holds';
 import { camera, hands, lean, pin } from '../../vocabulary/joints';
 import { squat } from '../../vocabulary/leg-actions';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { landmineShapes } from './bar-gear';
 import { BELT_PLATFORM_M, beltLandmine, beltSquatMachine } from './belt-squat-gear';
-import { fistsAtShoulders, handsClasped, holdingStraps, sideDumbbells } from './carried-loads';
-import { onTwoSteps } from './underfoot';
 
 /** For when straps or a cable in front let the hips go behind the feet. */
 const sittingBack = (pitch: number): Recipe => [

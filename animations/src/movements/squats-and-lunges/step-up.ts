@@ -1,6 +1,13 @@
 import type { LegAngles } from '../../body/pose';
 import { cable } from '../../gear/cables';
+import { heelWedges, LOW_STEP_M, woodenStep } from '../../gear/underfoot';
 import { point } from '../../space';
+import {
+  backBarbell,
+  chestKettlebell,
+  handsClasped,
+  sideDumbbells,
+} from '../../vocabulary/carried-loads';
 import { bendsTo, form, moves, staysStill, straightensTo } from '../../vocabulary/form';
 import { armsForward, handsOnHips } from '../../vocabulary/holds';
 import {
@@ -16,9 +23,7 @@ import {
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, oneLeg, right } from '../../vocabulary/sides';
 import { phases } from '../../vocabulary/timing';
-import { backBarbell, chestKettlebell, handsClasped, sideDumbbells } from './carried-loads';
 import { rightKneeDriven, runningArms } from './reverse-lunge';
-import { heelWedges, LOW_STEP_M, woodenStep } from './underfoot';
 
 const BOX_M = 0.42;
 

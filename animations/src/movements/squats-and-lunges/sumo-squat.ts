@@ -1,11 +1,11 @@
-import { gobletDumbbell } from '../../gear/hand-weights';
+import { gobletDumbbell } from '../../gear/two-hand-weights';
+import { onTwoSteps } from '../../gear/underfoot';
+import { handsClasped, hangingKettlebell } from '../../vocabulary/carried-loads';
 import { bendsTo, form, keeps, straightensTo } from '../../vocabulary/form';
 import { camera, hands } from '../../vocabulary/joints';
 import { squat } from '../../vocabulary/leg-actions';
 import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { handsClasped, hangingKettlebell } from './carried-loads';
-import { onTwoSteps } from './underfoot';
 
 const sumoSquat = (knee = 104): Recipe => [
   squat(20, knee),

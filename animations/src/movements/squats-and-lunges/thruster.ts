@@ -1,12 +1,12 @@
 import { bandUnderFeet } from '../../gear/bands';
 import { dumbbells } from '../../gear/hand-weights';
+import { chestRackedKettlebells, fistsAtShoulders } from '../../vocabulary/carried-loads';
 import { form, getsAbove, straightensTo } from '../../vocabulary/form';
 import { armsOverhead, gripWidth, neutralGrip, shoulderRack } from '../../vocabulary/holds';
 import { adjustArms, hands, lean, pin } from '../../vocabulary/joints';
 import { squat } from '../../vocabulary/leg-actions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { atEnd, atStart, frozenAt, phases } from '../../vocabulary/timing';
-import { chestRackedKettlebells, fistsAtShoulders } from './carried-loads';
 import { frontSquat } from './front-squat';
 import { landmineSquat } from './goblet-squat';
 

@@ -1,14 +1,14 @@
 import { heldAt, load } from '../../gear/gear';
 import { plateShapes } from '../../gear/hand-weights';
+import { sandbagOnBack } from '../../gear/sandbags';
 import { FORWARD } from '../../space';
+import { backBarbell, chestRackedKettlebells, sideDumbbells } from '../../vocabulary/carried-loads';
 import { bendsTo, form, moves } from '../../vocabulary/form';
 import { armsOverhead, handsOnHips } from '../../vocabulary/holds';
 import { camera, feet, lean, pin } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { cycle, phases } from '../../vocabulary/timing';
-import { backBarbell, chestRackedKettlebells, sideDumbbells } from './carried-loads';
-import { sandbagOnBack } from './sandbags';
 
 /** One step, seen as if the camera kept pace with the hips. */
 function lungeStep(leading: typeof left, trailing: typeof right): Recipe[] {
@@ -46,7 +46,7 @@ const walkingLunge: Recipe = [
   camera(66),
 ];
 
-const uprightPlate = load('plate upright', (view) => plateShapes(heldAt(view), FORWARD, 0.19), {
+const overheadPlate = load('plate overhead', (view) => plateShapes(heldAt(view), FORWARD, 0.19), {
   width: 0.38,
   isClasped: true,
 });
@@ -56,6 +56,6 @@ export const movements: Movements = {
   'bodyweight-walking-lunge': [walkingLunge, handsOnHips],
   'barbell-walking-lunge': [walkingLunge, backBarbell, camera(50)],
   'kettlebell-front-rack-walking-lunge': [walkingLunge, chestRackedKettlebells],
-  'plate-overhead-walking-lunge': [walkingLunge, armsOverhead, uprightPlate, camera(50)],
+  'plate-overhead-walking-lunge': [walkingLunge, armsOverhead, overheadPlate, camera(50)],
   'sandbag-walking-lunge': [walkingLunge, sandbagOnBack, camera(50)],
 };

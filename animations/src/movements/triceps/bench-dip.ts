@@ -1,16 +1,16 @@
-import { benchUnder } from '../../gear/benches';
+import { BENCH_TOP_M, benchUnder } from '../../gear/benches';
 import { mat } from '../../gear/supports';
 import { point } from '../../space';
 import { palmsDown } from '../../vocabulary/floor-positions';
+import { FULL_PUSH } from '../../vocabulary/form';
 import { camera, feet, lean, legs, neck, pin, restOn } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { FULL_PUSH } from '../chest/push-up-parts';
 
 const handsOnBenchBehind: Recipe = [
   palmsDown({
     from: 'room',
     out: 0.33,
-    up: 0.44,
+    up: BENCH_TOP_M,
     forward: -0.17,
     fingers: { out: 1, forward: 0.4 },
     elbowToward: { out: 0.15, forward: -1 },
@@ -37,7 +37,7 @@ export const movements: Movements = {
   'feet-elevated-bench-dip': [
     legs({ plumb: true, hip: [87.3, 108], ankle: 10 }),
     pin('ankles', { forward: 0.95 }),
-    restOn(['feet', 0.44]),
+    restOn(['feet', BENCH_TOP_M]),
     lean({ pitch: [-13, -7] }),
     handsOnBenchBehind,
     benchUnder('feet', 'across', point(0, 0, 0.04)),

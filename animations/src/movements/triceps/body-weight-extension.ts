@@ -1,11 +1,11 @@
 import { straps } from '../../gear/bands';
 import { rackedBar } from '../../gear/handholds';
 import { highPlank } from '../../vocabulary/floor-positions';
-import { bendsTo, form, keeps, straightensTo } from '../../vocabulary/form';
+import { bendsTo, form, FULL_PUSH, keeps, straightensTo } from '../../vocabulary/form';
 import { adjustLegs, camera, hands, lean, restOn, tip } from '../../vocabulary/joints';
+import { palmsAt, plankAt, RIGID_PUSH, TOP_PITCH_DEGREES } from '../../vocabulary/push-ups';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { phases } from '../../vocabulary/timing';
-import { FULL_PUSH, palmsAt, plankAt, RIGID_PUSH, TOP_PITCH } from '../chest/push-up-parts';
 
 /** The body tips about the toes until the forehead reaches hands that are `height` metres up. */
 const leaningExtension = (height: number): Recipe => [
@@ -40,7 +40,7 @@ export const movements: Movements = {
     camera(100, 12),
   ],
   'tiger-bend-push-up': [
-    plankAt(TOP_PITCH),
+    plankAt(TOP_PITCH_DEGREES),
     elbowsBack(1.46),
     phases(
       [],

@@ -7,13 +7,14 @@ import { cable } from '../../gear/cables';
 import { load, loadedArms } from '../../gear/gear';
 import { BACK, moved, point } from '../../space';
 import { overheadExtension } from '../../vocabulary/arm-actions';
+import { onBench, seated } from '../../vocabulary/bench-positions';
 import { kneeling } from '../../vocabulary/floor-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, adjustLegs, arms, camera, feet, lean, neck } from '../../vocabulary/joints';
-import { onBench, seated, staggered } from '../../vocabulary/positions';
+import { staggered } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
-import { otherHandOnHip } from '../shoulders/postures';
 import { deepExtension, narrowOverhand } from './overhead-extension';
 
 const awayFromPulley: Recipe = [staggered, lean({ pitch: 14 }), deepExtension];

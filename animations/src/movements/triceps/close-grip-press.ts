@@ -1,12 +1,14 @@
-import { barbell, ezBar, lightBarbell, smithMachine } from '../../gear/bars';
+import { rackPins } from '../../gear/bar-rigging';
+import { barbell, lightBarbell, smithMachine } from '../../gear/bars';
 import { dumbbells } from '../../gear/hand-weights';
+import { ezBar } from '../../gear/specialty-bars';
+import { onBench } from '../../vocabulary/bench-positions';
+import { onFloorKneesUp } from '../../vocabulary/floor-positions';
 import { bendsTo, form, getsAbove, straightensTo } from '../../vocabulary/form';
 import { gripWidth, neutralGrip } from '../../vocabulary/holds';
 import { adjustArms, camera, hands } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
+import { pressedFrom, tuckedPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { onFloorKneesUp, pressedFrom, tuckedPress } from '../chest/press-parts';
-import { rackPins } from '../squats-and-lunges/bar-gear';
 
 const closeGripPress = (incline: number): Recipe => [
   onBench(incline),

@@ -5,14 +5,14 @@ import { sphere } from '../../gear/shapes';
 import { allow } from '../../vocabulary/form';
 import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, camera, tip } from '../../vocabulary/joints';
-import type { Movements, Recipe } from '../../vocabulary/recipe';
 import {
   declinePushUp,
   handsRaised,
   inclinePushUp,
   kneePushUp,
   pushUp,
-} from '../chest/push-up-parts';
+} from '../../vocabulary/push-ups';
+import type { Movements, Recipe } from '../../vocabulary/recipe';
 
 const closeHands: Recipe = [adjustArms({ out: 0.18, flare: 12 }), camera(68, 16)];
 const diamondHands: Recipe = [

@@ -8,13 +8,13 @@ import { leverHandles } from '../../gear/machines';
 import { post, tube } from '../../gear/shapes';
 import { boxUnder, roller } from '../../gear/supports';
 import { BACK, FORWARD, LEFT, moved, point } from '../../space';
-import { form, keeps } from '../../vocabulary/form';
+import { seated } from '../../vocabulary/bench-positions';
+import { onAssistMachine, onRings, uprightDip } from '../../vocabulary/dips';
+import { form, FULL_PUSH, keeps } from '../../vocabulary/form';
 import { adjustLegs, camera, feet, hands, lean, legs, pin } from '../../vocabulary/joints';
-import { onDipBars, seated } from '../../vocabulary/positions';
+import { onDipBars } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { atEnd, atStart, cycle, frozenAt, hold, phases } from '../../vocabulary/timing';
-import { FULL_PUSH } from '../chest/push-up-parts';
-import { onAssistMachine, onRings, uprightDip } from './dip-parts';
 
 const longDipBars = station('long dip bars', ({ start }) =>
   SIDES.flatMap((side) => {

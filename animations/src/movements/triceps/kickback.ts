@@ -1,16 +1,17 @@
 import { bandUnderFeet } from '../../gear/bands';
-import { benchUnder } from '../../gear/benches';
+import { BENCH_TOP_M, benchUnder } from '../../gear/benches';
 import { cable } from '../../gear/cables';
 import { without } from '../../gear/gear';
 import { dumbbells } from '../../gear/hand-weights';
 import { point } from '../../space';
+import { chestOnBench } from '../../vocabulary/bench-positions';
 import { allFours } from '../../vocabulary/floor-positions';
 import { bendsTo, form, staysStill, straightensTo } from '../../vocabulary/form';
+import { otherHandOnKnee } from '../../vocabulary/free-hand';
 import { adjustArms, arms, camera, feet, restOn } from '../../vocabulary/joints';
-import { bentOver, chestOnBench } from '../../vocabulary/positions';
+import { bentOver } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
-import { otherHandOnKnee } from './free-hand';
 
 /** The upper arms lie along the trunk, and the forearms swing back from hanging. */
 const kickback: Recipe = [
@@ -23,7 +24,7 @@ const rightSideOnBench: Recipe = [
   allFours,
   without('station'),
   right(adjustArms({ out: 0.15 })),
-  restOn(['rightKnee', 0.44], ['rightHand', 0.44]),
+  restOn(['rightKnee', BENCH_TOP_M], ['rightHand', BENCH_TOP_M]),
   left(feet({ out: 0.24, forward: -0.08 })),
   benchUnder('rightKnee', 'along', point(0, 0, 0.16)),
 ];

@@ -2,9 +2,9 @@ import { backPad } from '../../gear/benches';
 import { leverHandles } from '../../gear/machines';
 import { limbPad } from '../../gear/supports';
 import { overheadExtension, pushdown } from '../../vocabulary/arm-actions';
+import { seated } from '../../vocabulary/bench-positions';
 import { gripWidth } from '../../vocabulary/holds';
 import { arms, camera, lean } from '../../vocabulary/joints';
-import { seated } from '../../vocabulary/positions';
 import type { Movements } from '../../vocabulary/recipe';
 
 export const movements: Movements = {

@@ -1,12 +1,13 @@
-import { ezBar, lightBarbell } from '../../gear/bars';
+import { lightBarbell } from '../../gear/bars';
 import { dumbbells } from '../../gear/hand-weights';
+import { ezBar } from '../../gear/specialty-bars';
+import { danglingDumbbell, kettlebellByHorns, plateByItsSides } from '../../gear/two-hand-weights';
 import { overheadExtension } from '../../vocabulary/arm-actions';
+import { seated } from '../../vocabulary/bench-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { gripWidth, overhand } from '../../vocabulary/holds';
 import { adjustArms, camera, neck } from '../../vocabulary/joints';
-import { seated } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { otherHandOnHip } from '../shoulders/postures';
-import { danglingDumbbell, kettlebellByHorns, plateByItsSides } from './two-hand-weights';
 
 /** Deep enough for the hands to drop behind the head. */
 export const deepExtension: Recipe = [

@@ -4,12 +4,12 @@ import { cable } from '../../gear/cables';
 import { point } from '../../space';
 import { pushdown } from '../../vocabulary/arm-actions';
 import { kneeling } from '../../vocabulary/floor-positions';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { gripWidth, neutralGrip, underhand } from '../../vocabulary/holds';
 import { adjustArms, arms, camera, feet, lean, pin } from '../../vocabulary/joints';
 import { bentOver } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left } from '../../vocabulary/sides';
-import { otherHandOnHip } from '../shoulders/postures';
 import { longRopeCable, vBarCable } from './cable-attachments';
 
 const standingPushdown: Recipe = [bentOver(10, 14), pushdown, camera(122)];

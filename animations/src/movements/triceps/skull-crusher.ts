@@ -1,18 +1,19 @@
 import { band } from '../../gear/bands';
-import { ezBar, lightBarbell } from '../../gear/bars';
+import { lightBarbell } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { dumbbells } from '../../gear/hand-weights';
+import { ezBar } from '../../gear/specialty-bars';
+import { danglingDumbbell, kettlebellByHorns } from '../../gear/two-hand-weights';
 import { point } from '../../space';
-import { bendsTo, form, staysStill, straightensTo } from '../../vocabulary/form';
+import { onBench } from '../../vocabulary/bench-positions';
+import { onFloorKneesUp } from '../../vocabulary/floor-positions';
+import { bendsTo, form, FULL_PUSH, staysStill, straightensTo } from '../../vocabulary/form';
+import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { gripWidth, neutralGrip } from '../../vocabulary/holds';
 import { adjustArms, arms, camera } from '../../vocabulary/joints';
-import { onBench } from '../../vocabulary/positions';
+import { tuckedPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { atEnd, atStart, cycle, frozenAt, phases } from '../../vocabulary/timing';
-import { onFloorKneesUp, tuckedPress } from '../chest/press-parts';
-import { FULL_PUSH } from '../chest/push-up-parts';
-import { otherHandOnHip } from '../shoulders/postures';
-import { danglingDumbbell, kettlebellByHorns } from './two-hand-weights';
 
 const STILL_ELBOWS = form(
   bendsTo('elbow', 90),

@@ -1,20 +1,20 @@
-import { OUTWARD, SIDES } from '../../body/body';
-import type { Body } from '../../body/body';
-import { gripOf } from '../../body/hand';
-import { valueAt } from '../../body/keyframes';
-import { landmark } from '../../body/landmarks';
-import type { Value } from '../../body/pose';
-import { lowest } from '../../figure/regions';
-import { rings } from '../../gear/bands';
-import { PAD_GIVE_M, PAD_THICKNESS_M } from '../../gear/benches';
-import { weightStack } from '../../gear/cables';
-import { load, without } from '../../gear/gear';
-import { beams, box, tube } from '../../gear/shapes';
-import { BACK, DOWN, FORWARD, LEFT, moved, point } from '../../space';
-import { adjustArms, lean, legs, pin } from '../../vocabulary/joints';
-import { onDipBars } from '../../vocabulary/positions';
-import type { Recipe } from '../../vocabulary/recipe';
-import { FULL_PUSH } from '../chest/push-up-parts';
+import { OUTWARD, SIDES } from '../body/body';
+import type { Body } from '../body/body';
+import { gripOf } from '../body/hand';
+import { valueAt } from '../body/keyframes';
+import { landmark } from '../body/landmarks';
+import type { Value } from '../body/pose';
+import { lowest } from '../figure/regions';
+import { rings } from '../gear/bands';
+import { PAD_GIVE_M, PAD_THICKNESS_M } from '../gear/benches';
+import { weightStack } from '../gear/cables';
+import { load, without } from '../gear/gear';
+import { beams, box, tube } from '../gear/shapes';
+import { BACK, DOWN, FORWARD, LEFT, moved, point } from '../space';
+import { FULL_PUSH } from './form';
+import { adjustArms, lean, legs, pin } from './joints';
+import { onDipBars } from './positions';
+import type { Recipe } from './recipe';
 
 export const uprightDip: Recipe = [
   onDipBars(),

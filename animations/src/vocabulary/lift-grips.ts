@@ -1,12 +1,12 @@
-import { barbell, landmine } from '../../gear/bars';
-import { dumbbells } from '../../gear/hand-weights';
-import { armsHangingInFront, barOnBack, frontRack, gripWidth } from '../../vocabulary/holds';
-import { adjustArms, camera, hands, lean, neck } from '../../vocabulary/joints';
-import type { Recipe } from '../../vocabulary/recipe';
-import { oneArm } from '../../vocabulary/sides';
-import { atEnd, atStart, frozenAt } from '../../vocabulary/timing';
-import { neutralPress } from '../shoulders/dumbbell-shoulder-press';
-import { landminePress } from '../shoulders/landmine-press';
+import { barbell } from '../gear/bars';
+import { dumbbells, kettlebells } from '../gear/hand-weights';
+import { landmine } from '../gear/landmine';
+import { armsHangingInFront, barOnBack, frontRack, gripWidth } from './holds';
+import { adjustArms, camera, hands, lean, neck } from './joints';
+import { landminePress, neutralPress, pressFromRack } from './presses';
+import type { Recipe } from './recipe';
+import { oneArm } from './sides';
+import { atEnd, atStart, frozenAt } from './timing';
 
 // What the arms do at each stage of a lift, for each kind of weight.
 
@@ -123,4 +123,13 @@ export const LANDMINE_PRESS_GRIP: PressGrip = {
   racked: [landminePress, atStart],
   driven: [landminePress, frozenAt(0.5), lean({ pitch: 4 })],
   lockedOut: [landminePress, atEnd, lean({ pitch: 10 })],
+};
+
+// The places that a kettlebell passes through, as phases for the ballistic lifts.
+
+export const KETTLEBELL_PRESS_GRIP: PressGrip = {
+  load: kettlebells,
+  racked: [pressFromRack, atStart],
+  driven: [pressFromRack, frozenAt(0.5)],
+  lockedOut: [pressFromRack, atEnd, adjustArms({ plumb: true })],
 };

@@ -1,6 +1,6 @@
-import { adjustLegs, feet, lean, neck, pin, spine, travel } from '../../vocabulary/joints';
-import type { Recipe } from '../../vocabulary/recipe';
-import { left, right } from '../../vocabulary/sides';
+import { adjustLegs, feet, lean, neck, pin, spine, travel } from './joints';
+import type { Recipe } from './recipe';
+import { left, right } from './sides';
 
 // What the legs and trunk do at each stage of a lift. The arms come from `grips.ts`.
 
@@ -28,11 +28,13 @@ export const aboveKnees = overWeight(0.6, 43);
 /** Knees bent under an upright trunk, ready to jump. */
 export const powerPosition: Recipe = [pullingStance, adjustLegs({ knee: 48 }), lean({ pitch: 5 })];
 export const standingTall: Recipe = [pullingStance, adjustLegs({ knee: 6 })];
+
 export const dipped: Recipe = [
   pullingStance,
   adjustLegs({ knee: 58 }),
   pin('hips', { forward: -0.02 }),
 ];
+
 export const onToes: Recipe = [standingTall, adjustLegs({ heel: 26 }), lean({ pitch: -5 })];
 const dropping: Recipe = feet({ out: 0.17, toeOut: 16, heel: 14, knee: 30 });
 
@@ -58,16 +60,19 @@ const splitting: Recipe = [
   pin('hips', { up: 0.92, forward: 0.03 }),
   travel({ up: 0.03 }),
 ];
+
 const inSplit: Recipe = [
   splitFeet(0.44, 0.62, 50),
   pin('hips', { up: 0.76, forward: 0.03 }),
   lean({ pitch: 3 }),
 ];
+
 const frontFootBack: Recipe = [
   splitFeet(0.05, 0.62, 40),
   pin('hips', { up: 0.91, forward: -0.13 }),
   lean({ pitch: 3 }),
 ];
+
 const feetInLine: Recipe = [
   feet({ out: 0.17, forward: 0.05, toeOut: 0, knee: 6 }),
   pin('hips', { forward: 0.07 }),
@@ -87,18 +92,22 @@ export const SQUAT_CATCH: Catch = {
   meeting: squatting(85),
   holding: [fullSquat, quarterSquat, recovered],
 };
+
 export const POWER_CATCH: Catch = {
   leaving: onToes,
   meeting: squatting(45),
   holding: [quarterSquat, recovered],
 };
+
 export const SPLIT_CATCH: Catch = {
   leaving: onToes,
   meeting: splitting,
   holding: [inSplit, inSplit, frontFootBack, feetInLine],
 };
+
 /** Rises out of the squat without stopping to stand, so that a press can follow at once. */
 export const THRUSTER_CATCH: Catch = { ...SQUAT_CATCH, holding: [fullSquat, quarterSquat] };
+
 /** The knees never bend again. */
 export const MUSCLE_CATCH: Catch = {
   leaving: onToes,

@@ -1,12 +1,11 @@
-import { landmark } from '../../body/landmarks';
-import { PLATE_RADIUS_M } from '../../gear/bars';
-import { prop } from '../../gear/gear';
-import { box } from '../../gear/shapes';
-import { point } from '../../space';
-import { bendsTo, form, getsAbove, straightensTo } from '../../vocabulary/form';
-import { adjustArms, travel } from '../../vocabulary/joints';
-import type { Recipe } from '../../vocabulary/recipe';
-import type { PressGrip, PullGrip } from './grips';
+import { landmark } from '../body/landmarks';
+import { PLATE_RADIUS_M } from '../gear/bars';
+import { prop } from '../gear/gear';
+import { box } from '../gear/shapes';
+import { point } from '../space';
+import { bendsTo, form, getsAbove, straightensTo } from './form';
+import { adjustArms, camera, travel } from './joints';
+import type { PressGrip, PullGrip } from './lift-grips';
 import {
   aboveKnees,
   atKnees,
@@ -16,8 +15,10 @@ import {
   overWeight,
   powerPosition,
   standingTall,
-} from './stages';
-import type { Catch } from './stages';
+} from './lift-stages';
+import type { Catch } from './lift-stages';
+import type { Recipe } from './recipe';
+import { cycle, oneWay, phases } from './timing';
 
 // Joins the stages of the body to those of the arms. Each function gives a list of phases.
 
@@ -66,7 +67,7 @@ export function liftPhases(grip: PullGrip, start: Recipe[], under: Catch): Recip
   ];
 }
 
-export function dipAndDrivePhases(grip: PressGrip): Recipe[] {
+function dipAndDrivePhases(grip: PressGrip): Recipe[] {
   return [
     [dipped, grip.racked],
     [onToes, grip.driven],
@@ -89,3 +90,26 @@ export const LEGS_DRIVE_IT_OVERHEAD = form(
   straightensTo('elbow'),
   getsAbove('leftHand', 'head', 0.05),
 );
+
+export const jerk = (grip: PressGrip, under: Catch): Recipe => [
+  phases([standingTall, grip.racked], ...jerkPhases(grip, under)),
+  grip.load,
+  oneWay,
+  LEGS_DRIVE_IT_OVERHEAD,
+];
+
+/** The legs stay straight once they have driven, and the weight is lowered under control. */
+export const pushPress = (grip: PressGrip): Recipe => [
+  phases(
+    [standingTall, grip.racked],
+    ...dipAndDrivePhases(grip),
+    ...[grip.lockedOut, grip.lockedOut, grip.driven, grip.racked].map((held) => [
+      standingTall,
+      held,
+    ]),
+  ),
+  camera(40, 18),
+  grip.load,
+  cycle(2.3),
+  LEGS_DRIVE_IT_OVERHEAD,
+];

@@ -1,10 +1,10 @@
-import { onJoint } from '../../body/trunk';
-import { load } from '../../gear/gear';
-import { disc, rod } from '../../gear/shapes';
-import { LEFT, point } from '../../space';
-import { barOnBack } from '../../vocabulary/holds';
-import { hands } from '../../vocabulary/joints';
-import type { Recipe } from '../../vocabulary/recipe';
+import { onJoint } from '../body/trunk';
+import { LEFT, point } from '../space';
+import { barOnBack } from '../vocabulary/holds';
+import { hands } from '../vocabulary/joints';
+import type { Recipe } from '../vocabulary/recipe';
+import { load } from './gear';
+import { disc, rod } from './shapes';
 
 export const huggedSandbag: Recipe = [
   hands({

@@ -1,13 +1,13 @@
 import type { Vector3 } from 'three';
-import { landmark } from '../../body/landmarks';
-import type { Landmark } from '../../body/landmarks';
-import { soleOf } from '../../body/leg';
-import { lowest } from '../../figure/regions';
-import { prop } from '../../gear/gear';
-import { box, disc } from '../../gear/shapes';
-import { moved, point, turned, UP } from '../../space';
-import { adjustLegs } from '../../vocabulary/joints';
-import type { Recipe, Step } from '../../vocabulary/recipe';
+import { landmark } from '../body/landmarks';
+import type { Landmark } from '../body/landmarks';
+import { soleOf } from '../body/leg';
+import { lowest } from '../figure/regions';
+import { moved, point, turned, UP } from '../space';
+import { adjustLegs } from '../vocabulary/joints';
+import type { Recipe, Step } from '../vocabulary/recipe';
+import { prop } from './gear';
+import { box, disc } from './shapes';
 
 export const LOW_STEP_M = 0.1;
 

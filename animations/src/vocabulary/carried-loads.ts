@@ -1,17 +1,11 @@
-import { straps } from '../../gear/bands';
-import { barbell, barbellInElbows, landmine } from '../../gear/bars';
-import {
-  dumbbells,
-  gobletDumbbell,
-  gobletKettlebell,
-  kettlebells,
-  sharedKettlebell,
-} from '../../gear/hand-weights';
-import { supportPole } from '../../gear/handholds';
-import { armsHanging, barOnBack, frontRack, gripWidth, handsAtChest } from '../../vocabulary/holds';
-import { adjustArms, arms, camera, hands } from '../../vocabulary/joints';
-import type { Recipe } from '../../vocabulary/recipe';
-import { right } from '../../vocabulary/sides';
+import { straps } from '../gear/bands';
+import { barbell, barbellInElbows } from '../gear/bars';
+import { dumbbells, kettlebells } from '../gear/hand-weights';
+import { landmine } from '../gear/landmine';
+import { gobletDumbbell, gobletKettlebell, sharedKettlebell } from '../gear/two-hand-weights';
+import { armsHanging, barOnBack, frontRack, gripWidth, handsAtChest } from './holds';
+import { adjustArms, arms, camera, hands } from './joints';
+import type { Recipe } from './recipe';
 
 // A hold together with its load, to follow any squat, lunge or step.
 
@@ -46,11 +40,6 @@ export const zercherBarbell: Recipe = [
 ];
 
 export const fistsAtShoulders = arms({ raise: 24, plane: 45, elbow: 142, rotate: 20, turn: 40 });
-
-/** The right hand on an upright that stands `forward` metres ahead of zero. */
-export function holdingPole(forward: number, up = 1.15): Recipe {
-  return [right(hands({ from: 'room', out: 0.36, up, forward, palm: 'in' })), supportPole];
-}
 
 /** The handles start `forward` metres ahead of zero and swing down on taut straps. */
 export function holdingStraps(forward: number): Recipe {

@@ -1,9 +1,9 @@
-import type { HandPlace, Value } from '../../body/pose';
-import { benchUnder } from '../../gear/benches';
-import { MEDICINE_BALL_RADIUS_M } from '../../gear/hand-weights';
-import { mat } from '../../gear/supports';
-import { highPlank, palmsDown } from '../../vocabulary/floor-positions';
-import { bendsTo, form, keeps, straightensTo } from '../../vocabulary/form';
+import type { HandPlace, Value } from '../body/pose';
+import { benchUnder } from '../gear/benches';
+import { MEDICINE_BALL_RADIUS_M } from '../gear/hand-weights';
+import { mat } from '../gear/supports';
+import { highPlank, palmsDown } from './floor-positions';
+import { bendsTo, form, keeps, straightensTo } from './form';
 import {
   adjustArms,
   adjustLegs,
@@ -15,10 +15,16 @@ import {
   pin,
   restOn,
   tip,
-} from '../../vocabulary/joints';
-import type { Recipe } from '../../vocabulary/recipe';
+} from './joints';
+import type { Recipe } from './recipe';
 
-export const FULL_PUSH = form(bendsTo('elbow', 90), straightensTo('elbow', 30));
+// For push-ups in which the hands differ or move, the plank and the hands are placed separately.
+
+export const TOP_PITCH_DEGREES = 71;
+export const BOTTOM_PITCH_DEGREES = 85;
+/** From the toes to hands that are under the shoulders. */
+const HANDS_AHEAD_M = 1.34;
+
 export const RIGID_PUSH = form(
   bendsTo('elbow', 90),
   straightensTo('elbow', 30),
@@ -72,13 +78,6 @@ export const kneePushUp: Recipe = [
 export const onFists = (out: number): Recipe =>
   hands({ out, reachUp: -0.995, thumb: 'forward', flare: 25, protract: [8, -10], stay: true });
 
-// For push-ups in which the hands differ or move, the plank and the hands are placed separately.
-
-export const TOP_PITCH = 71;
-export const BOTTOM_PITCH = 85;
-/** From the toes to hands that are under the shoulders. */
-export const HANDS_AHEAD_M = 1.34;
-
 /** A straight body on its toes, `pitch` degrees from upright. */
 export const plankAt = (pitch: Value): Recipe => [
   lean({ pitch }),
@@ -93,8 +92,8 @@ export const plankAt = (pitch: Value): Recipe => [
 export const palmsAt = (place: HandPlace = {}): Recipe =>
   palmsDown({ from: 'room', out: 0.3, forward: HANDS_AHEAD_M, flare: 45, stay: false, ...place });
 
-export const plankTop: Recipe = [plankAt(TOP_PITCH), palmsAt()];
-export const plankBottom: Recipe = [plankAt(BOTTOM_PITCH), palmsAt({ protract: -10 })];
+export const plankTop: Recipe = [plankAt(TOP_PITCH_DEGREES), palmsAt()];
+export const plankBottom: Recipe = [plankAt(BOTTOM_PITCH_DEGREES), palmsAt({ protract: -10 })];
 
 export const palmOnMedicineBall = palmsAt({
   out: 0.42,
