@@ -1,8 +1,8 @@
 import { MathUtils, Matrix4, Quaternion, Vector3 } from 'three';
 
 /** A place in the room in metres. The figure stands at zero and faces forward. */
-export function point(left: number, up: number, forward: number): Vector3 {
-  return new Vector3(left, up, forward);
+export function point(leftM: number, upM: number, forwardM: number): Vector3 {
+  return new Vector3(leftM, upM, forwardM);
 }
 
 export const LEFT = point(1, 0, 0);
@@ -16,8 +16,8 @@ export const UNTURNED = new Quaternion();
 
 // Three.js changes vectors in place. These return new ones, so a solved body can be shared.
 
-export function moved(origin: Vector3, direction: Vector3, distance = 1): Vector3 {
-  return origin.clone().addScaledVector(direction, distance);
+export function moved(origin: Vector3, direction: Vector3, distanceM = 1): Vector3 {
+  return origin.clone().addScaledVector(direction, distanceM);
 }
 
 export function between(from: Vector3, to: Vector3, share = 0.5): Vector3 {

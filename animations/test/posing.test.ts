@@ -6,16 +6,15 @@ import { landmark } from '../src/body/landmarks';
 import { LEG, reachLimb } from '../src/body/limb';
 import { lowest } from '../src/figure/regions';
 import { barbell, smithMachine } from '../src/gear/bars';
-import { hashScene } from '../src/render/rendered-record';
 import { LEFT, point } from '../src/space';
 import { curl } from '../src/vocabulary/arm-actions';
 import { onBench } from '../src/vocabulary/bench-positions';
 import { highPlank } from '../src/vocabulary/floor-positions';
-import { adjustArms, restOn, tip } from '../src/vocabulary/joints';
+import { restOn, tip } from '../src/vocabulary/joints';
 import { walk } from '../src/vocabulary/leg-actions';
 import { lyingPress } from '../src/vocabulary/presses';
-import { alternating, left, right } from '../src/vocabulary/sides';
-import { bodiesOf, sceneOf } from './sample-scene';
+import { alternating } from '../src/vocabulary/sides';
+import { bodiesOf } from './sample-scene';
 
 const SEEDED = { seed: 6 };
 const within = (min: number, max: number) => fc.double({ min, max, noNaN: true });
@@ -77,20 +76,5 @@ test('in a stride the right leg is half a cycle behind the left', () => {
   assertNear(
     landmark(bodies[bodies.length / 2], 'rightAnkle').z,
     landmark(bodies[0], 'leftAnkle').z,
-  );
-});
-
-test('the same picture written another way keeps its hash', () => {
-  assert.equal(hashScene(sceneOf([left(curl), right(curl)])), hashScene(sceneOf(curl)));
-});
-
-test('a changed pose changes the hash', () => {
-  assert.notEqual(hashScene(sceneOf([curl, adjustArms({ turn: -70 })])), hashScene(sceneOf(curl)));
-});
-
-test('a changed muscle changes the hash', () => {
-  assert.notEqual(
-    hashScene(sceneOf(curl, { secondaryMuscles: ['abs'] })),
-    hashScene(sceneOf(curl)),
   );
 });

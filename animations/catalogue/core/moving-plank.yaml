@@ -1,5 +1,5 @@
-- primary: [abs, obliques]
-  secondary: [front_delts, glutes]
+- primary: [abs]
+  secondary: [obliques, front_delts, glutes]
   logging: body_weight
   bodyWeightShare: 0.3
   equipment: body_weight
@@ -10,11 +10,13 @@
     plank-shoulder-tap:
       name: Plank Shoulder Tap
       aliases: [Shoulder Tap]
+      primary: [abs, obliques]
+      secondary: [front_delts, glutes]
       setup: Hold a plank on your hands with your feet apart.
     plank-up-down:
       name: Plank Up-Down
       aliases: [Plank to Push-Up, Commando Plank]
-      secondary: [triceps, chest, front_delts]
+      secondary: [obliques, triceps, chest, front_delts]
       bodyWeightShare: 0.5
       setup: Hold a plank on your forearms.
       steps:
@@ -22,7 +24,7 @@
         - Return to your forearms one arm at a time.
     plank-jack:
       name: Plank Jack
-      secondary: [abductors, front_delts]
+      secondary: [obliques, abductors, front_delts]
       setup: Hold a plank on your hands with your feet together.
       steps:
         - Hop your feet wide, keeping your hips level.
@@ -38,6 +40,8 @@
         - Arc them over to the other side.
     plank-reach:
       name: Plank Reach
+      primary: [abs, obliques]
+      secondary: [front_delts, glutes]
       setup: Hold a plank on your forearms with your feet apart.
       steps:
         - Reach one arm straight ahead without shifting your hips.
@@ -45,6 +49,7 @@
     spiderman-plank:
       name: Spiderman Plank
       aliases: [Plank Knee to Elbow]
+      primary: [abs, obliques]
       secondary: [hip_flexors, front_delts]
       setup: Hold a plank on your hands.
       steps:
@@ -59,10 +64,11 @@
     dumbbell-plank-pull-through:
       name: Dumbbell Plank Pull-Through
       aliases: [Plank Drag]
-      secondary: [front_delts, glutes, lats]
       logging: weight_reps
       bodyWeightShare: 0
       equipment: dumbbell
+      primary: [abs, obliques]
+      secondary: [front_delts, glutes, lats]
       setup: Hold a plank on your hands with a dumbbell just behind one wrist.
       steps:
         - Reach under with the other hand and drag the dumbbell across.
@@ -70,7 +76,7 @@
     body-saw:
       name: Body Saw
       aliases: [Slider Body Saw]
-      secondary: [lats, front_delts]
+      secondary: [obliques, lats, front_delts]
       equipment: other
       setup: Hold a plank on your forearms with your toes on sliders.
       steps:
@@ -79,7 +85,7 @@
     suspension-body-saw:
       name: Suspension Body Saw
       aliases: [TRX Body Saw]
-      secondary: [lats, front_delts]
+      secondary: [obliques, lats, front_delts]
       equipment: suspension
       setup: Hold a plank on your forearms with your feet in the cradles.
       steps:

@@ -1,5 +1,5 @@
-- primary: [abs, obliques]
-  secondary: [hip_flexors, front_delts]
+- primary: [abs]
+  secondary: [obliques, hip_flexors, front_delts]
   logging: body_weight
   bodyWeightShare: 0.4
   equipment: stability_ball
@@ -21,8 +21,8 @@
       equipment: other
       setup: Hold a plank on your hands with your toes on sliders.
 
-- primary: [abs, obliques]
-  secondary: [hip_flexors, front_delts]
+- primary: [abs]
+  secondary: [obliques, hip_flexors, front_delts]
   logging: body_weight
   bodyWeightShare: 0.35
   equipment: stability_ball
@@ -48,6 +48,7 @@
       aliases: [TRX Oblique Tuck]
       primary: [obliques, abs]
       equipment: suspension
+      secondary: [hip_flexors, front_delts]
       setup: Hold a plank on your hands with your feet in the cradles.
       steps:
         - Pull both knees toward one elbow.

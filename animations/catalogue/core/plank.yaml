@@ -1,5 +1,5 @@
-- primary: [abs, obliques]
-  secondary: [front_delts, glutes]
+- primary: [abs]
+  secondary: [obliques, front_delts, glutes]
   logging: time
   equipment: body_weight
   steps:
@@ -23,7 +23,7 @@
     long-lever-plank:
       name: Long-Lever Plank
       aliases: [Extended Plank]
-      secondary: [front_delts, glutes, lats]
+      secondary: [obliques, front_delts, glutes, lats]
       setup: Rest on your forearms and toes with your elbows well ahead of your shoulders.
     feet-elevated-plank:
       name: Feet-Elevated Plank
@@ -37,6 +37,8 @@
       setup: Rest on your forearms and toes, then lift one foot off the floor.
     single-arm-plank:
       name: Single-Arm Plank
+      primary: [abs, obliques]
+      secondary: [front_delts, glutes]
       setup: Rest on your hands and toes with your feet wide, then reach one arm forward.
     stability-ball-plank:
       name: Stability Ball Plank
@@ -51,7 +53,7 @@
     bear-plank:
       name: Bear Plank
       aliases: [Bear Hold, Quadruped Hover]
-      secondary: [quads, front_delts]
+      secondary: [obliques, quads, front_delts]
       setup: Start on all fours with your toes tucked under.
       steps:
         - Lift your knees just off the floor.

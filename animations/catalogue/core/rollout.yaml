@@ -1,5 +1,5 @@
-- primary: [abs, obliques]
-  secondary: [lats, hip_flexors]
+- primary: [abs]
+  secondary: [obliques, lats, hip_flexors]
   logging: body_weight
   bodyWeightShare: 0.5
   equipment: other
@@ -36,9 +36,10 @@
         - Pull the handles back down in front of you.
     stir-the-pot:
       name: Stir the Pot
-      secondary: [front_delts, serratus]
       bodyWeightShare: 0.4
       equipment: stability_ball
+      primary: [abs, obliques]
+      secondary: [front_delts, serratus]
       setup: Hold a plank with your forearms on a ball and your feet apart.
       steps:
         - Draw small circles with your elbows.

@@ -1,5 +1,4 @@
 - primary: [triceps]
-  secondary: [forearms]
   logging: weight_reps
   equipment: dumbbell
   steps:

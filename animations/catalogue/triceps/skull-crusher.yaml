@@ -1,5 +1,4 @@
 - primary: [triceps]
-  secondary: [forearms]
   logging: weight_reps
   equipment: barbell
   steps:
@@ -41,7 +40,7 @@
     behind-the-head-skull-crusher:
       name: Behind-the-Head Skull Crusher
       setup: Lie with your head at the end of a bench and hold an EZ bar with your arms tilted back.
-      secondary: [forearms, lats]
+      secondary: [lats]
       equipment: ez_bar
       steps:
         - Bend your elbows to lower the bar behind your head.
@@ -56,7 +55,6 @@
         - Press it to straight arms and lower it again.
 
 - primary: [triceps]
-  secondary: [forearms]
   logging: weight_reps
   equipment: dumbbell
   steps:
@@ -108,7 +106,7 @@
     rolling-dumbbell-triceps-extension:
       name: Rolling Dumbbell Triceps Extension
       setup: Lie on a flat bench with the dumbbells over your shoulders, palms facing each other.
-      secondary: [forearms, lats]
+      secondary: [lats]
       steps:
         - Lower the weights to your shoulders, then roll your elbows back over your head.
         - Pull your elbows forward and straighten your arms in one move.

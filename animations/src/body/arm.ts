@@ -40,11 +40,11 @@ function girdleFor(pose: ArmPose<number>, chest: Joint, upperArm: Quaternion, si
   return poseGirdle(chest, side, lift + (pose.shrug ?? 0), pose.protract ?? 0);
 }
 
-/** Swings the whole arm in or out until its grip is `out` from the midline. */
-function swingToWidth(arm: Segments, grip: Vector3, chest: Joint, out: number): Segments {
+/** Swings the whole arm in or out until its grip is `outM` from the midline. */
+function swingToWidth(arm: Segments, grip: Vector3, chest: Joint, outM: number): Segments {
   const offset = moved(grip, arm.root, -1).applyQuaternion(undo(chest.rotation));
   const shoulderOut = moved(arm.root, chest.position, -1).dot(turned(LEFT, chest.rotation));
-  const wanted = withLength(offset.clone().setX(out - shoulderOut), offset.length());
+  const wanted = withLength(offset.clone().setX(outM - shoulderOut), offset.length());
   const turn = swing(towards(arm.root, grip), wanted.applyQuaternion(chest.rotation).normalize());
   return bendLimb(ARM, arm.root, chain(turn, arm.upper), arm.bend);
 }

@@ -20,17 +20,17 @@ export function limbsOf({ arms, legs }: Body): Limb[] {
   return [arms.left, arms.right, legs.left, legs.right];
 }
 
-/** Returns limbs marked `stay` to their spot in an earlier body, if that is `within` so far. */
+/** Returns limbs marked `stay` to their spot in an earlier body, if that is `withinM` so far. */
 export function keepStaying(
   body: Body,
   pose: Pose<number>,
   earlier: Body,
-  within = Infinity,
+  withinM = Infinity,
 ): Body {
   const arms = bySide((side) => {
     const [arm, was] = [body.arms[side], earlier.arms[side]];
     const shift = gripOf(was).sub(gripOf(arm));
-    if (!pose.arms[side].stay || was.hold !== 'fixed' || shift.length() > within) return arm;
+    if (!pose.arms[side].stay || was.hold !== 'fixed' || shift.length() > withinM) return arm;
     if (pose.arms[side].by === 'angles') return nudgeLimb(ARM, arm, shift);
     const heading = about(UP, (pose.lean.yaw ?? 0) + (pose.travel.yaw ?? 0));
     return { ...arm, ...placeArm(pose.arms[side], { ...body, heading }, side, gripOf(was)) };
@@ -38,16 +38,16 @@ export function keepStaying(
   const legs = bySide((side) => {
     const [leg, was] = [body.legs[side], earlier.legs[side]];
     const shift = ballOfFoot(was).sub(ballOfFoot(leg));
-    return pose.legs[side].stay && was.hold === 'fixed' && shift.length() < within
+    return pose.legs[side].stay && was.hold === 'fixed' && shift.length() < withinM
       ? nudgeLimb(LEG, leg, shift)
       : leg;
   });
   return { trunk: body.trunk, arms, legs };
 }
 
-export function keepHandsOver(body: Body, forward: number): Body {
+export function keepHandsOver(body: Body, forwardM: number): Body {
   const arms = bySide((side) =>
-    nudgeLimb(ARM, body.arms[side], point(0, 0, forward - gripOf(body.arms[side]).z)),
+    nudgeLimb(ARM, body.arms[side], point(0, 0, forwardM - gripOf(body.arms[side]).z)),
   );
   return { ...body, arms };
 }

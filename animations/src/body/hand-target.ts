@@ -37,16 +37,16 @@ export function originOf(
   }
 }
 
-function remaining(length: number, first: number, second = 0): number {
-  return Math.sqrt(Math.max(0, length ** 2 - first ** 2 - second ** 2));
+function remaining(lengthM: number, first: number, second = 0): number {
+  return Math.sqrt(Math.max(0, lengthM ** 2 - first ** 2 - second ** 2));
 }
 
-function frontOfLegs(legs: Body['legs'], height: number, gap: number): number {
+function frontOfLegs(legs: Body['legs'], heightM: number, gapM: number): number {
   let front = -Infinity;
   const passOver = (top: Vector3, bottom: Vector3, depths: number[]): void => {
     depths.forEach((depth, step) => {
       const centre = between(top, bottom, step / (depths.length - 1));
-      const bulge = remaining(depth + gap, height - centre.y);
+      const bulge = remaining(depth + gapM, heightM - centre.y);
       if (bulge > 0) front = Math.max(front, centre.z + bulge);
     });
   };
@@ -58,9 +58,9 @@ function frontOfLegs(legs: Body['legs'], height: number, gap: number): number {
 }
 
 /** Scales an offset to a length while keeping its sideways part, and so the width of a grip. */
-export function withLength(offset: Vector3, length: number): Vector3 {
-  const sideways = MathUtils.clamp(offset.x, -length, length);
-  return offset.clone().setX(0).setLength(remaining(length, sideways)).setX(sideways);
+export function withLength(offset: Vector3, lengthM: number): Vector3 {
+  const sideways = MathUtils.clamp(offset.x, -lengthM, lengthM);
+  return offset.clone().setX(0).setLength(remaining(lengthM, sideways)).setX(sideways);
 }
 
 /** Where the grip goes. `pivot` is the shoulder shifted by the hand, so reach is measured to the wrist. */
@@ -73,8 +73,8 @@ export function handTarget(
   const { out = 0, left = 0, up = 0, forward = 0, over, reachUp, reachForward, clearLegs } = place;
   const origin = originOf(place, body, side);
   const centre = moved(pivot, origin.position, -1).applyQuaternion(undo(origin.rotation));
-  const targetAt = (ahead: number): Vector3 => {
-    const offset = point(OUTWARD[side] * out + left, up, ahead).sub(centre);
+  const targetAt = (aheadM: number): Vector3 => {
+    const offset = point(OUTWARD[side] * out + left, up, aheadM).sub(centre);
     if (reachUp !== undefined) {
       offset.y = reachUp * remaining(LOCKED_OUT_SPAN_M, offset.x, offset.z);
     }

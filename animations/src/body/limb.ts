@@ -27,8 +27,8 @@ export const ARM = measure(REST_ARMS.left, -1);
 export const LEG = measure(REST_LEGS.left, 1);
 
 /** From root to end when the limb is bent so far. */
-export function spanAt({ upperLength, lowerLength }: LimbBuild, bend: number): number {
-  const cosine = Math.cos(MathUtils.degToRad(bend));
+export function spanAt({ upperLength, lowerLength }: LimbBuild, bendDegrees: number): number {
+  const cosine = Math.cos(MathUtils.degToRad(bendDegrees));
   return Math.sqrt(upperLength ** 2 + lowerLength ** 2 + 2 * upperLength * lowerLength * cosine);
 }
 
@@ -36,12 +36,12 @@ export function bendLimb(
   build: LimbBuild,
   root: Vector3,
   upper: Quaternion,
-  bend: number,
+  bendDegrees: number,
 ): Segments {
-  const lower = chain(upper, about(LEFT, build.fold * bend));
+  const lower = chain(upper, about(LEFT, build.fold * bendDegrees));
   const middle = moved(root, turned(DOWN, upper), build.upperLength);
   const end = moved(middle, turned(DOWN, lower), build.lowerLength);
-  return { root, middle, end, upper, lower, bend, shortfall: 0 };
+  return { root, middle, end, upper, lower, bend: bendDegrees, shortfall: 0 };
 }
 
 function cornerDegrees(first: number, second: number, opposite: number): number {

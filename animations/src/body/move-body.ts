@@ -50,9 +50,9 @@ function mapBody({ trunk, arms, legs }: Body, { place, turn, sourceOf }: Mapping
 }
 
 /** Turns the body about the room's zero, then shifts it. */
-export function moveBody(body: Body, shift: Vector3, yaw = 0): Body {
-  if (yaw === 0 && shift.lengthSq() === 0) return body;
-  const heading = about(UP, yaw);
+export function moveBody(body: Body, shift: Vector3, yawDegrees = 0): Body {
+  if (yawDegrees === 0 && shift.lengthSq() === 0) return body;
+  const heading = about(UP, yawDegrees);
   return mapBody(body, {
     place: (position) => turned(position, heading).add(shift),
     turn: (rotation) => chain(heading, rotation),

@@ -50,8 +50,8 @@ function slideIntoPlace(pose: Pose<number>): Body {
   return body;
 }
 
-function pitched(pose: Pose<number>, pitch: number): Pose<number> {
-  return { ...pose, lean: { ...pose.lean, pitch } };
+function pitched(pose: Pose<number>, pitchDegrees: number): Pose<number> {
+  return { ...pose, lean: { ...pose.lean, pitch: pitchDegrees } };
 }
 
 /** Finds the pitch, near the given one, at which both contacts touch (the secant method). */

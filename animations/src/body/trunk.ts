@@ -72,12 +72,17 @@ export function poseTrunk(pose: Pose<number>, position: Vector3): Trunk {
   return stackTrunk({ rotation, position }, [...back, ...neck]);
 }
 
-export function poseGirdle(chest: Joint, side: Side, lift: number, protract: number): Girdle {
+export function poseGirdle(
+  chest: Joint,
+  side: Side,
+  liftDegrees: number,
+  protractDegrees: number,
+): Girdle {
   const turnedBy = (share: number): Quaternion =>
     chain(
       chest.rotation,
-      about(UP, -OUTWARD[side] * protract * share),
-      about(FORWARD, OUTWARD[side] * lift * share),
+      about(UP, -OUTWARD[side] * protractDegrees * share),
+      about(FORWARD, OUTWARD[side] * liftDegrees * share),
     );
   const offsets = GIRDLE_OFFSETS[side];
   const collarbone = {
@@ -88,5 +93,11 @@ export function poseGirdle(chest: Joint, side: Side, lift: number, protract: num
     rotation: turnedBy(GIRDLE_SHARES.blade),
     position: onJoint(collarbone, offsets.blade),
   };
-  return { lift, protract, collarbone, blade, shoulder: onJoint(blade, offsets.shoulder) };
+  return {
+    lift: liftDegrees,
+    protract: protractDegrees,
+    collarbone,
+    blade,
+    shoulder: onJoint(blade, offsets.shoulder),
+  };
 }

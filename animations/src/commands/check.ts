@@ -37,11 +37,11 @@ const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { where: { type: 'boolean' } },
 });
-const { all, chosen } = await select(positionals);
+const { posed, chosen } = await select(positionals);
 let passed = 0;
 for (const entry of chosen) {
   const scene = buildScene(entry);
-  const problems = checkExercise(scene, all);
+  const problems = checkExercise(scene, posed);
   if (values.where) printLandmarks(scene);
   if (problems.length > 0) reportProblems(entry.exercise.id, problems);
   else passed++;

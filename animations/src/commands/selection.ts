@@ -1,10 +1,13 @@
 import { readCatalogue } from '../catalogue/read-catalogue';
+import type { CatalogueEntry } from '../catalogue/schema';
 import { CATALOGUE_FOLDER } from '../paths';
 import { loadMovements } from '../scene/load-movements';
 import type { PosedEntry } from '../scene/load-movements';
 
 interface Selection {
-  all: PosedEntry[];
+  /** In the catalogue's order. */
+  entries: CatalogueEntry[];
+  posed: PosedEntry[];
   chosen: PosedEntry[];
 }
 
@@ -32,7 +35,7 @@ export async function select(filters: string[]): Promise<Selection> {
   const chosen = posed.filter(
     (entry) => filters.length === 0 || filters.some((filter) => matches(entry, filter)),
   );
-  return { all: posed, chosen };
+  return { entries: catalogue.entries, posed, chosen };
 }
 
 export function reportProblems(id: string, problems: string[]): void {

@@ -4,7 +4,7 @@ import type { Body, Side } from '../body/body';
 import { gripOf } from '../body/hand';
 import { landmark } from '../body/landmarks';
 import { between, centreOf, moved, point, towards, turned, UP } from '../space';
-import { sharedHitch, stirrup } from './attachments';
+import { SHARED_HITCHES, stirrup } from './attachments';
 import type { Attachment, Hitch } from './attachments';
 import { heldAt } from './gear';
 import type { View } from './gear';
@@ -40,12 +40,12 @@ function cuffLine(
   side: Side,
   pulledAt: Line['pulledAt'],
   axis: Vector3,
-  radius: number,
+  radiusM: number,
 ): Line {
   const centre = pulledAt(view.body);
   const hitch = (anchor: Vector3): Hitch => ({
-    tie: moved(centre, towards(centre, anchor), radius),
-    shapes: ring(centre, axis, radius, 0.03, 'band'),
+    tie: moved(centre, towards(centre, anchor), radiusM),
+    shapes: ring(centre, axis, radiusM, 0.03, 'band'),
   });
   return { side, pulledAt, hitch };
 }
@@ -84,7 +84,7 @@ export function linesOf(view: View, attachment: Attachment): Line[] {
         {
           side: 'left',
           pulledAt: (body) => heldAt(view, body),
-          hitch: (anchor) => sharedHitch(view, attachment, anchor),
+          hitch: (anchor) => SHARED_HITCHES[attachment](view, anchor),
         },
       ];
   }

@@ -90,14 +90,14 @@ export function loopBand(round: 'knees' | 'ankles' | 'wrists'): Step {
   });
 }
 
-function ceilingOver({ bounds }: View, forward: number): Vector3 {
-  return point(0, Math.max(1.7, bounds.max.y + 0.4), forward);
+function ceilingOver({ bounds }: View, forwardM: number): Vector3 {
+  return point(0, Math.max(1.7, bounds.max.y + 0.4), forwardM);
 }
 
-/** Suspension straps to the hands, anchored `ahead` metres forward of where the hands start. */
-export function straps(ahead = 0): Step {
+/** Suspension straps to the hands, anchored `aheadM` forward of where the hands start. */
+export function straps(aheadM = 0): Step {
   return load('suspension straps', (view) => {
-    const anchor = ceilingOver(view, landmark(view.start, 'hands').z + ahead);
+    const anchor = ceilingOver(view, landmark(view.start, 'hands').z + aheadM);
     const lines = loadedArms(view).flatMap((arm) => {
       const tie = moved(gripOf(arm), towards(gripOf(arm), anchor), 0.16);
       return [stirrup(arm, tie), bandShapes(tie, anchor)];

@@ -14,10 +14,10 @@ export const barChains = prop('chains', ({ body, bodies }) => {
   const bar = landmark(body, 'hands');
   const length = Math.max(...bodies.map((each) => landmark(each, 'hands').y)) + 0.15;
   return RIGHT_AND_LEFT.flatMap((end) => {
-    const along = (distance: number): Vector3 => {
-      const slack = Math.max(0, distance - bar.y);
+    const along = (distanceM: number): Vector3 => {
+      const slack = Math.max(0, distanceM - bar.y);
       const coil = turned(point(0, 0, 0.14 * Math.sqrt(slack)), about(UP, slack * 700));
-      return point(end * 0.84, Math.max(0.025, bar.y - distance), bar.z).add(coil);
+      return point(end * 0.84, Math.max(0.025, bar.y - distanceM), bar.z).add(coil);
     };
     return Array.from({ length: Math.round(length / LINK_M) }, (_, link) =>
       ring(along(link * LINK_M), link % 2 === 0 ? LEFT : FORWARD, 0.034, 0.013, 'trim'),
@@ -55,9 +55,9 @@ export const rackPins = prop('rack pins', ({ bodies }) =>
   }),
 );
 
-/** Two upright poles, `out` metres to each side, joined by a beam through `top`. */
-export function guidePoleShapes(top: Vector3, out: number): Shape[] {
-  const corners = RIGHT_AND_LEFT.map((side) => moved(top, LEFT, side * out));
+/** Two upright poles, `outM` to each side, joined by a beam through `top`. */
+export function guidePoleShapes(top: Vector3, outM: number): Shape[] {
+  const corners = RIGHT_AND_LEFT.map((side) => moved(top, LEFT, side * outM));
   const poles = corners.flatMap((corner) => [
     rod(corner, onFloor(corner), 0.018, 'frame'),
     ...crossFoot(corner, 0.35, FORWARD),

@@ -15,25 +15,29 @@ export const BAR_ENDS = [1, -1];
 export function sleeves(
   centre: Vector3,
   axis: Vector3,
-  inside: number,
-  plateRadius: number,
+  insideM: number,
+  plateRadiusM: number,
 ): Shape[] {
   return BAR_ENDS.flatMap((end) => {
-    const at = (distance: number): Vector3 => moved(centre, axis, end * (inside + distance));
+    const at = (distanceM: number): Vector3 => moved(centre, axis, end * (insideM + distanceM));
     return [
       rod(at(0), at(0.25), 0.025),
       rod(at(0), at(0.03), 0.038),
-      rod(at(0.03), at(0.075), plateRadius, 'iron'),
-      rod(at(0.078), at(0.11), plateRadius * 0.72, 'trim'),
+      rod(at(0.03), at(0.075), plateRadiusM, 'iron'),
+      rod(at(0.078), at(0.11), plateRadiusM * 0.72, 'trim'),
       rod(at(0.112), at(0.145), 0.042),
     ];
   });
 }
 
-export function barbellShapes(centre: Vector3, axis = LEFT, plateRadius = PLATE_RADIUS_M): Shape[] {
+export function barbellShapes(
+  centre: Vector3,
+  axis = LEFT,
+  plateRadiusM = PLATE_RADIUS_M,
+): Shape[] {
   return [
     disc(centre, axis, 0.015, 1.3, 'steel'),
-    ...sleeves(centre, axis, SLEEVE_START_M, plateRadius),
+    ...sleeves(centre, axis, SLEEVE_START_M, plateRadiusM),
   ];
 }
 

@@ -12,12 +12,12 @@ import type { Shape } from './shapes';
 const STACK = { plates: 11, lifted: 5, pitchM: 0.042, baseM: 0.1 };
 const PULLEY_RATIO = 2;
 
-/** A weight stack in its frame, as tall as `top`, with its upper plates raised by `lift`. */
-export function weightStack(top: Vector3, across: Vector3, lift: number): Shape[] {
-  const at = (sideways: number, height: number): Vector3 =>
-    moved(top, across, sideways).setY(height);
+/** A weight stack in its frame, as tall as `top`, with its upper plates raised by `liftM`. */
+export function weightStack(top: Vector3, across: Vector3, liftM: number): Shape[] {
+  const at = (sidewaysM: number, heightM: number): Vector3 =>
+    moved(top, across, sidewaysM).setY(heightM);
   const stackTop = STACK.baseM + STACK.plates * STACK.pitchM;
-  const rise = Math.min(lift + 0.015, top.y - stackTop - 0.06);
+  const rise = Math.min(liftM + 0.015, top.y - stackTop - 0.06);
   const plates = Array.from({ length: STACK.plates }, (_, index) => {
     const height =
       STACK.baseM + index * STACK.pitchM + (index >= STACK.plates - STACK.lifted ? rise : 0);

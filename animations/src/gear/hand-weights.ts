@@ -4,7 +4,7 @@ import { OUTWARD } from '../body/body';
 import type { Arm } from '../body/body';
 import { gripOf, knucklesOf, thumbOf } from '../body/hand';
 import type { SharedGrip } from '../body/pose';
-import { moved } from '../space';
+import { DOWN, moved, squareTo } from '../space';
 import { heldAt, load, loadedArms } from './gear';
 import { disc, sphere, tube } from './shapes';
 import type { Shape } from './shapes';
@@ -42,8 +42,8 @@ export function kettlebellShapes(handle: Vector3, axis: Vector3, hang: Vector3):
   return [...tube(loop, 0.015, 'iron'), sphere(moved(handle, hang, 0.16), 0.088, 'iron')];
 }
 
-export function plateShapes(centre: Vector3, axis: Vector3, radius = 0.16): Shape[] {
-  return [disc(centre, axis, radius, 0.03), disc(centre, axis, 0.035, 0.036, 'steel')];
+export function plateShapes(centre: Vector3, axis: Vector3, radiusM = 0.16): Shape[] {
+  return [disc(centre, axis, radiusM, 0.03), disc(centre, axis, 0.035, 0.036, 'steel')];
 }
 
 /** One in each working hand. */
@@ -60,6 +60,13 @@ function bellHang(arm: Arm): Vector3 {
 /** One in each working hand. It extends the arm, and lies on the forearm once the fist points up. */
 export const kettlebells = load('kettlebell', (view) =>
   loadedArms(view).map((arm) => kettlebellShapes(gripOf(arm), thumbOf(arm), bellHang(arm))),
+);
+
+/** One in each working hand, hanging below it: for slow raises, which do not swing the bell out. */
+export const danglingKettlebells = load('kettlebell dangling', (view) =>
+  loadedArms(view).map((arm) =>
+    kettlebellShapes(gripOf(arm), thumbOf(arm), squareTo(DOWN, thumbOf(arm))),
+  ),
 );
 
 export const bottomsUpKettlebells = load('kettlebell bottoms-up', (view) =>

@@ -14,7 +14,7 @@ export const rackedBar = station('racked bar', ({ start }) => {
   ];
 });
 
-/** A rail under each hand as it starts. Low ones are parallettes. */
+/** A rail under each hand as it starts. */
 export const dipBars = station('dip bars', ({ start }) =>
   SIDES.flatMap((side) => {
     const grip = gripOf(start.arms[side]);
@@ -22,6 +22,16 @@ export const dipBars = station('dip bars', ({ start }) =>
       rod(moved(grip, BACK, 0.2), moved(grip, FORWARD, 0.36), 0.019, 'trim'),
       post(moved(grip, FORWARD, 0.36), 0.25, FORWARD),
     ];
+  }),
+);
+
+/** A low rail under each hand as it starts. */
+export const parallettes = station('parallettes', ({ start }) =>
+  SIDES.flatMap((side) => {
+    const [back, front] = [-0.2, 0.2].map((along) =>
+      moved(gripOf(start.arms[side]), FORWARD, along),
+    );
+    return [rod(back, front, 0.019, 'wood'), post(back, 0.07), post(front, 0.07)];
   }),
 );
 

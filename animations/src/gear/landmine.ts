@@ -7,13 +7,13 @@ import type { Shape } from './shapes';
 
 const LANDMINE_LENGTH_M = 2;
 
-/** A landmine whose plate is `plateInset` metres down the bar, to keep it clear of the body. */
-export function landmineShapes(freeEnd: Vector3, pivot: Vector3, plateInset: number): Shape[] {
+/** A landmine whose plate is `plateInsetM` down the bar, to keep it clear of the body. */
+export function landmineShapes(freeEnd: Vector3, pivot: Vector3, plateInsetM: number): Shape[] {
   const axis = towards(freeEnd, pivot);
   return [
     rod(freeEnd, pivot, 0.015),
-    rod(freeEnd, moved(freeEnd, axis, plateInset + 0.08), 0.024),
-    disc(moved(freeEnd, axis, plateInset), axis, 0.13, 0.045),
+    rod(freeEnd, moved(freeEnd, axis, plateInsetM + 0.08), 0.024),
+    disc(moved(freeEnd, axis, plateInsetM), axis, 0.13, 0.045),
     sphere(pivot, 0.045, 'trim'),
     box(pivot.clone().setY(0.012), [0.3, 0.024, 0.3], 'iron'),
   ];

@@ -17,15 +17,18 @@ export function dumbbellBetween(joints: Extract<Landmark, 'ankles' | 'toes' | 'k
   );
 }
 
-/** A medicine ball that leaves the hands at progress `release` and has flown by `flight` at the end. */
-export function thrownBall(release: number, flight: Vector3): Step {
+/** A medicine ball that leaves the hands at progress `releaseProgress` and has flown by `flight` at the end. */
+export function thrownBall(releaseProgress: number, flight: Vector3): Step {
   return load(
     'medicine_ball thrown',
     (view) => {
-      const letGo = heldAt(view, view.bodies[Math.round(release * (view.bodies.length - 1))]);
+      const letGo = heldAt(
+        view,
+        view.bodies[Math.round(releaseProgress * (view.bodies.length - 1))],
+      );
       const landing = moved(letGo, flight);
       landing.y = Math.max(MEDICINE_BALL_RADIUS_M, landing.y);
-      const flown = MathUtils.inverseLerp(release, 1, view.progress);
+      const flown = MathUtils.inverseLerp(releaseProgress, 1, view.progress);
       return [
         sphere(
           flown > 0 ? between(letGo, landing, flown) : heldAt(view),

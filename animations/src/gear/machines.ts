@@ -134,14 +134,15 @@ export function leverHandles(
 export function leverPad(
   segment: Segment,
   face: Face,
-  along = 0.82,
+  alongShare = 0.82,
   resistance: Resistance = 'stack',
 ): Step {
   return load(`machine pad ${segment} ${face} ${resistance}`, (view) => {
     const levers = workingSides(view, segment).map((side): Lever => ({
       side,
       pivot: boneOf(view.start, segment, side).joint,
-      tipAt: (body) => offSkin(body, { segment, face, along }, side, ROLLER_RADIUS_M - 0.01),
+      tipAt: (body) =>
+        offSkin(body, { segment, face, along: alongShare }, side, ROLLER_RADIUS_M - 0.01),
     }));
     const rollers = levers.map(({ side, tipAt }) => {
       const bone = boneOf(view.body, segment, side);

@@ -22,7 +22,7 @@ export const safetyBarYoke = load('barbell safety', ({ body }) => {
     return [rod(root, bend, 0.04, 'pad'), rod(bend, grip, 0.015)];
   });
   const cambers = RIGHT_AND_LEFT.flatMap((end) => {
-    const dropped = (out: number): Vector3 => point(end * out, -0.1, 0.05).add(centre);
+    const dropped = (outM: number): Vector3 => point(end * outM, -0.1, 0.05).add(centre);
     return [
       ...tube([centre, moved(centre, LEFT, end * 0.52), dropped(0.6), dropped(0.89)], 0.018),
       disc(dropped(0.7), LEFT, PLATE_RADIUS_M, 0.045),

@@ -76,13 +76,13 @@ export interface SkinSpot {
   along: number;
 }
 
-/** A point `gap` metres off the skin. */
+/** A point `gapM` off the skin. */
 export function offSkin(
   body: Body,
   { segment, face, along }: SkinSpot,
   side: Side,
-  gap: number,
+  gapM: number,
 ): Vector3 {
   const bone = boneOf(body, segment, side);
-  return moved(between(bone.joint, bone.end, along), facing(bone, face, side), bone.radius + gap);
+  return moved(between(bone.joint, bone.end, along), facing(bone, face, side), bone.radius + gapM);
 }

@@ -52,7 +52,7 @@ export function box(
 export function rod(
   from: Vector3,
   to: Vector3,
-  radius: number,
+  radiusM: number,
   material: Material = 'steel',
 ): Shape {
   const length = from.distanceTo(to);
@@ -60,19 +60,19 @@ export function rod(
     form: 'cylinder',
     centre: between(from, to),
     rotation: length > 0 ? aimed(towards(from, to), LEFT) : UNTURNED,
-    halfSize: point(radius, length / 2, radius),
-    rounding: Math.min(radius / 4, length / 4, 0.012),
+    halfSize: point(radiusM, length / 2, radiusM),
+    rounding: Math.min(radiusM / 4, length / 4, 0.012),
     material,
   };
 }
 
-export function sphere(centre: Vector3, radius: number, material: Material): Shape {
+export function sphere(centre: Vector3, radiusM: number, material: Material): Shape {
   return {
     form: 'cylinder',
     centre,
     rotation: UNTURNED,
-    halfSize: point(radius, radius, radius),
-    rounding: radius,
+    halfSize: point(radiusM, radiusM, radiusM),
+    rounding: radiusM,
     material,
   };
 }
@@ -81,26 +81,26 @@ export function sphere(centre: Vector3, radius: number, material: Material): Sha
 export function disc(
   centre: Vector3,
   axis: Vector3,
-  radius: number,
-  thickness: number,
+  radiusM: number,
+  thicknessM: number,
   material: Material = 'iron',
 ): Shape {
   return rod(
-    moved(centre, axis, -thickness / 2),
-    moved(centre, axis, thickness / 2),
-    radius,
+    moved(centre, axis, -thicknessM / 2),
+    moved(centre, axis, thicknessM / 2),
+    radiusM,
     material,
   );
 }
 
 /** A bent rod through the given points. */
-export function tube(points: Vector3[], radius: number, material: Material = 'steel'): Shape[] {
+export function tube(points: Vector3[], radiusM: number, material: Material = 'steel'): Shape[] {
   return points.slice(1).map((to, index) => {
     const along = towards(points[index], to);
     return rod(
-      moved(points[index], along, -radius / 2),
-      moved(to, along, radius / 2),
-      radius,
+      moved(points[index], along, -radiusM / 2),
+      moved(to, along, radiusM / 2),
+      radiusM,
       material,
     );
   });
@@ -109,15 +109,15 @@ export function tube(points: Vector3[], radius: number, material: Material = 'st
 export function ring(
   centre: Vector3,
   axis: Vector3,
-  radius: number,
-  thickness: number,
+  radiusM: number,
+  thicknessM: number,
   material: Material,
 ): Shape[] {
   const spoke = squareTo(UP, axis);
   const rim = Array.from({ length: RING_PIECES + 1 }, (_, piece) =>
-    moved(centre, turned(spoke, about(axis, (360 * piece) / RING_PIECES)), radius),
+    moved(centre, turned(spoke, about(axis, (360 * piece) / RING_PIECES)), radiusM),
   );
-  return tube(rim, thickness / 2, material);
+  return tube(rim, thicknessM / 2, material);
 }
 
 /** Square steel framing through the given points. */
@@ -133,14 +133,14 @@ export function onFloor(above: Vector3): Vector3 {
   return point(above.x, FLOOR_BEAM_HEIGHT_M, above.z);
 }
 
-export function crossFoot(above: Vector3, halfWidth: number, direction = LEFT): Shape[] {
-  const ends = [-halfWidth, halfWidth].map((distance) =>
+export function crossFoot(above: Vector3, halfWidthM: number, direction = LEFT): Shape[] {
+  const ends = [-halfWidthM, halfWidthM].map((distance) =>
     moved(onFloor(above), direction, distance),
   );
   return [...beams(...ends), ...ends.map((end) => box(end, [0.062, 0.058, 0.062], 'iron'))];
 }
 
 /** An upright from a point down to a foot on the floor. */
-export function post(top: Vector3, footHalfWidth = 0.18, footDirection = LEFT): Shape[] {
-  return [...beams(top, onFloor(top)), ...crossFoot(top, footHalfWidth, footDirection)];
+export function post(top: Vector3, footHalfWidthM = 0.18, footDirection = LEFT): Shape[] {
+  return [...beams(top, onFloor(top)), ...crossFoot(top, footHalfWidthM, footDirection)];
 }

@@ -7,14 +7,14 @@ import { heldAt, load, loadedArms } from './gear';
 import { beams, box, disc, onFloor, rod } from './shapes';
 import type { Shape } from './shapes';
 
-function sledShapes(forward: number): Shape[] {
+function sledShapes(forwardM: number): Shape[] {
   return [
     ...[-0.26, 0.26].flatMap((left) =>
-      beams(point(left, 0.028, forward - 0.4), point(left, 0.028, forward + 0.4)),
+      beams(point(left, 0.028, forwardM - 0.4), point(left, 0.028, forwardM + 0.4)),
     ),
-    box(point(0, 0.07, forward), [0.56, 0.03, 0.7], 'trim'),
-    ...[0.115, 0.17].map((height) => disc(point(0, height, forward), UP, 0.21, 0.05)),
-    rod(point(0, 0.08, forward), point(0, 0.42, forward), 0.024),
+    box(point(0, 0.07, forwardM), [0.56, 0.03, 0.7], 'trim'),
+    ...[0.115, 0.17].map((height) => disc(point(0, height, forwardM), UP, 0.21, 0.05)),
+    rod(point(0, 0.08, forwardM), point(0, 0.42, forwardM), 0.024),
   ];
 }
 
@@ -26,14 +26,19 @@ export const pushedSled = load('sled pushed', (view) => [
   ),
 ]);
 
-/** A sled on straps from the hands or the waist. */
-export function towedSled(where: 'front' | 'behind', by: 'hands' | 'waist' = 'hands'): Step {
+/** A sled on straps from the hands or the waist. Over the movement it comes `hauledM` nearer. */
+export function towedSled(
+  where: 'front' | 'behind',
+  by: 'hands' | 'waist' = 'hands',
+  hauledM = 0,
+): Step {
   return load(`sled ${where} ${by}`, (view) => {
     const [edge, away] = where === 'front' ? [view.bounds.max.z, 1] : [view.bounds.min.z, -1];
     const ties = by === 'hands' ? loadedArms(view).map(gripOf) : [landmark(view.body, 'waist')];
+    const stillToHaulM = hauledM * (1 - view.progress);
     return [
-      sledShapes(edge + away * 0.9),
-      ...ties.map((tie) => bandShapes(tie, point(0, 0.09, edge + away * 0.56))),
+      sledShapes(edge + away * (0.9 + stillToHaulM)),
+      ...ties.map((tie) => bandShapes(tie, point(0, 0.09, edge + away * (0.56 + stillToHaulM)))),
     ];
   });
 }

@@ -36,12 +36,12 @@ export const ezBar = load(
   BAR_GRIP,
 );
 
-/** Its handles are `handleRise` above the sleeves. */
-export function trapBar(handleRise = 0.1): Step {
+/** Its handles are `handleRiseM` above the sleeves. */
+export function trapBar(handleRiseM = 0.1): Step {
   return load(
     'trap_bar',
     (view) => {
-      const centre = moved(heldAt(view), DOWN, handleRise);
+      const centre = moved(heldAt(view), DOWN, handleRiseM);
       const corners = [
         [0.55, 0],
         [0.33, 0.27],
@@ -57,10 +57,10 @@ export function trapBar(handleRise = 0.1): Step {
         ),
       );
       const handle = [
-        point(0, -handleRise, -0.27),
+        point(0, -handleRiseM, -0.27),
         point(0, 0, -0.12),
         point(0, 0, 0.12),
-        point(0, -handleRise, 0.27),
+        point(0, -handleRiseM, 0.27),
       ];
       const handles = loadedArms(view).map((arm) =>
         tube(
@@ -75,7 +75,7 @@ export function trapBar(handleRise = 0.1): Step {
 }
 
 /** A ladder-shaped bar whose rungs are held with the palms facing each other. */
-export function swissBar(plateRadius = PLATE_RADIUS_M): Step {
+export function swissBar(plateRadiusM = PLATE_RADIUS_M): Step {
   return load(
     'barbell swiss',
     ({ body }) => {
@@ -90,7 +90,7 @@ export function swissBar(plateRadius = PLATE_RADIUS_M): Step {
         ),
         rod(along(end * SWISS_HALF_WIDTH_M), along(end * 0.65), 0.015),
       ]);
-      return [rails, halves, sleeves(centre, LEFT, SLEEVE_START_M, plateRadius)];
+      return [rails, halves, sleeves(centre, LEFT, SLEEVE_START_M, plateRadiusM)];
     },
     { width: 0.5, isClasped: true },
   );

@@ -27,10 +27,10 @@ import { box, disc, post, rod, sphere } from './shapes';
 type Moment = 'start' | 'end';
 
 /** A fixed roller across both limbs: a pulldown's thigh pad, or an ankle hook. */
-export function roller(segment: Segment, face: Face, along = 0.8): Step {
+export function roller(segment: Segment, face: Face, alongShare = 0.8): Step {
   return prop(`roller ${segment}`, ({ start }) => {
     const spots = SIDES.map((side) =>
-      offSkin(start, { segment, face, along }, side, ROLLER_RADIUS_M - 0.01),
+      offSkin(start, { segment, face, along: alongShare }, side, ROLLER_RADIUS_M - 0.01),
     );
     const centre = centreOf(spots);
     const rollers = spots.map((spot) => disc(spot, LEFT, ROLLER_RADIUS_M, 0.19, 'pad'));
@@ -43,11 +43,11 @@ export function roller(segment: Segment, face: Face, along = 0.8): Step {
 }
 
 /** A fixed flat pad along both limbs, on a post. */
-export function limbPad(segment: Segment, face: Face, along = 0.55): Step {
+export function limbPad(segment: Segment, face: Face, alongShare = 0.55): Step {
   return prop(`pad ${segment}`, ({ start }) => {
     const left = offSkin(
       start,
-      { segment, face, along },
+      { segment, face, along: alongShare },
       'left',
       (PAD_THICKNESS_M - PAD_GIVE_M) / 2,
     );
@@ -97,8 +97,8 @@ export function ballUnder(region: Region, motion: 'still' | 'rolling' = 'still')
   });
 }
 
-/** A wall that touches a region as it starts, or stands `gap` metres from it. */
-export function wall(where: 'front' | 'behind' | 'right', region: Region = 'body', gap = 0): Step {
+/** A wall that touches a region as it starts, or stands `gapM` from it. */
+export function wall(where: 'front' | 'behind' | 'right', region: Region = 'body', gapM = 0): Step {
   const away = { front: FORWARD, behind: BACK, right: point(-1, 0, 0) }[where];
   return prop(`wall ${where}`, ({ start, bounds }) => {
     const height = Math.max(1.5, bounds.max.y + 0.1);
@@ -106,7 +106,7 @@ export function wall(where: 'front' | 'behind' | 'right', region: Region = 'body
     const centre = moved(
       middle,
       away,
-      extent(start, region, away) - middle.dot(away) + gap + 0.017,
+      extent(start, region, away) - middle.dot(away) + gapM + 0.017,
     );
     return [box(centre, [1.1, height, 0.04], 'wall', aimed(DOWN, UP.clone().cross(away)))];
   });

@@ -12,20 +12,20 @@ import { box, disc } from './shapes';
 export const LOW_STEP_M = 0.1;
 
 /** A wooden step standing on the floor. `top` is the middle of its upper face. */
-export function woodenStep(top: Vector3, width = 0.55, depth = 0.42): Step {
-  return prop('step', () => [box(top.clone().setY(top.y / 2), [width, top.y, depth], 'wood')]);
+export function woodenStep(top: Vector3, widthM = 0.55, depthM = 0.42): Step {
+  return prop('step', () => [box(top.clone().setY(top.y / 2), [widthM, top.y, depthM], 'wood')]);
 }
 
 /** Both feet on one platform. */
-export function onPlatform(height = LOW_STEP_M): Recipe {
-  return [adjustLegs({ up: height }), woodenStep(point(0, height, 0.08), 0.6)];
+export function onPlatform(heightM = LOW_STEP_M): Recipe {
+  return [adjustLegs({ up: heightM }), woodenStep(point(0, heightM, 0.08), 0.6)];
 }
 
-/** Each foot on its own step, `out` metres from the midline. */
-export function onTwoSteps(out: number, height = LOW_STEP_M): Recipe {
+/** Each foot on its own step, `outM` from the midline. */
+export function onTwoSteps(outM: number, heightM = LOW_STEP_M): Recipe {
   return [
-    adjustLegs({ up: height }),
-    [out, -out].map((across) => woodenStep(point(across, height, 0.06), 0.34)),
+    adjustLegs({ up: heightM }),
+    [outM, -outM].map((across) => woodenStep(point(across, heightM, 0.06), 0.34)),
   ];
 }
 
@@ -34,8 +34,8 @@ export const heelWedges = prop('wedges', ({ start, workingLegs }) =>
   workingLegs.flatMap((side) => {
     const leg = start.legs[side];
     const base = lowest(start, `${side}Foot`);
-    const underSole = (forward: number): Vector3 =>
-      moved(soleOf(leg), turned(point(0, -0.014, forward), leg.tip));
+    const underSole = (forwardM: number): Vector3 =>
+      moved(soleOf(leg), turned(point(0, -0.014, forwardM), leg.tip));
     const rear = underSole(-0.14);
     return [
       box(underSole(-0.06), [0.2, 0.024, 0.24], 'wood', leg.tip),

@@ -28,29 +28,29 @@ function framesToShow({ movement }: Scene): number {
 /** An exercise's start and end, or each of its phases. Two sides adds a view square to the body. */
 export function stripsOf(
   scene: Scene,
-  size: number,
+  sizePx: number,
   isTwoSides: boolean,
   frameCount = framesToShow(scene),
 ): Strip[] {
   const frames = spreadFrames(scene, frameCount);
-  const own = { label: scene.exercise.id, pictures: drawFrames(scene, frames, size) };
+  const own = { label: scene.exercise.id, pictures: drawFrames(scene, frames, sizePx) };
   if (!isTwoSides) return [own];
   const { around, above } = cameraAngleOf(scene);
   const isSideOn = Math.abs(around - 90) < 20 && above < 12;
   const camera = fitCamera(scene, isSideOn ? { around: 20, above: 15 } : { around: 90, above: 1 });
   return [
     own,
-    { label: isSideOn ? '(front)' : '(side)', pictures: drawFrames(scene, frames, size, camera) },
+    { label: isSideOn ? '(front)' : '(side)', pictures: drawFrames(scene, frames, sizePx, camera) },
   ];
 }
 
 /** Flows strips into rows, and rows into sheets. */
-export function layOutSheets(strips: Strip[], size: number): PlacedStrip[][] {
+export function layOutSheets(strips: Strip[], sizePx: number): PlacedStrip[][] {
   const sheets: PlacedStrip[][] = [];
-  const rowHeight = size + LABEL_HEIGHT_PX;
+  const rowHeight = sizePx + LABEL_HEIGHT_PX;
   let [left, top] = [0, SHEET_HEIGHT_PX];
   for (const strip of strips) {
-    const width = strip.pictures.length * size;
+    const width = strip.pictures.length * sizePx;
     if (left + width > SHEET_WIDTH_PX) [left, top] = [0, top + rowHeight];
     if (top + rowHeight > SHEET_HEIGHT_PX) {
       sheets.push([]);
@@ -62,20 +62,24 @@ export function layOutSheets(strips: Strip[], size: number): PlacedStrip[][] {
   return sheets;
 }
 
-export async function writeSheet(strips: PlacedStrip[], size: number, file: string): Promise<void> {
-  const width = Math.max(...strips.map(({ left, pictures }) => left + pictures.length * size));
-  const height = strips[strips.length - 1].top + size + LABEL_HEIGHT_PX;
+export async function writeSheet(
+  strips: PlacedStrip[],
+  sizePx: number,
+  file: string,
+): Promise<void> {
+  const width = Math.max(...strips.map(({ left, pictures }) => left + pictures.length * sizePx));
+  const height = strips[strips.length - 1].top + sizePx + LABEL_HEIGHT_PX;
   const tiles = strips.flatMap(({ pictures, left, top }) =>
     pictures.map(({ pixels }, index): OverlayOptions => ({
       input: Buffer.from(pixels.buffer),
-      raw: { width: size, height: size, channels: 3 },
-      left: left + index * size,
+      raw: { width: sizePx, height: sizePx, channels: 3 },
+      left: left + index * sizePx,
       top: top + LABEL_HEIGHT_PX,
     })),
   );
   const labels = strips.map(
     ({ label, pictures, left, top }) =>
-      `<rect x="${left}" y="${top}" width="${pictures.length * size}" height="${size + LABEL_HEIGHT_PX}" fill="none" stroke="#bbb"/>` +
+      `<rect x="${left}" y="${top}" width="${pictures.length * sizePx}" height="${sizePx + LABEL_HEIGHT_PX}" fill="none" stroke="#bbb"/>` +
       `<text x="${left + 5}" y="${top + 16}" font-family="sans-serif" font-size="15">${label}</text>`,
   );
   const overlay = Buffer.from(`<svg width="${width}" height="${height}">${labels.join('')}</svg>`);

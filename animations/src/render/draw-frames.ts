@@ -118,11 +118,11 @@ const surfaces = new Map<number, Surface>();
 export function drawFrames(
   scene: Scene,
   frames: Frame[],
-  size: number,
+  sizePx: number,
   camera = fitCamera(scene),
 ): Picture[] {
-  const surface = remember(surfaces, size, () => createSurface(size * SAMPLES_A_SIDE));
-  const floor = { size, pixels: drawFloor(camera, size) };
+  const surface = remember(surfaces, sizePx, () => createSurface(sizePx * SAMPLES_A_SIDE));
+  const floor = { size: sizePx, pixels: drawFloor(camera, sizePx) };
   const lighting = {
     surface,
     labelColours: labelColours(scene),

@@ -4,17 +4,17 @@ import type { Camera } from './camera';
 const SHADOW = { darkness: 0.13, spreadM: 0.22 };
 
 /** White, with one soft shadow that stays still so that it costs no bytes after the first frame. */
-export function drawFloor({ view, window, footprint }: Camera, size: number): Uint8ClampedArray {
-  const pixels = new Uint8ClampedArray(size * size * 3).fill(255);
+export function drawFloor({ view, window, footprint }: Camera, sizePx: number): Uint8ClampedArray {
+  const pixels = new Uint8ClampedArray(sizePx * sizePx * 3).fill(255);
   if (footprint.isEmpty()) return pixels;
   const toRoom = view.clone().invert();
   const eye = new Vector3().setFromMatrixPosition(toRoom);
   const centre = footprint.getCenter(new Vector3()).setY(0);
   const radii = footprint.getSize(new Vector3()).divideScalar(2).addScalar(SHADOW.spreadM);
   const ray = new Vector3();
-  for (let pixel = 0; pixel < size * size; pixel++) {
-    const across = window.left + ((pixel % size) / size) * window.width;
-    const up = window.top - (Math.floor(pixel / size) / size) * window.width;
+  for (let pixel = 0; pixel < sizePx * sizePx; pixel++) {
+    const across = window.left + ((pixel % sizePx) / sizePx) * window.width;
+    const up = window.top - (Math.floor(pixel / sizePx) / sizePx) * window.width;
     ray.set(across, up, -1).applyMatrix4(toRoom).sub(eye);
     const fromCentre = ray
       .multiplyScalar(-eye.y / ray.y)

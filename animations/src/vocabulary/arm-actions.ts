@@ -3,6 +3,8 @@ import { adjustArms, arms, camera } from './joints';
 import type { Recipe, Step } from './recipe';
 import { wave } from './timing';
 
+// Each action carries its form rules, and works with any position and load that suit it.
+
 export const FLY_FORM = form(keeps('elbow', 5, 45), moves('leftHand', 0.5));
 
 /** From wide open to together in front of the chest, where the palms face each other. */

@@ -22,39 +22,39 @@ export const seated: Recipe = [
 ];
 
 /** On the back on a bench: 0 is flat, 30 to 45 an incline, 80 a seat with a back, -20 a decline. */
-export function onBench(incline = 0): Recipe {
+export function onBench(inclineDegrees = 0): Recipe {
   const trunk = [
-    lean({ pitch: incline - 86 }),
+    lean({ pitch: inclineDegrees - 86 }),
     spine({ bend: -8 }),
-    neck({ bend: incline < 60 ? -11 : 4 }),
+    neck({ bend: inclineDegrees < 60 ? -11 : 4 }),
   ];
-  if (incline < 0) {
+  if (inclineDegrees < 0) {
     const hookedLegs = legs({ plumb: true, hip: 108, spread: 3, knee: 85 });
     return [
       trunk,
       pin('hips', { up: 0.76 }),
       hookedLegs,
-      stationOf('decline bench', bench(incline), roller('shin', 'front')),
+      stationOf('decline bench', bench(inclineDegrees), roller('shin', 'front')),
     ];
   }
-  const out = incline < 60 ? 0.26 : 0.18;
+  const out = inclineDegrees < 60 ? 0.26 : 0.18;
   return [
     trunk,
     pin('hips', { up: 0.55 }),
     feet({ out, forward: 0.46, toeOut: 14 }),
-    bench(incline),
+    bench(inclineDegrees),
   ];
 }
 
-/** Face down on a bench `incline` degrees up from level. A flat one is high enough to row from. */
-export function chestOnBench(incline = 35): Recipe {
+/** Face down on a bench `inclineDegrees` up from level. A flat one is high enough to row from. */
+export function chestOnBench(inclineDegrees = 35): Recipe {
   const trunk = [
-    lean({ pitch: 90 - incline }),
+    lean({ pitch: 90 - inclineDegrees }),
     spine({ bend: 0 }),
     neck({ bend: -8 }),
     armsHanging,
   ];
-  if (incline < 15) {
+  if (inclineDegrees < 15) {
     return [
       trunk,
       pin('hips', { up: 0.92 }),

@@ -5,10 +5,15 @@ import { otherHandOnKnee } from './free-hand';
 import { adjustArms, camera, feet, lean, neck, spine } from './joints';
 import type { Recipe } from './recipe';
 
-/** A curl with the upper arms held `raise` degrees forward of hanging, or behind if negative. */
-export const curlWithArmsAt = (raise: number): Recipe => [
+/** A curl with the upper arms held `raiseDegrees` forward of hanging, or behind if negative. */
+export const curlWithArmsAt = (raiseDegrees: number): Recipe => [
   curl,
-  adjustArms({ raise, plane: raise < 0 ? -22 : 0, rotate: 0, elbow: [12, 122] }),
+  adjustArms({
+    raise: raiseDegrees,
+    plane: raiseDegrees < 0 ? -22 : 0,
+    rotate: 0,
+    elbow: [12, 122],
+  }),
 ];
 
 export const preacherCurl: Recipe = [

@@ -41,14 +41,14 @@ export const zercherBarbell: Recipe = [
 
 export const fistsAtShoulders = arms({ raise: 24, plane: 45, elbow: 142, rotate: 20, turn: 40 });
 
-/** The handles start `forward` metres ahead of zero and swing down on taut straps. */
-export function holdingStraps(forward: number): Recipe {
+/** The handles start `forwardM` ahead of zero and swing down on taut straps. */
+export function holdingStraps(forwardM: number): Recipe {
   return [
     hands({
       from: 'room',
       out: 0.18,
       up: [1.25, 1.1],
-      forward: [forward, forward + 0.17],
+      forward: [forwardM, forwardM + 0.17],
       palm: 'in',
     }),
     straps(0.9),

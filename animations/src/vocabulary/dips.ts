@@ -45,9 +45,14 @@ const assistPad = load('machine assisted dip', ({ body, start }) => {
   ];
 });
 
-/** `hip` swings the thighs forward by as much as keeps the knees on one spot of the pad. */
-export const onAssistMachine = (hip: Value): Recipe => [
+/** `hipDegrees` swings the thighs forward by as much as keeps the knees on one spot of the pad. */
+export const onAssistMachine = (hipDegrees: Value): Recipe => [
   without('station'),
-  legs({ plumb: true, hip, knee: [valueAt(hip, 0) + 92, valueAt(hip, 1) + 92], ankle: 40 }),
+  legs({
+    plumb: true,
+    hip: hipDegrees,
+    knee: [valueAt(hipDegrees, 0) + 92, valueAt(hipDegrees, 1) + 92],
+    ankle: 40,
+  }),
   assistPad,
 ];

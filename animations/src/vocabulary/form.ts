@@ -76,13 +76,13 @@ export function keeps(angle: Angle, least: number, most: number): FormRule {
   };
 }
 
-/** In some frame the first landmark is at least `by` metres above the second. It may be negative. */
-export function getsAbove(first: Landmark, second: Landmark, by = 0): FormRule {
+/** In some frame the first landmark is at least `byM` above the second. It may be negative. */
+export function getsAbove(first: Landmark, second: Landmark, byM = 0): FormRule {
   return (bodies) =>
     atLeast(
       `the height of ${first} over ${second}`,
       Math.max(...bodies.map((body) => landmark(body, first).y - landmark(body, second).y)),
-      by,
+      byM,
     );
 }
 
@@ -100,8 +100,6 @@ export const staysStill =
 export function allow(limit: LimitName | 'red', value: number): Step {
   return (movement) => ({ ...movement, allowances: { ...movement.allowances, [limit]: value } });
 }
-
-// Each action carries its form rules, and works with any position and load that suit it.
 
 export const FULL_ELBOW_RANGE = form(bendsTo('elbow', 85), straightensTo('elbow'));
 

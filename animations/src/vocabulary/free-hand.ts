@@ -12,7 +12,10 @@ export const otherHandOnKnee: Recipe = [
   right(hands({ from: 'knee', up: 0.1, forward: 0.05, hand: 'relaxed', palm: 'back', flare: 45 })),
 ];
 
-/** The right hand on an upright that stands `forward` metres ahead of zero. */
-export function holdingPole(forward: number, up = 1.15): Recipe {
-  return [right(hands({ from: 'room', out: 0.36, up, forward, palm: 'in' })), supportPole];
+/** The right hand steadies the body on an upright, at this spot in the room. */
+export function holdingPole(forwardM: number, upM = 1.15, outM = 0.36): Recipe {
+  return [
+    right(hands({ from: 'room', out: outM, up: upM, forward: forwardM, thumb: 'up' })),
+    supportPole,
+  ];
 }

@@ -20,9 +20,9 @@ const NARROW_GRIP: PullGrip = {
   pulledHigh: [CLEAN_GRIP.pulledHigh, adjustArms({ up: -0.1, forward: 0.25 })],
 };
 
-/** With the hands between the knees, on a weight whose handle is `height` metres off the floor. */
-export const sumoHighPull = (height: number): Recipe => [
-  highPull(NARROW_GRIP, [overWeight(height, 54), overWeight(0.55, 34)]),
+/** With the hands between the knees, on a weight whose handle is `heightM` off the floor. */
+export const sumoHighPull = (heightM: number): Recipe => [
+  highPull(NARROW_GRIP, [overWeight(heightM, 54), overWeight(0.55, 34)]),
   stance(0.74, 32),
   adjustLegs({ heel: 0 }),
 ];

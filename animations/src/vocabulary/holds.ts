@@ -4,10 +4,10 @@ import type { Recipe, Step } from './recipe';
 
 // Grips, which follow an arm action, and ways to keep the arms still.
 
-function grip(turn: number, thumb: 'in' | 'out'): Step {
+function grip(turnDegrees: number, thumb: 'in' | 'out'): Step {
   return changeArms((arm) => ({
     ...arm,
-    turn,
+    turn: turnDegrees,
     palm: undefined,
     thumb: arm.by === 'place' ? thumb : undefined,
   }));
@@ -23,14 +23,14 @@ export const neutralGrip = changeArms((arm) => ({
   palm: arm.by === 'place' ? 'in' : undefined,
 }));
 /** Metres between the hands all through the movement. Shoulder width is 0.45. */
-export const gripWidth = (width: number): Step => adjustArms({ out: width / 2 });
+export const gripWidth = (widthM: number): Step => adjustArms({ out: widthM / 2 });
 
 /** Straight down beside the body however it leans: dumbbells in a lunge, a shrug or a carry. */
 export const armsHanging = arms({ plumb: true, raise: 11, plane: 90, elbow: 8 });
 
-/** Straight down with the load brushing the legs. `gap` is its radius: 0.07 for dumbbells. */
-export function armsHangingInFront(gap = 0.02): Step {
-  return hands({ out: 0.27, reachUp: -1, clearLegs: gap, thumb: 'in', flare: 60 });
+/** Straight down with the load brushing the legs. `gapM` is its radius: 0.07 for dumbbells. */
+export function armsHangingInFront(gapM = 0.02): Step {
+  return hands({ out: 0.27, reachUp: -1, clearLegs: gapM, thumb: 'in', flare: 60 });
 }
 
 export const barOnBack = hands({

@@ -70,7 +70,7 @@ export function restOn(...regions: (Region | [Region, Value])[]): Step {
 /** Then tips the rested body forward about its first contact, while staying hands bend to follow. */
 export const tip = (degrees: Value): Step => changePose(() => ({ tip: degrees }));
 
-/** `around` is 0 from the front, 90 from the figure's left and 180 from behind. */
-export function camera(around: number, above = 10): Step {
-  return (movement) => ({ ...movement, camera: { around, above } });
+/** `aroundDegrees` is 0 from the front, 90 from the figure's left and 180 from behind. */
+export function camera(aroundDegrees: number, aboveDegrees = 10): Step {
+  return (movement) => ({ ...movement, camera: { around: aroundDegrees, above: aboveDegrees } });
 }

@@ -8,22 +8,22 @@ import { strides, wave } from './timing';
 /** Balances a bar that rests on the body over mid-foot, in place of the body's own weight. */
 export const barOverMidFoot = pin('hands', { forward: [0.02, MID_FOOT_M] });
 
-/** Down to parallel. `pitch` is the trunk's lean at the bottom: about 25 with a load in front. */
-export function squat(pitch = 38, knee = 122): Recipe {
+/** Down to parallel. `pitchDegrees` is the trunk's lean at the bottom: about 25 with a load in front. */
+export function squat(pitchDegrees = 38, kneeDegrees = 122): Recipe {
   return [
-    feet({ out: 0.2, toeOut: 22, knee: [7, knee] }),
-    lean({ pitch: [4, pitch * 0.75, pitch] }),
+    feet({ out: 0.2, toeOut: 22, knee: [7, kneeDegrees] }),
+    lean({ pitch: [4, pitchDegrees * 0.75, pitchDegrees] }),
     spine({ bend: [0, -4] }),
-    neck({ bend: [-2, -pitch / 2] }),
+    neck({ bend: [-2, -pitchDegrees / 2] }),
     form(getsAbove('knees', 'hips', -0.08), straightensTo('knee')),
   ];
 }
 
-/** From upright to a flat back `pitch` degrees over, on soft knees. */
-export function hinge(pitch = 80, knee = 28): Recipe {
+/** From upright to a flat back `pitchDegrees` over, on soft knees. */
+export function hinge(pitchDegrees = 80, kneeDegrees = 28): Recipe {
   return [
-    adjustLegs({ knee: [6, knee * 0.85, knee] }),
-    lean({ pitch: [0, pitch] }),
+    adjustLegs({ knee: [6, kneeDegrees * 0.85, kneeDegrees] }),
+    lean({ pitch: [0, pitchDegrees] }),
     spine({ bend: [0, -9] }),
     neck({ bend: [0, -14] }),
     form(bendsTo('hip', 60), straightensTo('hip'), keeps('spine', 0, 20)),

@@ -29,18 +29,18 @@ export interface PressGrip {
   lockedOut: Recipe;
 }
 
-const elbowsHigh = (forward: number): Recipe =>
+const elbowsHigh = (forwardM: number): Recipe =>
   hands({
     out: 0.32,
     up: -0.2,
-    forward,
+    forward: forwardM,
     thumb: 'in',
     elbowToward: { out: 1, up: 0.7, forward: -0.25 },
     shrug: 5,
   });
 
-const barPassingHead = (forward: number): Recipe =>
-  hands({ up: 0.4, forward, elbowToward: { out: 0.8, up: -0.8, forward: forward * 4 } });
+const barPassingHead = (forwardM: number): Recipe =>
+  hands({ up: 0.4, forward: forwardM, elbowToward: { out: 0.8, up: -0.8, forward: forwardM * 4 } });
 
 /** Over the middle of the feet, or the middle of a split, however the trunk leans. */
 const barOverhead = hands({
@@ -49,7 +49,7 @@ const barOverhead = hands({
   elbowToward: { out: 1, up: -0.4, forward: 0.4 },
 });
 
-const barAt = (width: number): Recipe => [gripWidth(width), barbell];
+const barAt = (widthM: number): Recipe => [gripWidth(widthM), barbell];
 
 export const CLEAN_GRIP: PullGrip = {
   load: barAt(CLEAN_WIDTH_M),
@@ -74,8 +74,8 @@ export const FRONT_RACK_GRIP: PressGrip = {
   lockedOut: barOverhead,
 };
 
-export const behindNeckGrip = (width: number): PressGrip => ({
-  load: barAt(width),
+export const behindNeckGrip = (widthM: number): PressGrip => ({
+  load: barAt(widthM),
   racked: [barOnBack, neck({ bend: 8 })],
   driven: [barPassingHead(-0.12), neck({ bend: 14 })],
   lockedOut: barOverhead,
@@ -103,10 +103,10 @@ export const DUMBBELL_CLEAN_GRIP: PullGrip = {
   caught: DUMBBELL_PRESS_GRIP.racked,
 };
 
-/** Crosswise in front of the body, each hanging `out` metres from the midline. */
-export const dumbbellSnatchGrip = (out: number): PullGrip => ({
+/** Crosswise in front of the body, each hanging `outM` from the midline. */
+export const dumbbellSnatchGrip = (outM: number): PullGrip => ({
   load: dumbbells,
-  hanging: [armsHangingInFront(0.08), adjustArms({ out })],
+  hanging: [armsHangingInFront(0.08), adjustArms({ out: outM })],
   pulledHigh: elbowsHigh(0.25),
   turningOver: hands({
     out: 0.27,
@@ -124,8 +124,6 @@ export const LANDMINE_PRESS_GRIP: PressGrip = {
   driven: [landminePress, frozenAt(0.5), lean({ pitch: 4 })],
   lockedOut: [landminePress, atEnd, lean({ pitch: 10 })],
 };
-
-// The places that a kettlebell passes through, as phases for the ballistic lifts.
 
 export const KETTLEBELL_PRESS_GRIP: PressGrip = {
   load: kettlebells,

@@ -20,7 +20,7 @@ import type { Catch } from './lift-stages';
 import type { Recipe } from './recipe';
 import { cycle, oneWay, phases } from './timing';
 
-// Joins the stages of the body to those of the arms. Each function gives a list of phases.
+// Joins the stages of the body to those of the arms.
 
 const BLOCK_OUT_M = 0.72;
 const RISER_HEIGHT_M = 0.08;

@@ -2,23 +2,23 @@ import { adjustLegs, feet, lean, neck, pin, spine, travel } from './joints';
 import type { Recipe } from './recipe';
 import { left, right } from './sides';
 
-// What the legs and trunk do at each stage of a lift. The arms come from `grips.ts`.
+// What the legs and trunk do at each stage of a lift. The arms come from `lift-grips.ts`.
 
 const OVER_BALLS_OF_FEET_M = 0.15;
 
 const pullingStance = feet({ out: 0.15, toeOut: 12 });
 
-/** Flat-backed over a weight held `height` metres up. The knees bend as far as that needs. */
+/** Flat-backed over a weight held `heightM` up. The knees bend as far as that needs. */
 export const overWeight = (
-  height: number,
-  pitch: number,
-  forward = OVER_BALLS_OF_FEET_M,
+  heightM: number,
+  pitchDegrees: number,
+  forwardM = OVER_BALLS_OF_FEET_M,
 ): Recipe => [
   pullingStance,
-  lean({ pitch }),
+  lean({ pitch: pitchDegrees }),
   spine({ bend: -6 }),
-  neck({ bend: -pitch / 2.5 }),
-  pin('leftHand', { up: height, forward }),
+  neck({ bend: -pitchDegrees / 2.5 }),
+  pin('leftHand', { up: heightM, forward: forwardM }),
 ];
 
 export const belowKnees = overWeight(0.42, 56);
@@ -39,20 +39,20 @@ export const onToes: Recipe = [standingTall, adjustLegs({ heel: 26 }), lean({ pi
 const dropping: Recipe = feet({ out: 0.17, toeOut: 16, heel: 14, knee: 30 });
 
 /** On feet that have jumped out to squat width. */
-export const squatting = (knee: number): Recipe => [
-  feet({ out: 0.2, toeOut: 22, knee }),
-  lean({ pitch: knee * 0.235 }),
-  spine({ bend: -knee * 0.06 }),
-  neck({ bend: -knee * 0.08 }),
+export const squatting = (kneeDegrees: number): Recipe => [
+  feet({ out: 0.2, toeOut: 22, knee: kneeDegrees }),
+  lean({ pitch: kneeDegrees * 0.235 }),
+  spine({ bend: -kneeDegrees * 0.06 }),
+  neck({ bend: -kneeDegrees * 0.08 }),
 ];
 
 const quarterSquat = squatting(70);
 export const fullSquat = squatting(125);
 export const recovered = squatting(6);
 
-const splitFeet = (ahead: number, behind: number, heel: number): Recipe => [
-  right(feet({ out: 0.17, forward: ahead, toeOut: 0 })),
-  left(feet({ out: 0.17, forward: -behind, toeOut: 0, heel })),
+const splitFeet = (aheadM: number, behindM: number, heelDegrees: number): Recipe => [
+  right(feet({ out: 0.17, forward: aheadM, toeOut: 0 })),
+  left(feet({ out: 0.17, forward: -behindM, toeOut: 0, heel: heelDegrees })),
 ];
 
 const splitting: Recipe = [

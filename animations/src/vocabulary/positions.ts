@@ -8,9 +8,11 @@ import { follow } from './recipe';
 import type { Recipe } from './recipe';
 import { left, oneLeg, right } from './sides';
 
-/** `width` is between the ankles. */
-export const stance = (width: number, toeOut = 10): Recipe =>
-  adjustLegs({ out: width / 2, toeOut });
+// Positions on the feet or on bars. Start a recipe with one, or with none to stand.
+
+/** `widthM` is between the ankles. */
+export const stance = (widthM: number, toeOutDegrees = 10): Recipe =>
+  adjustLegs({ out: widthM / 2, toeOut: toeOutDegrees });
 
 /** The right foot a short step ahead, as for cable presses. */
 export const staggered: Recipe = [
@@ -19,13 +21,13 @@ export const staggered: Recipe = [
   lean({ pitch: 8 }),
 ];
 
-/** A flat-backed hinge, `pitch` degrees from upright, with the arms hanging. */
-export function bentOver(pitch = 65, knee = 30): Recipe {
+/** A flat-backed hinge, `pitchDegrees` from upright, with the arms hanging. */
+export function bentOver(pitchDegrees = 65, kneeDegrees = 30): Recipe {
   return [
-    adjustLegs({ knee }),
-    lean({ pitch: pitch + 4 }),
+    adjustLegs({ knee: kneeDegrees }),
+    lean({ pitch: pitchDegrees + 4 }),
     spine({ bend: -8 }),
-    neck({ bend: -pitch / 6 }),
+    neck({ bend: -pitchDegrees / 6 }),
     armsHanging,
   ];
 }
@@ -38,10 +40,10 @@ export const hanging: Recipe = [
   pullUpBar,
 ];
 
-/** On straight arms between dip bars `height` metres up. */
-export function onDipBars(height = 1.2): Recipe {
+/** On straight arms between dip bars `heightM` up. */
+export function onDipBars(heightM = 1.2): Recipe {
   return [
-    pin('hands', { up: height }),
+    pin('hands', { up: heightM }),
     hands({ out: 0.3, forward: 0.02, reachUp: -1, thumb: 'forward', flare: 15 }),
     legs({ hip: 12, knee: 75, ankle: 25, spread: -1 }),
     dipBars,
@@ -49,11 +51,13 @@ export function onDipBars(height = 1.2): Recipe {
 }
 
 /** The right foot lifted behind, with the weight over the left. */
-export function onOneLeg(knee: Value = 8): Recipe {
-  return [left(feet({ out: 0.04, knee })), right(legs({ hip: 8, knee: 70, ankle: 20 })), oneLeg];
+export function onOneLeg(kneeDegrees: Value = 8): Recipe {
+  return [
+    left(feet({ out: 0.04, knee: kneeDegrees })),
+    right(legs({ hip: 8, knee: 70, ankle: 20 })),
+    oneLeg,
+  ];
 }
-
-// Positions on the feet, on a bench or on bars. Start a recipe with one, or with none to stand.
 
 /** Makes several pieces of equipment one station, so that a later station replaces them all. */
 export function stationOf(name: string, ...pieces: Recipe[]): Recipe {

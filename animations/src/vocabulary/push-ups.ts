@@ -18,8 +18,6 @@ import {
 } from './joints';
 import type { Recipe } from './recipe';
 
-// For push-ups in which the hands differ or move, the plank and the hands are placed separately.
-
 export const TOP_PITCH_DEGREES = 71;
 export const BOTTOM_PITCH_DEGREES = 85;
 /** From the toes to hands that are under the shoulders. */
@@ -41,14 +39,14 @@ export const pushUp: Recipe = [
   camera(52),
 ];
 
-export const handsRaised = (height: number): Recipe => [
-  restOn('feet', ['hands', height]),
-  adjustArms({ forward: 0.05 + height * 0.38 }),
-  adjustLegs({ toes: [66 - height * 45, 80 - height * 45] }),
+export const handsRaised = (heightM: number): Recipe => [
+  restOn('feet', ['hands', heightM]),
+  adjustArms({ forward: 0.05 + heightM * 0.38 }),
+  adjustLegs({ toes: [66 - heightM * 45, 80 - heightM * 45] }),
 ];
 
-export const feetRaised = (height: number): Recipe => [
-  restOn(['feet', height], 'hands'),
+export const feetRaised = (heightM: number): Recipe => [
+  restOn(['feet', heightM], 'hands'),
   adjustArms({ forward: 0 }),
   neck({ bend: [-8, -24] }),
   tip([0, 14]),
@@ -75,12 +73,21 @@ export const kneePushUp: Recipe = [
 ];
 
 /** Fists in place of flat palms, turned to face each other. */
-export const onFists = (out: number): Recipe =>
-  hands({ out, reachUp: -0.995, thumb: 'forward', flare: 25, protract: [8, -10], stay: true });
+export const onFists = (outM: number): Recipe =>
+  hands({
+    out: outM,
+    reachUp: -0.995,
+    thumb: 'forward',
+    flare: 25,
+    protract: [8, -10],
+    stay: true,
+  });
 
-/** A straight body on its toes, `pitch` degrees from upright. */
-export const plankAt = (pitch: Value): Recipe => [
-  lean({ pitch }),
+// For push-ups in which the hands differ or move, the plank and the hands are placed separately.
+
+/** A straight body on its toes, `pitchDegrees` from upright. */
+export const plankAt = (pitchDegrees: Value): Recipe => [
+  lean({ pitch: pitchDegrees }),
   neck({ bend: -8 }),
   legs({ ankle: -4, toes: 74 }),
   pin('rightToes'),

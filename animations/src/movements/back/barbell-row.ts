@@ -12,8 +12,8 @@ import { neutralHangingRow, underhandHangingRow, wideHangingRow } from './row-ac
 const bentOverRow: Recipe = [bentOver(), hangingRow];
 
 /** The lean and knee bend together bring the plates down to the floor. */
-const pendlayRow = (pitch: number, knee: number): Recipe => [
-  bentOver(pitch, knee),
+const pendlayRow = (pitchDegrees: number, knee: number): Recipe => [
+  bentOver(pitchDegrees, knee),
   hangingRow,
   adjustArms({ out: 0.31, forward: [-0.05, -0.12], reachUp: [-0.995, -0.2] }),
   barbell,

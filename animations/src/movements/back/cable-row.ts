@@ -34,8 +34,8 @@ export const rowingSeat: Recipe = [
 
 export const rowPulley = (attachment: Attachment): Step => cable('front', ROW_PULLEY_M, attachment);
 
-export const highPulleyAhead = (attachment: Attachment, height = 2.15): Recipe => [
-  cable('front', height, attachment, STEP_BACK),
+export const highPulleyAhead = (attachment: Attachment, heightM = 2.15): Recipe => [
+  cable('front', heightM, attachment, STEP_BACK),
   camera(120),
 ];
 

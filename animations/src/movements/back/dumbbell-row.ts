@@ -55,8 +55,8 @@ const kneelingOnBench = (knee: 'leftKnee' | 'rightKnee'): Recipe => [
   restOn([knee, BENCH_TOP_M], ['rightHand', BENCH_TOP_M]),
 ];
 
-const handOnBench = (pitch: number, knee: number): Recipe => [
-  bentOver(pitch, knee),
+const handOnBench = (pitchDegrees: number, knee: number): Recipe => [
+  bentOver(pitchDegrees, knee),
   stance(0.32),
   pin('hips', { forward: -0.18 }),
   right(palmsDown({ from: 'room', out: 0.2, up: BENCH_TOP_M, forward: 0.5 })),

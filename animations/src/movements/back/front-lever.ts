@@ -28,9 +28,9 @@ const toLevel = (balance: number, startPitch = -55, endPitch = -92): Recipe => [
   LEVEL_ON_STRAIGHT_ARMS,
 ];
 
-const leverRow = (balance: number, pitch: number, topReach: number): Recipe => [
+const leverRow = (balance: number, pitchDegrees: number, topReach: number): Recipe => [
   underBar,
-  lean({ pitch }),
+  lean({ pitch: pitchDegrees }),
   adjustArms({
     out: 0.33,
     forward: balance,

@@ -24,8 +24,8 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, right } from '../../vocabulary/sides';
 import { bothSides } from '../../vocabulary/timing';
 
-/** Straight from the heels, under hands that are `height` metres up. */
-export const invertedRow = (height: number): Recipe => [
+/** Straight from the heels, under hands that are `heightM` up. */
+export const invertedRow = (heightM: number): Recipe => [
   lean({ pitch: -70 }),
   legs({}),
   hands({
@@ -38,7 +38,7 @@ export const invertedRow = (height: number): Recipe => [
     stay: true,
   }),
   pin('ankles'),
-  restOn('feet', ['hands', height]),
+  restOn('feet', ['hands', heightM]),
   tip([0, 20]),
   form(bendsTo('elbow', 90), keeps('hip', 0, 10)),
   camera(115, 4),

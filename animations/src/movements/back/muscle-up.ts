@@ -12,10 +12,10 @@ import { footInBand } from './assisted-pull-up';
 const JUMPING_BAR_M = 1.95;
 
 /** The hands keep their spot, so placing them from the shoulders places the body. */
-function stage(place: HandPlace, pitch: number, hip: number, knee = 4): Recipe {
+function stage(place: HandPlace, pitchDegrees: number, hip: number, knee = 4): Recipe {
   return [
     adjustArms({ out: 0.3, reachUp: undefined, stay: true, ...place }),
-    lean({ pitch }),
+    lean({ pitch: pitchDegrees }),
     legs({ hip, knee, ankle: 30, spread: -2 }),
   ];
 }

@@ -76,7 +76,7 @@ export const movements: Movements = {
     arms({ raise: [152, 2], out: 0.24, elbow: [70, 66], turn: 80 }),
     pulloverMachine,
     form(bendsTo('shoulder', 140), straightensTo('shoulder'), keeps('elbow', 55, 95)),
-    camera(58, 8),
+    camera(106, 8),
   ],
   'cross-bench-dumbbell-pullover': [acrossBench, chestHighPullover],
   'decline-dumbbell-pullover': [onDeclineBench, dumbbellPullover, adjustArms({ raise: [62, 150] })],

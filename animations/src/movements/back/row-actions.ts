@@ -15,9 +15,9 @@ export const neutralHangingRow: Recipe = [
 export const underhandHangingRow: Recipe = [neutralHangingRow, underhand, gripWidth(0.54)];
 
 /** To the lower chest with the elbows out. */
-export const wideHangingRow = (width: number): Recipe => [
+export const wideHangingRow = (widthM: number): Recipe => [
   hangingRow,
-  gripWidth(width),
+  gripWidth(widthM),
   adjustArms({
     forward: [0, -0.07],
     reachUp: [-0.995, -0.26],
@@ -44,8 +44,8 @@ export const highRow: Recipe = [
 ];
 
 /** Hinged over with the right foot ahead, leaving room for the left arm to row. */
-export const splitHinge = (pitch: number, knee = 40): Recipe => [
-  bentOver(pitch),
+export const splitHinge = (pitchDegrees: number, knee = 40): Recipe => [
+  bentOver(pitchDegrees),
   right(feet({ out: 0.14, forward: 0.28, knee })),
   left(feet({ out: 0.18, forward: -0.38, toeOut: 14, heel: 22, knee: 10 })),
   pin('hips', { forward: -0.14 }),

@@ -24,8 +24,8 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 
 const BODY_CURL = form(bendsTo('elbow', 105), straightensTo('elbow'), keeps('hip', 0, 15));
 
-/** The body tips about the heels until the forehead reaches hands that are `height` metres up. */
-const leaningCurl = (height: number): Recipe => [
+/** The body tips about the heels until the forehead reaches hands that are `heightM` up. */
+const leaningCurl = (heightM: number): Recipe => [
   lean({ pitch: -45 }),
   legs({ ankle: [22, 12] }),
   hands({
@@ -38,7 +38,7 @@ const leaningCurl = (height: number): Recipe => [
     stay: true,
   }),
   pin('ankles'),
-  restOn('feet', ['hands', height]),
+  restOn('feet', ['hands', heightM]),
   tip([0, 16]),
   BODY_CURL,
   camera(112, 18),

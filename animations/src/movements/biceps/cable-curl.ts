@@ -11,7 +11,6 @@ import { gripWidth } from '../../vocabulary/holds';
 import { adjustArms, arms, camera, lean } from '../../vocabulary/joints';
 import { staggered, stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
-import { ezBarCable } from '../triceps/cable-attachments';
 import { curlBesideSeat, inDeepSquat } from './curl-parts';
 
 const lowPulleyBar: Recipe = [cable('front', 'low', 'bar'), camera(62)];
@@ -40,7 +39,7 @@ export const movements: Movements = {
     leverHandles('elbow'),
     camera(30),
   ],
-  'ez-bar-cable-curl': [curl, ezBarCable, camera(56)],
+  'ez-bar-cable-curl': [curl, cable('front', 'low', 'ez-bar'), camera(56)],
   'dual-cable-curl': [curl, cable('front', 'low'), camera(62)],
   'seated-cable-curl': [
     seated,

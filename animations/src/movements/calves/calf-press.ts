@@ -24,12 +24,12 @@ const PLATE_DEPTH_M = 0.036;
 
 const pressRules = form(moves('leftToes', 0.1), keeps('knee', 0, 15), staysStill('hips'));
 
-/** The legs point `slope` degrees up from level, and lift a little so that the toes do not slide. */
-function calfPress(slope: number): Recipe {
+/** The legs point `slopeDegrees` up from level, and lift a little so that the toes do not slide. */
+function calfPress(slopeDegrees: number): Recipe {
   return [
     legs({
       plumb: true,
-      hip: [slope + 92, slope + 93.3, slope + 96.5],
+      hip: [slopeDegrees + 92, slopeDegrees + 93.3, slopeDegrees + 96.5],
       spread: 1,
       knee: 8,
       ankle: [-18, 40],
@@ -38,25 +38,25 @@ function calfPress(slope: number): Recipe {
     handsBesideSeat,
     fixedHandles,
     pressRules,
-    camera(98, 6),
+    camera(84, -6),
   ];
 }
 
 /** A spot from the ball of the left foot: `up` the face of the plate and `beyond` it. */
-function onPlate(body: Body, slope: number, up: number, beyond = 0): Vector3 {
+function onPlate(body: Body, slopeDegrees: number, up: number, beyond = 0): Vector3 {
   return moved(
     landmark(body, 'leftToes').setX(0),
-    turned(point(0, up, PLATE_DEPTH_M + beyond), about(LEFT, -slope)),
+    turned(point(0, up, PLATE_DEPTH_M + beyond), about(LEFT, -slopeDegrees)),
   );
 }
 
 /** Its lower edge is under the balls of the feet. */
-function footPlate(body: Body, slope: number, height: number): Shape {
+function footPlate(body: Body, slopeDegrees: number, heightM: number): Shape {
   return box(
-    onPlate(body, slope, height / 2 - 0.02),
-    [0.76, height, 0.04],
+    onPlate(body, slopeDegrees, heightM / 2 - 0.02),
+    [0.76, heightM, 0.04],
     'trim',
-    about(LEFT, -slope),
+    about(LEFT, -slopeDegrees),
   );
 }
 

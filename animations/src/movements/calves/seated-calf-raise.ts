@@ -8,11 +8,11 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { MACHINE_STEP_M, seatedCalfMachine } from './calf-machines';
 import { heelsOffBlock } from './calf-parts';
 
-function seatedRaise(height = 0.07, material?: Material): Recipe {
+function seatedRaise(heightM = 0.07, material?: Material): Recipe {
   return [
     seated,
     feet({ out: 0.15, forward: 0.42, toeOut: 4 }),
-    heelsOffBlock(height, material),
+    heelsOffBlock(heightM, material),
     form(moves('leftAnkle', 0.08), keeps('knee', 70, 115), staysStill('hips')),
     camera(98, 8),
   ];

@@ -4,11 +4,11 @@ import { feet } from '../../vocabulary/joints';
 import { onOneLeg } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, oneLeg, right } from '../../vocabulary/sides';
-import { holdingPole, raiseOnBlock } from './calf-parts';
+import { holdingPoleAhead, raiseOnBlock } from './calf-parts';
 import { legPressCalfRaise } from './calf-press';
 import { machineRaise } from './standing-calf-raise';
 
-const singleLegRaise: Recipe = [onOneLeg(), raiseOnBlock(), holdingPole];
+const singleLegRaise: Recipe = [onOneLeg(), raiseOnBlock(), holdingPoleAhead];
 
 export const movements: Movements = {
   'single-leg-calf-raise': singleLegRaise,

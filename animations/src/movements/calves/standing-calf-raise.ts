@@ -36,7 +36,7 @@ import {
   MACHINE_STEP_M,
   standingCalfMachine,
 } from './calf-machines';
-import { floorRaise, holdingPole, raiseOnBlock } from './calf-parts';
+import { floorRaise, holdingPoleAhead, raiseOnBlock } from './calf-parts';
 
 const HACK_SQUAT_SLOPE_DEGREES = 38;
 
@@ -59,9 +59,9 @@ const hackSquatRaise: Recipe = [
   camera(92, 8),
 ];
 
-function donkeyRaise(height?: number, material?: Material): Recipe {
+function donkeyRaise(heightM?: number, material?: Material): Recipe {
   return [
-    raiseOnBlock(height, material),
+    raiseOnBlock(heightM, material),
     lean({ pitch: [80, 94] }),
     spine({ bend: -6 }),
     neck({ bend: -14 }),
@@ -76,7 +76,7 @@ const bentKneeRaise: Recipe = [
   floorRaise,
   adjustLegs({ knee: 54 }),
   lean({ pitch: 16 }),
-  holdingPole,
+  holdingPoleAhead,
   bentKneeRules,
   camera(104, 8),
 ];
@@ -116,7 +116,7 @@ export const movements: Movements = {
   'dumbbell-standing-calf-raise': [loadAtSides, dumbbells],
   'smith-machine-standing-calf-raise': [raiseOnBlock(), barOnBack, smithMachine, camera(136, 8)],
   'bodyweight-standing-calf-raise': [floorRaise, handsOnHips],
-  'calf-raise-on-step': [raiseOnBlock(), holdingPole],
+  'calf-raise-on-step': [raiseOnBlock(), holdingPoleAhead],
   'kettlebell-calf-raise': [loadAtSides, kettlebells],
   'trap-bar-calf-raise': [loadAtSides, trapBar(), camera(140, 12)],
   'cable-calf-raise': [

@@ -31,9 +31,9 @@ export const quarterSquat: Recipe = [
 
 const handsReady = arms({ plumb: true, raise: 12, elbow: 85, out: 0.27, hand: 'relaxed' });
 
-/** A low stance with the feet `width` apart, `steps` shuffles to the left. */
-function shuffled(steps: number, width: number): Recipe {
-  return [quarterSquat, handsReady, stance(width), travel({ left: steps * SHUFFLE_STEP_M })];
+/** A low stance with the feet `widthM` apart, `steps` shuffles to the left. */
+function shuffled(steps: number, widthM: number): Recipe {
+  return [quarterSquat, handsReady, stance(widthM), travel({ left: steps * SHUFFLE_STEP_M })];
 }
 
 const feetWide = (steps: number): Recipe => shuffled(steps, 0.3 + SHUFFLE_STEP_M);

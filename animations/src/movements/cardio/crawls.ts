@@ -20,13 +20,13 @@ function crawlingHands(centre: number, fingers: Direction): Recipe {
   });
 }
 
-function crawlingFeet(hipHeight: number, centre: number, place: FootPlace): Recipe {
+function crawlingFeet(hipHeightM: number, centre: number, place: FootPlace): Recipe {
   return [
-    pin('hips', { up: hipHeight }),
+    pin('hips', { up: hipHeightM }),
     feet({
       from: 'hips',
       forward: [centre + 0.14, centre, centre - 0.14, centre],
-      up: [0, 0, 0, 0.06].map((lift) => lift - hipHeight),
+      up: [0, 0, 0, 0.06].map((lift) => lift - hipHeightM),
       ...place,
     }),
     strides(1.4),

@@ -52,12 +52,12 @@ function pedalling(crank: Vector3, tilt: number): Recipe {
   ];
 }
 
-function inSaddle(pitch: number): Recipe {
+function inSaddle(pitchDegrees: number): Recipe {
   return [
     pin('hips', { up: 1.1 }),
-    lean({ pitch }),
-    spine({ bend: pitch * 0.7 }),
-    neck({ bend: -pitch }),
+    lean({ pitch: pitchDegrees }),
+    spine({ bend: pitchDegrees * 0.7 }),
+    neck({ bend: -pitchDegrees }),
     pedalling(UPRIGHT_CRANK, -14),
     prop('saddle', () => [
       box(SADDLE, [0.15, 0.045, 0.13], 'pad'),

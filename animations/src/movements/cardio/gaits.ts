@@ -24,16 +24,16 @@ interface FootPath {
   tilt: number[];
 }
 
-function feetOnSlope(slope: Slope, hipHeight: number, path: FootPath): Recipe {
+function feetOnSlope(slope: Slope, hipHeightM: number, path: FootPath): Recipe {
   const grade = Math.tan(MathUtils.degToRad(slope.degrees));
   return [
-    pin('hips', { up: slope.height + hipHeight }),
+    pin('hips', { up: slope.height + hipHeightM }),
     feet({
       from: 'hips',
       out: 0.1,
       forward: path.forward,
       up: path.forward.map(
-        (ahead, key) => (ahead - HEEL_BEHIND_M) * grade + path.lift[key] - hipHeight,
+        (ahead, key) => (ahead - HEEL_BEHIND_M) * grade + path.lift[key] - hipHeightM,
       ),
       heel: path.heel,
       tilt: path.tilt.map((degrees) => degrees + slope.degrees),
@@ -71,15 +71,15 @@ export function runUphill(slope: Slope): Recipe {
 }
 
 /** `ahead` and `above` count the stairs that the left foot has gained since it landed behind `nose`. */
-function feetOnStairs(nose: Vector3, hipHeight: number, ahead: number[], above: number[]): Recipe {
+function feetOnStairs(nose: Vector3, hipHeightM: number, ahead: number[], above: number[]): Recipe {
   const passedBy = (key: number): number => (2 * key) / ahead.length;
   return [
-    pin('hips', { up: nose.y + hipHeight }),
+    pin('hips', { up: nose.y + hipHeightM }),
     feet({
       from: 'hips',
       out: 0.11,
       forward: ahead.map((stairs, key) => nose.z + 0.04 + (stairs - passedBy(key)) * STAIR.depth),
-      up: above.map((stairs, key) => (stairs - passedBy(key)) * STAIR.rise - hipHeight),
+      up: above.map((stairs, key) => (stairs - passedBy(key)) * STAIR.rise - hipHeightM),
     }),
     form(bendsTo('hip', 55), straightensTo('knee', 40)),
   ];

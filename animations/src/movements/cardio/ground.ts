@@ -25,14 +25,14 @@ export function slopeOf(degrees: number): Slope {
 
 export const LEVEL_DECK = slopeOf(0);
 
-function slab({ degrees, height }: Slope, left: number, width: number, material: Material): Shape {
+function slab({ degrees, height }: Slope, left: number, widthM: number, material: Material): Shape {
   const rotation = about(LEFT, -degrees);
   const centre = moved(point(left, height, 0), turned(DOWN, rotation), DECK_THICKNESS_M / 2);
-  return box(centre, [width, DECK_THICKNESS_M, SLOPE_LENGTH_M], material, rotation);
+  return box(centre, [widthM, DECK_THICKNESS_M, SLOPE_LENGTH_M], material, rotation);
 }
 
-export function displayShape(centre: Vector3, width = 0.22): Shape {
-  return box(centre, [width, 0.18, 0.04], 'iron', about(LEFT, 30));
+export function displayShape(centre: Vector3, widthM = 0.22): Shape {
+  return box(centre, [widthM, 0.18, 0.04], 'iron', about(LEFT, 30));
 }
 
 /** Two uprights with a display between them and a handrail running back from each. */

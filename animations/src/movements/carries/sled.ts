@@ -21,14 +21,14 @@ import {
 import { walk } from '../../vocabulary/leg-actions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
-import { cycle, strides, wave } from '../../vocabulary/timing';
+import { cycle, oneWay, phases, wave } from '../../vocabulary/timing';
 
-/** Long pushing strides, with the trunk `pitch` degrees from upright. */
-function driving(pitch: number): Recipe {
+/** Long pushing strides, with the trunk `pitchDegrees` from upright. */
+function driving(pitchDegrees: number): Recipe {
   return [
     walk,
-    lean({ pitch }),
-    neck({ bend: -pitch / 3 }),
+    lean({ pitch: pitchDegrees }),
+    neck({ bend: -pitchDegrees / 3 }),
     legs({
       plumb: true,
       hip: [40, 10, -28, 20],
@@ -116,23 +116,29 @@ const lateralDrag: Recipe = [
   camera(104),
 ];
 
-/** Each hand pulls along the rope's line, then lifts over the other to reach out again. */
+const onRope = (out: number, up: number, forward: number): Recipe =>
+  hands({ out, up, forward, palm: 'in', flare: 35 });
+const reachingOut = onRope(0.01, -0.5, 0.5);
+const hauling = onRope(0.01, -0.39, 0.34);
+const hauledIn = onRope(0.04, -0.27, 0.19);
+const liftingOver = onRope(0.09, -0.37, 0.34);
+
+const haulWithEachHand: Recipe[] = [
+  [left(reachingOut), right(hauledIn), spine({ twist: -14 })],
+  [left(hauling), right(liftingOver)],
+  [left(hauledIn), right(reachingOut), spine({ twist: 14 })],
+  [left(liftingOver), right(hauling)],
+];
+
 const handOverHand: Recipe = [
   feet({ out: 0.26, toeOut: 18, knee: 68 }),
   lean({ pitch: 36 }),
-  spine({ twist: wave(0, 14, 0.5) }),
   neck({ bend: -14 }),
-  hands({
-    out: [0.01, 0.01, 0.04, 0.09],
-    up: [-0.52, -0.39, -0.25, -0.37],
-    forward: [0.47, 0.33, 0.19, 0.33],
-    palm: 'in',
-    flare: 35,
-  }),
-  strides(1.4),
-  towedSled('front'),
+  phases(...haulWithEachHand, ...haulWithEachHand.slice(0, -1)),
+  oneWay,
+  towedSled('front', 'hands', 0.8),
   form(moves('leftHand', 0.35), bendsTo('elbow', 90), staysStill('hips')),
-  camera(118, 16),
+  camera(132, 18),
 ];
 
 export const movements: Movements = {

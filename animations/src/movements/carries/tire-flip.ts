@@ -56,10 +56,10 @@ function handsOnRim(phase: number, style: HandPlace): Recipe {
 const lifting = (phase: number): Recipe => handsOnRim(phase, { turn: -80, wrist: 30, flare: 10 });
 const pushing = (phase: number): Recipe => handsOnRim(phase, { turn: 80, wrist: -50, flare: 25 });
 
-const hipsAt = (up: number, forward: number, pitch: number): Recipe => [
+const hipsAt = (up: number, forward: number, pitchDegrees: number): Recipe => [
   pin('hips', { up, forward }),
-  lean({ pitch }),
-  neck({ bend: -pitch / 2.5 }),
+  lean({ pitch: pitchDegrees }),
+  neck({ bend: -pitchDegrees / 2.5 }),
 ];
 
 const stepping = legs({ plumb: true, hip: 48, knee: 85 });

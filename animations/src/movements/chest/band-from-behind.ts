@@ -10,10 +10,10 @@ import type { Step } from '../../vocabulary/recipe';
 const ANCHOR_BEHIND_M = 0.85;
 const ROUND_SHOULDER_M = 0.28;
 
-/** A band tied to a post `height` metres up, which bends round the body on its way to the hands. */
-export function bandFromBehind(height: number): Step {
-  const anchor = point(0, height, -ANCHOR_BEHIND_M);
-  return load(`band behind ${height}`, (view) => [
+/** A band tied to a post `heightM` up, which bends round the body on its way to the hands. */
+export function bandFromBehind(heightM: number): Step {
+  const anchor = point(0, heightM, -ANCHOR_BEHIND_M);
+  return load(`band behind ${heightM}`, (view) => [
     post(moved(anchor, UP, 0.15)),
     sphere(anchor, 0.042, 'band'),
     ...loadedArms(view).map((arm) => {

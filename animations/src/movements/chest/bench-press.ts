@@ -9,9 +9,13 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { bandsFromRackTop, boardOnChest } from './bench-rigging';
 import { reverseGrip } from './press-parts';
 
-const benchPress = (incline: number): Recipe => [onBench(incline), lyingPress, barbell];
-const reverseGripPress = (incline: number): Recipe => [
-  onBench(incline),
+const benchPress = (inclineDegrees: number): Recipe => [
+  onBench(inclineDegrees),
+  lyingPress,
+  barbell,
+];
+const reverseGripPress = (inclineDegrees: number): Recipe => [
+  onBench(inclineDegrees),
   tuckedPress,
   gripWidth(0.66),
   reverseGrip,

@@ -16,8 +16,8 @@ const crossoverStation = (height: Height): Recipe => [
   cable('sides', height, 'handles', point(-0.08, 0, -0.4)),
   camera(14),
 ];
-const benchCableFly = (incline: number): Recipe => [
-  onBench(incline),
+const benchCableFly = (inclineDegrees: number): Recipe => [
+  onBench(inclineDegrees),
   chestFly,
   cable('sides', 'low'),
   camera(18, 34),

@@ -17,8 +17,8 @@ const pulleysBehind = (height: Height): Recipe => [
 ];
 const convergingPress: Recipe = [forwardPress, adjustArms({ out: [0.36, 0.12] })];
 const oneArmCablePress: Recipe = [forwardPress, otherHandOnHip, pulleysBehind('level'), camera(50)];
-const cableBenchPress = (incline: number): Recipe => [
-  onBench(incline),
+const cableBenchPress = (inclineDegrees: number): Recipe => [
+  onBench(inclineDegrees),
   lyingPress,
   adjustArms({ out: [0.4, 0.36, 0.12] }),
   cable('sides', 'low', 'handles', point(0.15, 0, 0)),

@@ -12,7 +12,11 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { atEnd, atStart, cycle, frozenAt, phases } from '../../vocabulary/timing';
 import { upwardFly } from './fly-parts';
 
-const dumbbellFly = (incline: number): Recipe => [onBench(incline), chestFly, dumbbells];
+const dumbbellFly = (inclineDegrees: number): Recipe => [
+  onBench(inclineDegrees),
+  chestFly,
+  dumbbells,
+];
 
 const flyPress: Recipe = [
   onBench(0),

@@ -10,9 +10,13 @@ import { alternating } from '../../vocabulary/sides';
 import { reversed } from '../../vocabulary/timing';
 import { reverseGrip } from './press-parts';
 
-const dumbbellPress = (incline: number): Recipe => [onBench(incline), lyingPress, dumbbells];
-const tuckedDumbbellPress = (incline: number): Recipe => [
-  onBench(incline),
+const dumbbellPress = (inclineDegrees: number): Recipe => [
+  onBench(inclineDegrees),
+  lyingPress,
+  dumbbells,
+];
+const tuckedDumbbellPress = (inclineDegrees: number): Recipe => [
+  onBench(inclineDegrees),
   tuckedPress,
   adjustArms({ out: [0.33, 0.31, 0.19], forward: [0.19, 0.03] }),
   dumbbells,

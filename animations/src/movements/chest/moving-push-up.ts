@@ -75,14 +75,14 @@ const tapShoulder = left(
   }),
 );
 
-const overBall = (pitch: number, side: typeof left): Recipe => [
-  plankAt(pitch),
+const overBall = (pitchDegrees: number, side: typeof left): Recipe => [
+  plankAt(pitchDegrees),
   side(palmOnMedicineBall),
 ];
 
-const inStraps = (chestHeight: number, pitch: number): Recipe => [
+const inStraps = (chestHeight: number, pitchDegrees: number): Recipe => [
   pin('chest', { up: chestHeight, forward: 1.3 }),
-  lean({ pitch }),
+  lean({ pitch: pitchDegrees }),
   legs({ ankle: 45 }),
 ];
 

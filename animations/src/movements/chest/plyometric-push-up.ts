@@ -36,19 +36,19 @@ const clap: Recipe = [
   }),
 ];
 
-const flying = (raise: number, height: number): Recipe => [
+const flying = (raise: number, heightM: number): Recipe => [
   plankAt(82),
   legs({ hip: -5, ankle: 25 }),
   arms({ raise, plane: 12, elbow: 12, turn: 80, hand: 'flat' }),
-  travel({ up: height }),
+  travel({ up: heightM }),
 ];
 
-const onBenchAt = (pitch: number): Recipe => [
-  plankAt(pitch),
+const onBenchAt = (pitchDegrees: number): Recipe => [
+  plankAt(pitchDegrees),
   palmsAt({ up: BENCH_TOP_M, forward: 1.18 }),
 ];
-const betweenBlocks = (pitch: number): Recipe => [
-  plankAt(pitch),
+const betweenBlocks = (pitchDegrees: number): Recipe => [
+  plankAt(pitchDegrees),
   palmsAt({ out: 0.27, flare: 30 }),
 ];
 

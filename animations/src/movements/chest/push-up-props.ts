@@ -7,8 +7,8 @@ import { bandShapes } from '../../gear/bands';
 import { load, prop } from '../../gear/gear';
 import type { View } from '../../gear/gear';
 import { MEDICINE_BALL_RADIUS_M } from '../../gear/hand-weights';
-import { box, disc, post, sphere, tube } from '../../gear/shapes';
-import { BACK, between, DOWN, FORWARD, LEFT, moved, point, UP } from '../../space';
+import { box, disc, post, sphere } from '../../gear/shapes';
+import { between, DOWN, FORWARD, LEFT, moved, point, UP } from '../../space';
 
 const DOME = { radiusM: 0.3, slices: 8 };
 
@@ -20,13 +20,6 @@ export const handBlocks = prop('blocks under hands', (view) =>
   startingGrips(view).map((grip) =>
     box(grip.clone().setY(grip.y / 2), [0.18, grip.y, 0.28], 'wood'),
   ),
-);
-
-export const pushUpHandles = prop('push-up handles', (view) =>
-  startingGrips(view).flatMap((grip) => {
-    const ends = [FORWARD, BACK].map((direction) => moved(grip, direction, 0.16));
-    return [tube(ends, 0.019, 'trim'), ...ends.map((end) => post(end, 0.08))];
-  }),
 );
 
 export const handSliders = prop('sliders under hands', ({ body }) =>

@@ -1,4 +1,5 @@
 import { bandRoundBack, footStraps, rings, straps } from '../../gear/bands';
+import { parallettes } from '../../gear/handholds';
 import { ballUnder, wall } from '../../gear/supports';
 import { palmsDown } from '../../vocabulary/floor-positions';
 import { FULL_PUSH } from '../../vocabulary/form';
@@ -26,7 +27,6 @@ import {
   bandUnderHips,
   handBlocks,
   medicineBallUnderHand,
-  pushUpHandles,
   upturnedBalanceTrainer,
 } from './push-up-props';
 
@@ -59,7 +59,7 @@ export const movements: Movements = {
     camera(38, 14),
   ],
   'deficit-push-up': [pushUp, handsRaised(0.12), gripWidth(0.74), tip([0, 17.5]), handBlocks],
-  'parallette-push-up': [pushUp, onFists(0.29), handsRaised(0.1), tip([0, 16.5]), pushUpHandles],
+  'parallette-push-up': [pushUp, onFists(0.29), handsRaised(0.1), tip([0, 16.5]), parallettes],
   'knuckle-push-up': [pushUp, onFists(0.27)],
   'fingertip-push-up': [
     pushUp,

@@ -10,8 +10,8 @@ const platesBetweenPalms = load('plate between palms', (view) =>
   plateShapes(heldAt(view), LEFT, 0.12),
 );
 
-const squeezePress = (incline: number): Recipe => [
-  onBench(incline),
+const squeezePress = (inclineDegrees: number): Recipe => [
+  onBench(inclineDegrees),
   lyingPress,
   adjustArms({
     out: 0.068,

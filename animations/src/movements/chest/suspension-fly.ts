@@ -11,13 +11,13 @@ import { handSliders } from './push-up-props';
 
 const BODY_FLY = form(keeps('elbow', 5, 50), moves('chest', 0.25), keeps('hip', 0, 15));
 
-/** The body sinks as the arms open, because the hands stay `height` metres up. */
-const leaningFly = (height: number, toes: Value): Recipe => [
+/** The body sinks as the arms open, because the hands stay `heightM` up. */
+const leaningFly = (heightM: number, toes: Value): Recipe => [
   highPlank,
   chestFly,
   adjustArms({ raise: 78, plane: [6, 92], rotate: [-84, 2], elbow: [18, 36] }),
   adjustLegs({ toes }),
-  restOn('feet', ['hands', [height, height + 0.04]]),
+  restOn('feet', ['hands', [heightM, heightM + 0.04]]),
   BODY_FLY,
   camera(30),
 ];

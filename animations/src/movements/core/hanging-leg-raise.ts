@@ -62,12 +62,12 @@ const inAbStraps: Recipe = [
   camera(40, 8),
 ];
 
-/** The trunk swings back under the bar as the hips curl up to `pitch`. */
-function foldToBar(pitch: number): Recipe {
+/** The trunk swings back under the bar as the hips curl up to `pitchDegrees`. */
+function foldToBar(pitchDegrees: number): Recipe {
   return [
     hanging,
     adjustArms({ forward: [0.03, 0.24] }),
-    lean({ pitch: [0, pitch * 0.3, pitch] }),
+    lean({ pitch: [0, pitchDegrees * 0.3, pitchDegrees] }),
     spine({ bend: [0, 18, 46] }),
     camera(62, 10),
   ];

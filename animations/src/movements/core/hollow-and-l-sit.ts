@@ -1,8 +1,4 @@
-import { SIDES } from '../../body/body';
-import { gripOf } from '../../body/hand';
-import { station } from '../../gear/gear';
-import { disc, onFloor, tube } from '../../gear/shapes';
-import { FORWARD, LEFT, moved } from '../../space';
+import { parallettes } from '../../gear/handholds';
 import { sittingOnFloor } from '../../vocabulary/floor-positions';
 import {
   bendsTo,
@@ -57,23 +53,13 @@ const vSit: Recipe = [
   camera(78, 16),
 ];
 
-const parallettes = station('parallettes', ({ start }) =>
-  SIDES.flatMap((side) => {
-    const ends = [-0.18, 0.18].map((along) => moved(gripOf(start.arms[side]), FORWARD, along));
-    return [
-      tube([onFloor(ends[0]), ...ends, onFloor(ends[1])], 0.019, 'trim'),
-      ends.map((end) => disc(onFloor(end), LEFT, 0.022, 0.16, 'trim')),
-    ];
-  }),
-);
-
 const lSitRules = form(
   bendsTo('hip', 70),
   keeps('elbow', 0, 15),
   getsAbove('knees', 'hips', -0.02),
 );
 
-const onParallettes: Recipe = [
+const lSitSupport: Recipe = [
   onDipBars(0.26),
   parallettes,
   adjustArms({ forward: 0.06 }),
@@ -107,7 +93,7 @@ export const movements: Movements = {
     camera(84, 36),
   ],
   'l-sit': [
-    onParallettes,
+    lSitSupport,
     legs({ plumb: true, hip: [100, 92], knee: [42, 0], spread: -2, ankle: 35 }),
   ],
   'hanging-l-sit': [
@@ -121,7 +107,7 @@ export const movements: Movements = {
     camera(50, 16),
   ],
   'tuck-l-sit': [
-    onParallettes,
+    lSitSupport,
     legs({ plumb: true, hip: [108, 138], knee: [62, 128], spread: -1, ankle: 35 }),
     camera(66, 12),
   ],

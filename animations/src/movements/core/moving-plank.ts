@@ -83,7 +83,7 @@ const plankJack: Recipe = [
   phases(feetTogether, midHop, adjustLegs({ spread: 24 }), midHop),
   cycle(1),
   form(moves('leftAnkle', 0.3), staysStill('hips', 0.1), keeps('knee', 0, 10)),
-  camera(124, 12),
+  camera(40, -12),
 ];
 
 const hipDip: Recipe = [
@@ -138,7 +138,7 @@ const lateralWalk: Recipe = [
     [hipsShifted(1), left(setDown(STEP_M)), right(setDown(-STEP_M))],
   ),
   form(moves('hips', 0.35), keeps('hip', 0, 25), keeps('spine', 0, 10)),
-  camera(48, 6),
+  camera(40, -12),
 ];
 
 /** The forearms stay put while the shoulders travel from over the elbows to well behind them. */

@@ -8,7 +8,7 @@ import { feetInCradles, onHands, toeSliders } from './plank-parts';
 
 const BALL_TOP_M = 0.48;
 
-const overHands: Recipe = [onHands, pin('hands'), restOn('hands', 'feet'), camera(100, -5)];
+const overHands: Recipe = [onHands, pin('hands'), restOn('hands', 'feet'), camera(62, -12)];
 
 function pike(hip = 98): Recipe {
   return [
@@ -25,7 +25,6 @@ const kneeTuck: Recipe = [
   spine({ bend: [0, 24] }),
   adjustLegs({ hip: [0, 122], knee: [0, 122], spread: -1 }),
   form(bendsTo('hip', 100), bendsTo('knee', 100), straightensTo('hip', 10), staysStill('hands')),
-  camera(84, -6),
 ];
 
 const feetOnBall: Recipe = [

@@ -15,16 +15,19 @@ import type { Recipe } from '../../vocabulary/recipe';
 
 const SLIDER_THICKNESS_M = 0.028;
 
-/** The pelvis is tucked, and the camera looks up from floor level to see the abs. */
-const braced: Recipe = [spine({ bend: 7 }), neck({ bend: -12 }), camera(64, -6)];
+/** The abs of a body that faces down can only be seen from below. */
+export const fromFloorLevel = camera(52, -9);
+
+/** The pelvis is tucked. */
+const braced: Recipe = [spine({ bend: 7 }), neck({ bend: -12 }), fromFloorLevel];
 
 export const straightBody = form(keeps('hip', 0, 12), keeps('knee', 0, 10), keeps('spine', 0, 12));
 
 export const onHands: Recipe = [highPlank, braced];
 export const onForearms: Recipe = [forearmPlank, braced];
 
-export function feetInCradles(support: Region, height: Value = 0.25): Recipe {
-  return [adjustLegs({ ankle: 35, toes: 0 }), restOn(support, ['feet', height]), footStraps];
+export function feetInCradles(support: Region, heightM: Value = 0.25): Recipe {
+  return [adjustLegs({ ankle: 35, toes: 0 }), restOn(support, ['feet', heightM]), footStraps];
 }
 
 /** One region is up on a bench that stands across the body, and the other on the floor. */

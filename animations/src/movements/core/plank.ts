@@ -69,6 +69,7 @@ export const movements: Movements = {
     adjustLegs({ ankle: -20, toes: 72 }),
     raisedOnBench('feet', 'forearms'),
     plankHold,
+    camera(72, -6),
   ],
   'incline-plank': [
     onForearms,

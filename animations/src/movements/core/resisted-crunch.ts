@@ -28,7 +28,7 @@ export const kneelingCrunch: Recipe = [
   lean({ pitch: [24, 36] }),
   roundingDown,
   ropeBesideHead,
-  camera(60, 4),
+  camera(44, 2),
 ];
 
 export const movements: Movements = {

@@ -6,10 +6,10 @@ import { faceUp, holdingSlantBoard, onShoulderBlades, straightLegs } from './lyi
 
 const HIP_CURL_DEGREES = 52;
 
-/** The pelvis rolls up from `pitch` while the chest stays down. */
-function curlHips(pitch = -90): Recipe {
+/** The pelvis rolls up from `pitchDegrees` while the chest stays down. */
+function curlHips(pitchDegrees = -90): Recipe {
   return [
-    lean({ pitch: [pitch, pitch - HIP_CURL_DEGREES] }),
+    lean({ pitch: [pitchDegrees, pitchDegrees - HIP_CURL_DEGREES] }),
     spine({ bend: [0, HIP_CURL_DEGREES] }),
     legs({ hip: [80, 98], knee: [92, 104], spread: -1, ankle: 20 }),
     form(bendsTo('spine', 35), moves('hips', 0.1), staysStill('chest')),

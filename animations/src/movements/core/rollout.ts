@@ -1,6 +1,6 @@
 import { straps } from '../../gear/bands';
 import { lightBarbell } from '../../gear/bars';
-import { heldAt, load } from '../../gear/gear';
+import { heldAt, load, without } from '../../gear/gear';
 import { disc } from '../../gear/shapes';
 import { ballUnder } from '../../gear/supports';
 import { LEFT } from '../../space';
@@ -20,7 +20,7 @@ import {
 } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { cycle, wave } from '../../vocabulary/timing';
-import { forearmsOnBall } from './plank-parts';
+import { forearmsOnBall, fromFloorLevel } from './plank-parts';
 
 const WHEEL_RADIUS_M = 0.1;
 const SMALL_PLATE_RADIUS_M = 0.13;
@@ -51,16 +51,17 @@ function tippingFromKnees(degrees: number): Recipe {
     lean({ pitch: 60 }),
     spine({ bend: [26, 10] }),
     neck({ bend: -10 }),
-    camera(60, 4),
+    without('station'),
+    fromFloorLevel,
   ];
 }
 
-/** On a handle `height` metres above the floor. */
-function kneelingRollout(height: number): Recipe {
+/** On a handle `heightM` above the floor. */
+function kneelingRollout(heightM: number): Recipe {
   return [
     tippingFromKnees(60),
     arms({ plumb: true, raise: [20, 66], elbow: 5 }),
-    restOn('knees', ['hands', height - FIST_DEPTH_M]),
+    restOn('knees', ['hands', heightM - FIST_DEPTH_M]),
     rolloutRules,
   ];
 }
@@ -73,7 +74,7 @@ const standingRollout: Recipe = [
   pin('toes'),
   restOn('feet', ['hands', WHEEL_RADIUS_M - FIST_DEPTH_M]),
   rolloutRules,
-  camera(68, 0),
+  fromFloorLevel,
 ];
 
 const ballRollout: Recipe = [
@@ -93,7 +94,7 @@ const fallout: Recipe = [
   arms({ plumb: true, raise: [52, 106], elbow: 5, out: 0.25, turn: 85 }),
   straps(-0.55),
   rolloutRules,
-  camera(62, 2),
+  camera(48, 0),
 ];
 
 const stirThePot: Recipe = [
@@ -111,13 +112,13 @@ const stirThePot: Recipe = [
   }),
   cycle(2),
   form(moves('hands', 0.12), staysStill('hips'), keeps('hip', 0, 12)),
-  camera(62, 0),
+  fromFloorLevel,
 ];
 
 export const movements: Movements = {
   'ab-wheel-rollout': [kneelingRollout(WHEEL_RADIUS_M), abWheel],
   'standing-ab-wheel-rollout': [standingRollout, abWheel],
-  'barbell-rollout': [kneelingRollout(SMALL_PLATE_RADIUS_M), lightBarbell, camera(70, 4)],
+  'barbell-rollout': [kneelingRollout(SMALL_PLATE_RADIUS_M), lightBarbell, camera(66, -12)],
   'stability-ball-rollout': ballRollout,
   'suspension-fallout': fallout,
   'stir-the-pot': stirThePot,

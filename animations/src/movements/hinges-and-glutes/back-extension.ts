@@ -17,12 +17,12 @@ import { hold, reversed } from '../../vocabulary/timing';
 import { romanChair } from './roman-chair';
 import { ballAt } from './shared-setups';
 
-/** Face down with the legs locked `slope` degrees from upright, folding by `fold` at the hips. */
-function hipFold(slope: number, fold: number, hipHeight: number): Recipe {
+/** Face down with the legs locked `slopeDegrees` from upright, folding by `fold` at the hips. */
+function hipFold(slopeDegrees: number, fold: number, hipHeightM: number): Recipe {
   return [
-    pin('hips', { up: hipHeight }),
-    legs({ plumb: true, hip: -slope, knee: 3 }),
-    lean({ pitch: [slope, slope + fold] }),
+    pin('hips', { up: hipHeightM }),
+    legs({ plumb: true, hip: -slopeDegrees, knee: 3 }),
+    lean({ pitch: [slopeDegrees, slopeDegrees + fold] }),
     spine({ bend: [0, 10] }),
     armsCrossed,
     romanChair(0.42),

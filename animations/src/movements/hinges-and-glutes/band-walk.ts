@@ -21,14 +21,14 @@ function crouchedOn(leftFoot: Vector3, rightFoot: Vector3): Recipe {
 }
 
 /** The left foot steps by `leftStride` and the right by `rightStride`, and then both step back. */
-function bandWalk(width: number, leftStride: Vector3, rightStride: Vector3): Recipe {
+function bandWalk(widthM: number, leftStride: Vector3, rightStride: Vector3): Recipe {
   const pathOf = (from: Vector3, stride: Vector3): Vector3[] => [
     from,
     moved(from, stride, 0.5).setY(FOOT_LIFT_M),
     moved(from, stride),
   ];
-  const leftPath = pathOf(point(width / 2, 0, 0), leftStride);
-  const [rightStart, ...rightPath] = pathOf(point(-width / 2, 0, 0), rightStride);
+  const leftPath = pathOf(point(widthM / 2, 0, 0), leftStride);
+  const [rightStart, ...rightPath] = pathOf(point(-widthM / 2, 0, 0), rightStride);
   return [
     lean({ pitch: 28 }),
     neck({ bend: -14 }),

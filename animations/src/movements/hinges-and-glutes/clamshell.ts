@@ -12,7 +12,7 @@ const clam: Recipe = [
   right(legs({ hip: 45, spread: -2, knee: 90 })),
   oneLeg,
   form(moves('leftKnee', 0.2), staysStill('leftAnkle', 0.07)),
-  camera(72, 34),
+  camera(176, 30),
 ];
 
 const kneelingSidePlank: Recipe = [
@@ -37,7 +37,7 @@ export const movements: Movements = {
     kneelingSidePlank,
     clam,
     right(adjustLegs({ spread: 12, rotate: -6 })),
-    camera(84, 38),
+    camera(150, 42),
   ],
   'fire-hydrant': fireHydrant,
   'band-fire-hydrant': [fireHydrant, loopBand('knees')],

@@ -41,17 +41,17 @@ const deadlift: Recipe = [
 ];
 
 /** A deadlift that starts with this lean and knee bend, which together set the height of the hands. */
-export function deadliftFrom(pitch: number, knee: number): Recipe {
+export function deadliftFrom(pitchDegrees: number, knee: number): Recipe {
   return [
     deadlift,
-    lean({ pitch: [pitch, pitch * 0.75, 0] }),
+    lean({ pitch: [pitchDegrees, pitchDegrees * 0.75, 0] }),
     adjustLegs({ knee: [knee, knee / 2, 6] }),
   ];
 }
 
 /** With the load beside the legs, where the knees are free to come forward. */
-export function sideLoadedDeadlift(pitch = 58, knee = 76): Recipe {
-  return [deadliftFrom(pitch, knee), handsBesideLegs, fromBehindTheSide];
+export function sideLoadedDeadlift(pitchDegrees = 58, knee = 76): Recipe {
+  return [deadliftFrom(pitchDegrees, knee), handsBesideLegs, fromBehindTheSide];
 }
 
 /** The bar runs fore and aft between the legs, and the shoulders turn to line up with it. */

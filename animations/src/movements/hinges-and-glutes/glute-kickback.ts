@@ -24,13 +24,13 @@ const kickbackForm: Recipe = [
   camera(106, 14),
 ];
 
-/** Leaning by `pitch`, the left thigh sweeps from in front to a little behind the line of the trunk. */
-function standingKickback(pitch: number): Recipe {
+/** Leaning by `pitchDegrees`, the left thigh sweeps from in front to a little behind the line of the trunk. */
+function standingKickback(pitchDegrees: number): Recipe {
   return [
     onRightLeg,
-    lean({ pitch }),
-    neck({ bend: -pitch / 3 }),
-    left(legs({ plumb: true, hip: [16, -pitch - 18], knee: [40, 6] })),
+    lean({ pitch: pitchDegrees }),
+    neck({ bend: -pitchDegrees / 3 }),
+    left(legs({ plumb: true, hip: [16, -pitchDegrees - 18], knee: [40, 6] })),
     kickbackForm,
   ];
 }

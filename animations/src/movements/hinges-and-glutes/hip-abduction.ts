@@ -62,7 +62,7 @@ const machineAbduction: Recipe = [
   seatedThighSwing([2, 40]),
   armsCrossed,
   leverPad('thigh', 'outer'),
-  camera(52, 26),
+  camera(66, 34),
 ];
 const standingAbduction: Recipe = [standingLegSwing([2, 38]), camera(160)];
 

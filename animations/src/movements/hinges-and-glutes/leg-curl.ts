@@ -22,9 +22,9 @@ import { holdingAnkleCableTower, holdingRail, onRightLeg } from './shared-setups
 
 const curlForm = form(bendsTo('knee', 100), straightensTo('knee'), staysStill('leftKnee'));
 
-const proneCurl = (hipHeight: number): Recipe => [
+const proneCurl = (hipHeightM: number): Recipe => [
   chestOnBench(0),
-  pin('hips', { up: hipHeight }),
+  pin('hips', { up: hipHeightM }),
   stationOf('leg curl bench', chestPad(-0.36, 0.5)),
   legs({ hip: 3, knee: [5, 112] }),
   curlForm,
@@ -55,7 +55,7 @@ const floorCurl: Recipe = [
 const seatedCurl: Recipe = [
   legs({ plumb: true, hip: 92, knee: [6, 108] }),
   curlForm,
-  camera(80, 3),
+  camera(76, -8),
 ];
 const seatedLegCurl: Recipe = [
   inMachineSeat,

@@ -11,12 +11,12 @@ import { adjustLegs, camera, hands, lean, pin, restOn } from '../../vocabulary/j
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { romanChair } from './roman-chair';
 
-/** Tips forward from the knees by `pitch`, in one line from there to the head. */
-function kneelingFall(pitch: number): Recipe {
+/** Tips forward from the knees by `pitchDegrees`, in one line from there to the head. */
+function kneelingFall(pitchDegrees: number): Recipe {
   return [
     kneeling,
-    adjustLegs({ hip: [0, -pitch], knee: [93, 93 - pitch] }),
-    lean({ pitch: [3, pitch + 3] }),
+    adjustLegs({ hip: [0, -pitchDegrees], knee: [93, 93 - pitchDegrees] }),
+    lean({ pitch: [3, pitchDegrees + 3] }),
     form(keeps('hip', 0, 15), straightensTo('knee', 30), staysStill('ankles')),
     camera(108, 16),
   ];

@@ -24,7 +24,8 @@ export const dumbbellsAlongLegs: Recipe = [
   fromBehindTheSide,
 ];
 
-const romanianDeadlift: Recipe = [hinge(), barAlongLegs];
+/** It stops just below the knees, with the plates well clear of the floor. */
+const romanianDeadlift: Recipe = [hinge(70, 26), barAlongLegs];
 const onSmithRails: Recipe = [pin('hips', { forward: [-0.02, -0.2] }), smithMachine];
 const kickstand: Recipe = [right(feet({ forward: -0.3, heel: 38 })), oneLeg];
 

@@ -10,9 +10,9 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { deadliftFrom } from './deadlift';
 import { handsBetweenLegs } from './shared-setups';
 
-export function sumoDeadlift(pitch = 52, knee = 77): Recipe {
+export function sumoDeadlift(pitchDegrees = 52, knee = 77): Recipe {
   return [
-    deadliftFrom(pitch, knee),
+    deadliftFrom(pitchDegrees, knee),
     stance(0.84, 40),
     gripWidth(0.4),
     pin('hips', { forward: [-0.23, -0.17, 0.01] }),

@@ -4,13 +4,13 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { cycle, strides, wave } from '../../vocabulary/timing';
 import { onLeftLeg } from './jump-phases';
 
-function bounce(height: number): Recipe {
+function bounce(heightM: number): Recipe {
   return [
     feet({ out: 0.11, knee: [26, 8, 6, 6, 8], heel: [8, 34, 30, 30, 30] }),
-    travel({ up: [0, 0, height * 0.8, height, height * 0.8, 0] }),
+    travel({ up: [0, 0, heightM * 0.8, heightM, heightM * 0.8, 0] }),
     arms({ raise: wave(2, 14, 0.45), elbow: 85, out: 0.27 }),
     cycle(0.66),
-    form(keeps('knee', 0, 35), moves('leftAnkle', height)),
+    form(keeps('knee', 0, 35), moves('leftAnkle', heightM)),
     camera(112),
   ];
 }

@@ -35,17 +35,17 @@ import {
   upright,
 } from './jump-phases';
 
-/** Up from `bottom` through `rising` to `peak`, `height` off the floor, and down the same way. */
-function jumpOnTheSpot(bottom: Recipe, rising: Recipe, peak: Recipe, height: number): Recipe {
+/** Up from `bottom` through `rising` to `peak`, `heightM` off the floor, and down the same way. */
+function jumpOnTheSpot(bottom: Recipe, rising: Recipe, peak: Recipe, heightM: number): Recipe {
   return [
-    phases(bottom, rising, [peak, travel({ up: height })], rising, bottom),
+    phases(bottom, rising, [peak, travel({ up: heightM })], rising, bottom),
     cycle(1.4),
-    jumpForm(height),
+    jumpForm(heightM),
   ];
 }
 
 /** With the arms left free for a load. */
-function squatJump(knee: number, pitch: number, height: number): Recipe {
+function squatJump(knee: number, pitchDegrees: number, heightM: number): Recipe {
   return [
     feet({
       out: 0.17,
@@ -53,13 +53,24 @@ function squatJump(knee: number, pitch: number, height: number): Recipe {
       knee: [8, knee * 0.6, knee, knee * 0.7, 6, 6, 10, knee * 0.55],
       heel: [0, 0, 0, 0, 34, 34, 24, 0],
     }),
-    lean({ pitch: [3, pitch * 0.7, pitch, pitch * 0.75, 3, 2, 4, pitch * 0.6] }),
+    lean({
+      pitch: [
+        3,
+        pitchDegrees * 0.7,
+        pitchDegrees,
+        pitchDegrees * 0.75,
+        3,
+        2,
+        4,
+        pitchDegrees * 0.6,
+      ],
+    }),
     neck({ bend: [0, -12, -18, -12, 0, 0, 0, -10] }),
     travel({
-      up: [0, 0, 0, 0, 0, 0, 0, 0, 0.2, 0.8, 1, 0.75, 0, 0, 0, 0].map((share) => share * height),
+      up: [0, 0, 0, 0, 0, 0, 0, 0, 0.2, 0.8, 1, 0.75, 0, 0, 0, 0].map((share) => share * heightM),
     }),
     cycle(1.7),
-    jumpForm(height),
+    jumpForm(heightM),
     camera(52),
   ];
 }

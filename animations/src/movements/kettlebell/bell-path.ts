@@ -7,6 +7,8 @@ import type { Recipe } from '../../vocabulary/recipe';
 import { loadIn, right } from '../../vocabulary/sides';
 import { atEnd, frozenAt } from '../../vocabulary/timing';
 
+// The places that a kettlebell passes through, as phases for the ballistic lifts.
+
 /** The height of the handle when the bell stands on the floor. */
 export const HANDLE_HEIGHT_M = 0.25;
 
@@ -16,9 +18,9 @@ const longArm = (raise: number, out = 0.09): Recipe =>
 export const backswing: Recipe = [hinge(68, 42), atEnd, longArm(-24)];
 export const hipsSnapped: Recipe = [hinge(68, 42), frozenAt(0.15), longArm(32, 0.11)];
 
-/** Hanging still between the legs, with the handle `height` metres up. */
-export const deadHang = (height: number, pitch: number): Recipe => [
-  overWeight(height, pitch),
+/** Hanging still between the legs, with the handle `heightM` up. */
+export const deadHang = (heightM: number, pitchDegrees: number): Recipe => [
+  overWeight(heightM, pitchDegrees),
   longArm(0, 0.03),
 ];
 

@@ -11,12 +11,12 @@ import { loadIn, right } from '../../vocabulary/sides';
 import { atEnd, atStart, bothSides, frozenAt, phases, reversed } from '../../vocabulary/timing';
 import { backswing, HANDLE_HEIGHT_M, hipsSnapped, oneBell, twoBells } from './bell-path';
 
-/** The arms stay low until the hips have driven, then float up to `top` degrees. */
-const swingTo = (top = 88): Recipe => [
+/** The hands pass above the knees, stay low until the hips have driven, then float to `topDegrees`. */
+const swingTo = (topDegrees = 88, backswingDegrees = -32): Recipe => [
   stance(0.5, 15),
   hinge(68, 42),
   reversed,
-  arms({ plumb: true, raise: [-24, 20, top], elbow: 5 }),
+  arms({ plumb: true, raise: [backswingDegrees, 14, topDegrees], elbow: 5 }),
   camera(115),
 ];
 
@@ -35,7 +35,7 @@ const handOver: Recipe = [
 const elbowBack = arms({ raise: 88, plane: 88, elbow: 112, rotate: -2, wrist: 14, protract: -12 });
 
 export const movements: Movements = {
-  'kettlebell-swing': [swingTo(), sharedKettlebell],
+  'kettlebell-swing': [swingTo(88, -42), sharedKettlebell],
   'single-arm-kettlebell-swing': [swingTo(), palmDown([0.04, 0.12]), oneBell, camera(115)],
   'double-kettlebell-swing': [swingTo(), palmDown([0.09, 0.1, 0.18]), twoBells, camera(125, 18)],
   'dumbbell-swing': [swingTo(), cuppedDumbbell],

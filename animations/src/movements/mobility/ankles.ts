@@ -9,7 +9,7 @@ import { camera, feet, hands, lean, legs, neck, pin, spine } from '../../vocabul
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, oneLeg, right } from '../../vocabulary/sides';
 import { cycle, hold, wave } from '../../vocabulary/timing';
-import { holdingPole, onRightFoot, onRightKnee, palmsBehind } from './stretch-positions';
+import { holdingPoleBeside, onRightFoot, onRightKnee, palmsBehind } from './stretch-positions';
 
 const STEP_HEIGHT_M = 0.2;
 
@@ -63,7 +63,7 @@ export const movements: Movements = {
     left(feet({ up: STEP_HEIGHT_M, heel: [-1, -26], knee: 3 }), handsOnHips),
     right(feet({ up: STEP_HEIGHT_M, forward: 0.18 })),
     pin('hips', { forward: 0.09 }),
-    holdingPole,
+    holdingPoleBeside,
     step,
     oneLeg,
     hold,

@@ -19,14 +19,14 @@ import { hipsStill } from './stretch-positions';
 const DOOR_HEIGHT_M = 2.05;
 const JAMB_DEPTH_M = 0.06;
 
-/** The end of a wall, `width` across, that the front of a raised forearm presses on. */
-function jambShape(body: Body, side: Side, width: number): Shape {
+/** The end of a wall, `widthM` across, that the front of a raised forearm presses on. */
+function jambShape(body: Body, side: Side, widthM: number): Shape {
   const centre = point(
-    landmark(body, `${side}Elbow`).x + OUTWARD[side] * (width / 2 - 0.02),
+    landmark(body, `${side}Elbow`).x + OUTWARD[side] * (widthM / 2 - 0.02),
     DOOR_HEIGHT_M / 2,
     extent(body, `${side}Forearm`, FORWARD) + JAMB_DEPTH_M / 2,
   );
-  return box(centre, [width, DOOR_HEIGHT_M, JAMB_DEPTH_M], 'wall');
+  return box(centre, [widthM, DOOR_HEIGHT_M, JAMB_DEPTH_M], 'wall');
 }
 
 const wallEnd = station('wall end', ({ start }) => [jambShape(start, 'right', 0.4)]);

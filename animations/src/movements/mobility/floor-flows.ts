@@ -22,12 +22,12 @@ import { leftArmToCeiling, palmsOnFloor } from './stretch-positions';
 const HANDS_AHEAD_M = 0.52;
 
 /** A long lunge with both hands on the floor inside the left foot. */
-export function lowLunge(hipHeight: Value, pitch: Value): Recipe {
+export function lowLunge(hipHeightM: Value, pitchDegrees: Value): Recipe {
   return [
     left(feet({ out: 0.4, forward: 0.46, toeOut: 14, kneeOut: 6 })),
     right(feet({ forward: -0.94, heel: 66 })),
-    pin('hips', { up: hipHeight }),
-    lean({ pitch }),
+    pin('hips', { up: hipHeightM }),
+    lean({ pitch: pitchDegrees }),
     neck({ bend: -12 }),
     palmsOnFloor(HANDS_AHEAD_M, 0.17),
   ];
@@ -59,11 +59,16 @@ const frontLegStraight: Recipe = [
 ];
 
 /** On nearly straight legs with the hips `hipsAhead` of the feet, and each hand so far ahead. */
-function walkedOut(hipsAhead: number, pitch: number, leftHand: number, rightHand: number): Recipe {
+function walkedOut(
+  hipsAhead: number,
+  pitchDegrees: number,
+  leftHand: number,
+  rightHand: number,
+): Recipe {
   return [
     feet({ knee: 12, heel: Math.max(0, hipsAhead * 70) }),
     pin('hips', { forward: hipsAhead }),
-    lean({ pitch }),
+    lean({ pitch: pitchDegrees }),
     spine({ bend: 42 * (1 - hipsAhead) }),
     left(palmsOnFloor(leftHand)),
     right(palmsOnFloor(rightHand)),

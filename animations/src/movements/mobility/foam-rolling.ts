@@ -68,9 +68,9 @@ const faceDownOnForearms: Recipe = [
 ];
 
 /** Sitting clear of the floor, with the hips swinging `metres` away from the hands. */
-function proppedOnHands(hipHeight: Value, metres: number): Recipe {
+function proppedOnHands(hipHeightM: Value, metres: number): Recipe {
   return [
-    pin('hips', { up: hipHeight, forward: [0, metres] }),
+    pin('hips', { up: hipHeightM, forward: [0, metres] }),
     lean({ pitch: [-46, -58] }),
     spine({ bend: 22 }),
     neck({ bend: 18 }),

@@ -16,7 +16,7 @@ import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { left, oneLeg, right } from '../../vocabulary/sides';
 import { bothSides, cycle, phases, wave } from '../../vocabulary/timing';
 import { legsPointing } from './aimed-limbs';
-import { hipsStill, holdingPole, onRightFoot } from './stretch-positions';
+import { hipsStill, holdingPoleBeside, onRightFoot } from './stretch-positions';
 
 /** From a hip to its ankle, sitting with the feet wide. */
 const HIP_TO_HEEL = point(0.31, -0.05, 0.45);
@@ -82,7 +82,7 @@ export const movements: Movements = {
     ),
     lean({ pitch: wave(1, 7, 0.5), roll: -5 }),
     spine({ side: 5 }),
-    holdingPole,
+    holdingPoleBeside,
     cycle(1.4),
     swingForm,
     camera(82),

@@ -20,7 +20,7 @@ import { left, oneLeg, right } from '../../vocabulary/sides';
 import { hold } from '../../vocabulary/timing';
 import { handsOn, onSkin } from './aimed-limbs';
 import {
-  holdingPole,
+  holdingPoleBeside,
   holdingThigh,
   kneesDroppedOut,
   onRightFoot,
@@ -127,7 +127,7 @@ export const movements: Movements = {
     form(keeps('knee', 0, 10), getsAbove('ankles', 'hips', -0.12)),
     camera(82, 12),
   ],
-  'standing-quad-stretch': [onRightFoot, holdingPole, heelToGlutes(0), camera(68)],
+  'standing-quad-stretch': [onRightFoot, holdingPoleBeside, heelToGlutes(0), camera(68)],
   'side-lying-quad-stretch': [sideLying, heelToGlutes(-3), camera(100, 48)],
   'standing-forward-fold': [
     adjustLegs({ knee: 8 }),

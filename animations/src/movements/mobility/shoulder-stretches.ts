@@ -117,7 +117,7 @@ export const movements: Movements = {
     form(bendsTo('shoulder', 165), keeps('elbow', 125, 150)),
     camera(58),
   ],
-  'sleeper-stretch': [sleeper, hold, camera(52, 50)],
+  'sleeper-stretch': [sleeper, loadIn('right'), hold, camera(24, 20)],
   'behind-the-back-shoulder-stretch': [
     hipsStill,
     leftHandDownBack,

@@ -1,10 +1,10 @@
 import { MathUtils } from 'three';
 import type { Side } from '../../body/body';
 import type { Value } from '../../body/pose';
-import { supportPole } from '../../gear/handholds';
 import { mat } from '../../gear/supports';
 import { allFours, palmsDown } from '../../vocabulary/floor-positions';
-import { adjustArms, arms, feet, hands, legs, pin, restOn } from '../../vocabulary/joints';
+import { holdingPole } from '../../vocabulary/free-hand';
+import { adjustArms, arms, feet, legs, pin, restOn } from '../../vocabulary/joints';
 import type { Recipe, Step } from '../../vocabulary/recipe';
 import { left, oneLeg, right } from '../../vocabulary/sides';
 import { handsOn, legsPointing, onSkin } from './aimed-limbs';
@@ -18,10 +18,7 @@ export const hipsStill = pin('hips', { forward: 0.02 });
 
 export const onRightFoot: Recipe = [right(feet({ out: 0.06, knee: 6 })), hipsStill, oneLeg];
 
-export const holdingPole: Recipe = [
-  right(hands({ from: 'room', out: 0.45, up: 1.25, forward: 0.35, thumb: 'up' })),
-  supportPole,
-];
+export const holdingPoleBeside = holdingPole(0.35, 1.25, 0.45);
 
 /** Kneeling with the hips `degrees` behind the knees. Negative is ahead of them. */
 export function kneelingBack(degrees: number[]): Step {

@@ -17,8 +17,8 @@ const HANDLE = { up: 0.066, forward: 0.36 };
 const onHandles = (out: number): Recipe =>
   hands({ from: 'room', out, ...HANDLE, thumb: 'forward', flare: 25 });
 
-const plankOnHandles = (pitch: number, out: number): Recipe => [
-  lean({ pitch }),
+const plankOnHandles = (pitchDegrees: number, out: number): Recipe => [
+  lean({ pitch: pitchDegrees }),
   neck({ bend: -8 }),
   legs({ spread: 6, ankle: -4, toes: 68, stay: true }),
   pin('toes', { forward: HANDLE.forward - 1.28 }),

@@ -30,7 +30,7 @@ const facePull: Recipe = [
 /** Each hand has its own handle or weight, and starts square to the chest. */
 const fromShoulderWidth = adjustArms({ out: [0.2, 0.3, 0.38], up: [0, 0.1, 0.27] });
 
-const ropeAt = (height: number): Step => cable('front', height, 'rope', point(0, 0, 0.25));
+const ropeAt = (heightM: number): Step => cable('front', heightM, 'rope', point(0, 0, 0.25));
 
 const pullAndPress = phases(atStart, frozenAt(0.5), atEnd, [
   atEnd,

@@ -3,6 +3,7 @@ import { lightBarbell } from '../../gear/bars';
 import { cable } from '../../gear/cables';
 import { dumbbells } from '../../gear/hand-weights';
 import { gobletDumbbell, gobletKettlebell, plate, uprightPlate } from '../../gear/two-hand-weights';
+import { point } from '../../space';
 import { frontRaise } from '../../vocabulary/arm-actions';
 import { chestOnBench, onBench, seated } from '../../vocabulary/bench-positions';
 import { form, keeps, moves, staysStill } from '../../vocabulary/form';
@@ -42,7 +43,7 @@ export const movements: Movements = {
     frontRaise,
     adjustArms({ plumb: true }),
     gripWidth(0.36),
-    cable('behind', 'low', 'bar'),
+    cable('behind', 'low', 'bar', point(0, 0, 0.25)),
     camera(55),
   ],
   'plate-front-raise': [twoHandRaise(), plate],

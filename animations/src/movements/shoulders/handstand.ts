@@ -20,9 +20,9 @@ import { feetOnBox, LOCKED_CHEST_HEIGHT_M, onHands, upsideDown } from './inverte
 const STACKED = form(bendsTo('lean', 160), keeps('elbow', 0, 35));
 const lockedOut = (chestAhead: number): Recipe => onHands([LOCKED_CHEST_HEIGHT_M], [chestAhead]);
 
-const feetOnWall = (where: 'front' | 'behind', pitch: number): Recipe => [
+const feetOnWall = (where: 'front' | 'behind', pitchDegrees: number): Recipe => [
   handstand,
-  lean({ pitch }),
+  lean({ pitch: pitchDegrees }),
   wall(where, 'feet'),
   STACKED,
 ];
@@ -52,8 +52,8 @@ const handstandWalk: Recipe = [
 ];
 
 /** The toes stay on the wall. `lead` is how far the left hand is nearer to it than the chest. */
-const upTheWall = (pitch: number, lead: number): Recipe => [
-  upsideDown(pitch),
+const upTheWall = (pitchDegrees: number, lead: number): Recipe => [
+  upsideDown(pitchDegrees),
   adjustLegs({ ankle: 50 }),
   left(palmsDown({ forward: 0.14 - lead, up: -0.62 })),
   right(palmsDown({ forward: 0.14 + lead, up: -0.62 })),
@@ -102,8 +102,8 @@ const shoulderTap: Recipe = [
   form(keeps('lean', 160, 180), bendsTo('elbow', 110)),
 ];
 
-const straddled = (pitch: number, bend: number, hip: number, spread: number): Recipe => [
-  lean({ pitch }),
+const straddled = (pitchDegrees: number, bend: number, hip: number, spread: number): Recipe => [
+  lean({ pitch: pitchDegrees }),
   spine({ bend }),
   legs({ plumb: true, hip, spread, ankle: 40 }),
 ];

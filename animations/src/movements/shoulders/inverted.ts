@@ -1,10 +1,7 @@
-import { SIDES } from '../../body/body';
-import { gripOf } from '../../body/hand';
 import type { Value } from '../../body/pose';
-import { station } from '../../gear/gear';
-import { post, rod } from '../../gear/shapes';
+import { parallettes } from '../../gear/handholds';
 import { boxUnder } from '../../gear/supports';
-import { FORWARD, moved, point } from '../../space';
+import { point } from '../../space';
 import { palmsDown } from '../../vocabulary/floor-positions';
 import { adjustArms, feet, lean, legs, neck, pin } from '../../vocabulary/joints';
 import type { Recipe } from '../../vocabulary/recipe';
@@ -22,8 +19,8 @@ export const onHands = (chestUp: number[], chestAhead: number[]): Recipe => [
   pin('chest', { up: chestUp, forward: chestAhead }),
 ];
 
-export const upsideDown = (pitch: Value): Recipe => [
-  lean({ pitch }),
+export const upsideDown = (pitchDegrees: Value): Recipe => [
+  lean({ pitch: pitchDegrees }),
   neck({ bend: -15 }),
   legs({ ankle: 40, spread: -1 }),
 ];
@@ -31,14 +28,7 @@ export const upsideDown = (pitch: Value): Recipe => [
 /** Turns flat hands into fists on two low rails. */
 export const onParallettes: Recipe = [
   adjustArms({ hand: 'fist', palm: undefined, fingers: undefined, thumb: 'forward' }),
-  station('parallettes', ({ start }) =>
-    SIDES.flatMap((side) => {
-      const [back, front] = [-0.2, 0.2].map((along) =>
-        moved(gripOf(start.arms[side]), FORWARD, along),
-      );
-      return [rod(back, front, 0.019, 'wood'), post(back, 0.07), post(front, 0.07)];
-    }),
-  ),
+  parallettes,
 ];
 
 /** Hips over the shoulders, with the toes on a box `behind` metres from the hands. */

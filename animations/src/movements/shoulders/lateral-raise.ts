@@ -2,7 +2,7 @@ import { lowest } from '../../figure/regions';
 import { bandUnderFeet } from '../../gear/bands';
 import { chestPad, flatBenchShapes, trunkPadShape } from '../../gear/benches';
 import { station } from '../../gear/gear';
-import { dumbbells, kettlebells, pinchedPlates } from '../../gear/hand-weights';
+import { danglingKettlebells, dumbbells, pinchedPlates } from '../../gear/hand-weights';
 import { supportPole } from '../../gear/handholds';
 import { landmine } from '../../gear/landmine';
 import { leverHandles, leverPad } from '../../gear/machines';
@@ -87,7 +87,7 @@ export const movements: Movements = {
     camera(140),
   ],
   'bent-arm-lateral-raise': [dumbbellRaise, bentArms],
-  'kettlebell-lateral-raise': [sideRaise, kettlebells],
+  'kettlebell-lateral-raise': [sideRaise, danglingKettlebells],
   'band-lateral-raise': [sideRaise, bandUnderFeet],
   'standing-machine-lateral-raise': [sideRaise, leverHandles('shoulder')],
   'lu-raise': luRaise,

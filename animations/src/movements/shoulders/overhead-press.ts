@@ -85,7 +85,7 @@ const spotterArms = prop('spotter arms', ({ start }) =>
 );
 
 export const movements: Movements = {
-  'barbell-overhead-press': [strictPress, barbell, camera(30, 18)],
+  'barbell-overhead-press': [strictPress, barbell, camera(14, 24)],
   'seated-barbell-overhead-press': [onBench(82), frontPress, barbell, camera(30, 18)],
   'smith-machine-overhead-press': [onBench(78), frontPress, smithMachine, camera(24, 20)],
   'standing-smith-machine-overhead-press': [

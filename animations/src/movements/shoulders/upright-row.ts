@@ -11,9 +11,9 @@ import { adjustArms, camera, hands } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 
 /** `gap` is the room that the load needs in front of the body. */
-const uprightRow = (width: number, gap = 0.02): Recipe => [
+const uprightRow = (widthM: number, gap = 0.02): Recipe => [
   hands({
-    out: width / 2,
+    out: widthM / 2,
     up: [-0.72, -0.17],
     forward: [0.12 + gap, 0.17 + gap, 0.17 + gap],
     thumb: 'in',

@@ -11,14 +11,17 @@ import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { reversed } from '../../vocabulary/timing';
 
-const backSquat = (pitch?: number, knee?: number): Recipe => [
-  squat(pitch, knee),
+const backSquat = (pitchDegrees?: number, knee?: number): Recipe => [
+  squat(pitchDegrees, knee),
   backBarbell,
   barOverMidFoot,
 ];
 
-function partialSquat(pitch: number, knee: number): Recipe {
-  return [backSquat(pitch, knee), form(bendsTo('knee', knee - 5), keeps('knee', 0, knee + 5))];
+function partialSquat(pitchDegrees: number, knee: number): Recipe {
+  return [
+    backSquat(pitchDegrees, knee),
+    form(bendsTo('knee', knee - 5), keeps('knee', 0, knee + 5)),
+  ];
 }
 
 const barOnRearDelts = adjustArms({ out: 0.47, up: -0.01, forward: -0.135 });

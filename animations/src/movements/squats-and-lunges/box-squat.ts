@@ -18,9 +18,9 @@ export const boxBehind = prop('box', ({ end }) => {
 });
 
 /** Sits far back, so that the shins stay nearly upright. */
-function boxSquat(pitch: number): Recipe {
+function boxSquat(pitchDegrees: number): Recipe {
   return [
-    squat(pitch, 104),
+    squat(pitchDegrees, 104),
     stance(0.48, 22),
     pin('hips', { forward: [0.02, -0.26] }),
     boxBehind,

@@ -70,9 +70,9 @@ const slidingSideLunge: Recipe = [
 ];
 
 /** From a wide stance the hips shift `shift` metres to each side, and the far leg stays straight. */
-function sideSquat(width: number, shift: number): Recipe {
+function sideSquat(widthM: number, shift: number): Recipe {
   return [
-    feet({ out: width / 2, toeOut: 12, knee: 5 }),
+    feet({ out: widthM / 2, toeOut: 12, knee: 5 }),
     pin('hips', { left: [0, shift * 0.65, shift], forward: [0.02, -0.18] }),
     lean({ pitch: [3, 36] }),
     neck({ bend: [0, -18] }),

@@ -13,17 +13,20 @@ const HIP_HEIGHT_M = 0.55;
 /** From the hips to the platform, with the legs almost straight and then bent. */
 const PRESS_RANGE_M = [0.935, 0.61];
 
-/** Presses along a line `slope` degrees up from level, with the heels `heelRise` metres above it. */
-function pressAlong(slope: number, heelRise: number): Recipe {
+/** Presses along a line `slopeDegrees` up from level, with the heels `heelRise` metres above it. */
+function pressAlong(slopeDegrees: number, heelRise: number): Recipe {
   const heels = PRESS_RANGE_M.map((distance) =>
-    turned(point(0, heelRise, Math.sqrt(distance ** 2 - heelRise ** 2)), about(LEFT, -slope)),
+    turned(
+      point(0, heelRise, Math.sqrt(distance ** 2 - heelRise ** 2)),
+      about(LEFT, -slopeDegrees),
+    ),
   );
   return [
     feet({
       out: 0.17,
       up: heels.map(({ y }) => HIP_HEIGHT_M + y),
       forward: heels.map(({ z }) => z),
-      tilt: 90 + slope,
+      tilt: 90 + slopeDegrees,
       toeOut: 12,
     }),
     handsBesideSeat,

@@ -24,13 +24,13 @@ const underShoulderPads: Recipe = [
 const onFootplate = (up: number, tilt: number): Step => feet({ out: 0.18, toeOut: 14, up, tilt });
 
 /** The hips start at `top` and slide `distance` metres along the line of the trunk. */
-function sledSquat(pitch: number, top: Vector3, distance: number): Recipe {
-  const bottom = moved(top, turned(DOWN, about(LEFT, pitch)), distance);
+function sledSquat(pitchDegrees: number, top: Vector3, distance: number): Recipe {
+  const bottom = moved(top, turned(DOWN, about(LEFT, pitchDegrees)), distance);
   return [
     underShoulderPads,
-    lean({ pitch }),
+    lean({ pitch: pitchDegrees }),
     pin('hips', { up: [top.y, bottom.y], forward: [top.z, bottom.z] }),
-    squatSled(pitch < 0 ? 'back' : 'front'),
+    squatSled(pitchDegrees < 0 ? 'back' : 'front'),
   ];
 }
 

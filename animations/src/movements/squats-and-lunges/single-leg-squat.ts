@@ -20,13 +20,13 @@ import { left, right } from '../../vocabulary/sides';
 import { boxBehind } from './box-squat';
 
 /** Down on the left leg until its knee is bent by `knee` and the hips are `back` metres behind it. */
-function singleLegSquat(pitch: number, knee: number, back: number): Recipe {
+function singleLegSquat(pitchDegrees: number, knee: number, back: number): Recipe {
   return [
     onOneLeg([8, knee]),
     left(adjustLegs({ out: 0.07 })),
     pin('hips', { forward: [0, -back * 0.75, -back] }),
-    lean({ pitch: [2, pitch * 0.75, pitch] }),
-    neck({ bend: [0, -pitch / 2] }),
+    lean({ pitch: [2, pitchDegrees * 0.75, pitchDegrees] }),
+    neck({ bend: [0, -pitchDegrees / 2] }),
     armsForward,
     form(bendsTo('knee', knee - 5), straightensTo('knee')),
     camera(58),

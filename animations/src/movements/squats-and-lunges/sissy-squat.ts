@@ -27,7 +27,7 @@ const sissySquat: Recipe = [
   lean({ pitch: [0, -38] }),
   neck({ bend: [0, 18] }),
   left(armsCrossed),
-  holdingPole(0.36),
+  holdingPole(0.36, 1.08),
   form(bendsTo('knee', 95), keeps('hip', 0, 20)),
   camera(62),
 ];

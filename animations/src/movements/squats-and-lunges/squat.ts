@@ -20,8 +20,8 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { BELT_PLATFORM_M, beltLandmine, beltSquatMachine } from './belt-squat-gear';
 
 /** For when straps or a cable in front let the hips go behind the feet. */
-const sittingBack = (pitch: number): Recipe => [
-  squat(pitch, 112),
+const sittingBack = (pitchDegrees: number): Recipe => [
+  squat(pitchDegrees, 112),
   pin('hips', { forward: [-0.06, -0.28] }),
 ];
 

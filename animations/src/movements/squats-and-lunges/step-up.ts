@@ -111,18 +111,18 @@ const crossoverStepUp: Recipe = [
   camera(10),
 ];
 
-/** On the left leg on a step `height` metres up, sinking by `drop` to bring the right heel to the floor. */
-function stepDown(height: number, drop: number, freeLeg: LegAngles): Recipe {
+/** On the left leg on a step `heightM` up, sinking by `drop` to bring the right heel to the floor. */
+function stepDown(heightM: number, drop: number, freeLeg: LegAngles): Recipe {
   return [
-    left(feet({ out: 0.1, up: height })),
+    left(feet({ out: 0.1, up: heightM })),
     right(legs({ plumb: true, knee: 4, ankle: -8, ...freeLeg })),
     pin('hips', {
       left: 0.04,
-      up: [height + 0.965, height + 0.965 - drop],
+      up: [heightM + 0.965, heightM + 0.965 - drop],
       forward: [0.03, -0.09],
     }),
     lean({ pitch: [2, 24] }),
-    woodenStep(point(0.22, height, 0.02), 0.42, 0.4),
+    woodenStep(point(0.22, heightM, 0.02), 0.42, 0.4),
     oneLeg,
     form(bendsTo('knee', 50), straightensTo('knee'), staysStill('leftAnkle')),
   ];

@@ -7,8 +7,8 @@ import { palmsAt, plankAt, RIGID_PUSH, TOP_PITCH_DEGREES } from '../../vocabular
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { phases } from '../../vocabulary/timing';
 
-/** The body tips about the toes until the forehead reaches hands that are `height` metres up. */
-const leaningExtension = (height: number): Recipe => [
+/** The body tips about the toes until the forehead reaches hands that are `heightM` up. */
+const leaningExtension = (heightM: number): Recipe => [
   highPlank,
   lean({ pitch: 45 }),
   adjustLegs({ toes: [32, 46] }),
@@ -21,7 +21,7 @@ const leaningExtension = (height: number): Recipe => [
     elbowToward: { out: 0.2, up: -1, forward: [0, 1] },
     stay: true,
   }),
-  restOn('feet', ['hands', height]),
+  restOn('feet', ['hands', heightM]),
   tip([0, 15]),
   RIGID_PUSH,
   camera(108, 8),

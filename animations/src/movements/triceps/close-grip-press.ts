@@ -10,8 +10,8 @@ import { adjustArms, camera, hands } from '../../vocabulary/joints';
 import { pressedFrom, tuckedPress } from '../../vocabulary/presses';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 
-const closeGripPress = (incline: number): Recipe => [
-  onBench(incline),
+const closeGripPress = (inclineDegrees: number): Recipe => [
+  onBench(inclineDegrees),
   tuckedPress,
   barbell,
   camera(42, 26),

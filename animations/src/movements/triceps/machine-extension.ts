@@ -12,10 +12,10 @@ export const movements: Movements = {
     seated,
     lean({ pitch: 6 }),
     pushdown,
-    arms({ plumb: true, raise: 50, elbow: [115, 10] }),
+    arms({ plumb: true, raise: 38, elbow: [115, 10] }),
     limbPad('upperArm', 'back', 1.1),
     leverHandles('elbow'),
-    camera(125, 4),
+    camera(128, -2),
   ],
   'overhead-machine-triceps-extension': [
     seated,

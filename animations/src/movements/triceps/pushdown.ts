@@ -10,7 +10,6 @@ import { adjustArms, arms, camera, feet, lean, pin } from '../../vocabulary/join
 import { bentOver } from '../../vocabulary/positions';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left } from '../../vocabulary/sides';
-import { longRopeCable, vBarCable } from './cable-attachments';
 
 const standingPushdown: Recipe = [bentOver(10, 14), pushdown, camera(122)];
 const onStraightBar: Recipe = [gripWidth(0.34), cable('front', 'high', 'bar')];
@@ -34,7 +33,7 @@ export const movements: Movements = {
   'v-bar-triceps-pushdown': [
     standingPushdown,
     adjustArms({ out: 0.1, turn: 50, raise: [12, 18] }),
-    vBarCable,
+    cable('front', 'high', 'v-bar'),
     camera(108),
   ],
   'reverse-grip-triceps-pushdown': [standingPushdown, underhand, onStraightBar, gripWidth(0.44)],
@@ -58,7 +57,7 @@ export const movements: Movements = {
     bentOver(24, 20),
     pushdown,
     adjustArms({ raise: [4, -12], out: [0.16, 0.3] }),
-    longRopeCable,
+    cable('front', 'high', 'long-rope'),
     camera(115),
   ],
   'cross-cable-triceps-extension': [

@@ -28,9 +28,9 @@ const lyingExtension = (tilt: number, bend: number): Recipe => [
   camera(56, 18),
 ];
 /** The upper arms stay near upright on any bench, and the bar stops at the forehead. */
-const skullCrusher = (incline: number): Recipe => [
-  onBench(incline),
-  lyingExtension(incline * 0.8, 113 - incline * 0.3),
+const skullCrusher = (inclineDegrees: number): Recipe => [
+  onBench(inclineDegrees),
+  lyingExtension(inclineDegrees * 0.8, 113 - inclineDegrees * 0.3),
 ];
 const dumbbellsBesideHead: Recipe = [
   neutralGrip,
