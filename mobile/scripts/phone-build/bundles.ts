@@ -8,6 +8,8 @@ const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_FOLDER = /(^|\/)(dev|test|e2e|bench)\//;
 /** If this is not among a bundle's sources, the router has not found the screens. */
 const ROOT_ROUTE = 'src/app/_layout.tsx';
+/** Hermes's compiler has no build for Linux on Arm, so there the bundles stay JavaScript. */
+const LACKS_COMPILER = process.platform === 'linux' && process.arch === 'arm64';
 
 export function findSourceProblems(platform: string, sources: string[]): string[] {
   const ownSources = sources.filter((source) => !source.includes('node_modules/'));
@@ -23,7 +25,9 @@ export function findSourceProblems(platform: string, sources: string[]): string[
 function findProblemsInExport(folder: string, platform: string): string[] {
   const { fileMetadata } = JSON.parse(readFileSync(path.join(folder, 'metadata.json'), 'utf8'));
   const bundle: string = fileMetadata[platform].bundle;
-  if (!bundle.endsWith('.hbc')) return [`The ${platform} bundle is not Hermes bytecode`];
+  if (!LACKS_COMPILER && !bundle.endsWith('.hbc')) {
+    return [`The ${platform} bundle is not Hermes bytecode`];
+  }
 
   const { sources } = JSON.parse(readFileSync(path.join(folder, `${bundle}.map`), 'utf8'));
   return findSourceProblems(platform, sources);
@@ -36,6 +40,7 @@ export function findBundleProblems(): string[] {
     runExpo(
       'export',
       ...platformOptions,
+      ...(LACKS_COMPILER ? ['--no-bytecode'] : []),
       '--source-maps',
       '--max-workers',
       '2',
