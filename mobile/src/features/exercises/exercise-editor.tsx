@@ -9,6 +9,7 @@ import {
   type ExerciseDraft,
 } from '../../domain/exercises/custom-exercise';
 import type { Exercise } from '../../domain/exercises/exercise';
+import { ActionBar } from '../../ui/action-bar';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 import { Screen } from '../../ui/screen';
@@ -60,6 +61,8 @@ export function ExerciseEditor({
         <FormField control={control} name="name" label="Name" autoCapitalize="words" />
         <ExerciseFactsFields control={control} hasHistory={hasHistory} />
         <BorrowedLoopField control={control} />
+      </Screen>
+      <ActionBar>
         {Object.keys(errors).length > 0 && (
           <Text variant="caption" color="negative" align="center">
             Correct the marked fields above.
@@ -70,7 +73,7 @@ export function ExerciseEditor({
           isBusy={save.isRunning}
           onPress={handleSubmit((draft) => save.run(draft))}
         />
-      </Screen>
+      </ActionBar>
     </Sheet>
   );
 }

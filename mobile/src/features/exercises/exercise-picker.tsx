@@ -1,14 +1,12 @@
 import { xorBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { Exercise } from '../../domain/exercises/exercise';
+import { ActionBar } from '../../ui/action-bar';
 import { Button } from '../../ui/button';
 import { formatCount } from '../../ui/format-number';
 import { Icon } from '../../ui/icon';
 import { Sheet } from '../../ui/sheet';
-import { SPACE } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { ExerciseEditor } from './exercise-editor';
 import { ExerciseList } from './exercise-list';
@@ -76,14 +74,12 @@ export function ExercisePicker({
         renderControl={canPickSeveral ? renderCheckbox : undefined}
       />
       {firstTicked && (
-        <KeyboardStickyView>
-          <SafeAreaView edges={['bottom']} style={{ padding: SPACE.large }}>
-            <Button
-              label={`Add ${formatCount(ticked.length, 'exercise')}`}
-              onPress={() => pick(firstTicked, ...otherTicked)}
-            />
-          </SafeAreaView>
-        </KeyboardStickyView>
+        <ActionBar>
+          <Button
+            label={`Add ${formatCount(ticked.length, 'exercise')}`}
+            onPress={() => pick(firstTicked, ...otherTicked)}
+          />
+        </ActionBar>
       )}
       {nameToCreate !== null && (
         <ExerciseEditor

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { ImportPreview } from '../../actions/import/preview-import';
+import { ActionBar } from '../../ui/action-bar';
 import { Button } from '../../ui/button';
 import { formatCount } from '../../ui/format-number';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { Separator } from '../../ui/separator';
-import { SPACE } from '../../ui/tokens';
 import { useServices } from '../shell/services-context';
 import { confirmDiscard, useDiscardGuard } from '../shell/use-discard-guard';
 import { NameMatches } from './name-matches';
@@ -49,11 +47,7 @@ export function PreviewStep({
           }
         />
       </Screen>
-      <Separator />
-      <SafeAreaView
-        edges={['bottom']}
-        style={{ paddingHorizontal: SPACE.large, paddingVertical: SPACE.medium }}
-      >
+      <ActionBar>
         <Row>
           <Button
             grow={!hasNewWorkouts}
@@ -69,7 +63,7 @@ export function PreviewStep({
             />
           )}
         </Row>
-      </SafeAreaView>
+      </ActionBar>
     </>
   );
 }

@@ -38,7 +38,7 @@ export function HealthAccessScreen(): ReactNode {
       step={2}
       title="Your health data"
       introduction={`Baseline reads what your wearable writes to ${storeName}, and works out your scores on this phone.`}
-      buttons={buttons}
+      footer={buttons}
     >
       {emptyConnection ? <HealthAccessHelp /> : <HealthDataUses />}
     </OnboardingStep>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ActionBar } from '../../ui/action-bar';
 import { Header } from '../../ui/header';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -13,7 +14,7 @@ interface OnboardingStepProps {
   title: string;
   introduction: string;
   children: ReactNode;
-  buttons: ReactNode;
+  footer: ReactNode;
 }
 
 export function OnboardingStep({
@@ -21,21 +22,21 @@ export function OnboardingStep({
   title,
   introduction,
   children,
-  buttons,
+  footer,
 }: OnboardingStepProps): ReactNode {
   return (
-    <Screen>
-      <Header title={`Step ${step} of ${STEP_COUNT}`} />
-      <Column style={{ padding: SPACE.tiny }}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text color="textMuted">{introduction}</Text>
-      </Column>
-      {children}
-      <Column gap="tiny" style={{ marginTop: 'auto' }}>
-        {buttons}
-      </Column>
-    </Screen>
+    <>
+      <Screen>
+        <Header title={`Step ${step} of ${STEP_COUNT}`} />
+        <Column style={{ padding: SPACE.tiny }}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="textMuted">{introduction}</Text>
+        </Column>
+        {children}
+      </Screen>
+      <ActionBar>{footer}</ActionBar>
+    </>
   );
 }

@@ -22,7 +22,7 @@ export function ProfileScreen(): ReactNode {
       step={3}
       title="About you"
       introduction="You can change these later in Settings."
-      buttons={
+      footer={
         <Button
           label="See my scores"
           isBusy={finish.isRunning}
@@ -30,8 +30,8 @@ export function ProfileScreen(): ReactNode {
         />
       }
     >
-      <RestoreOffer onRestored={finish.run} />
       <ProfileFields control={control} />
+      <RestoreOffer onRestored={finish.run} />
     </OnboardingStep>
   );
 }
