@@ -28,7 +28,7 @@ const RANGES = [
   { value: TREND_DAYS.twelveMonths, label: '12 months' },
 ];
 
-function Trend({ kind, range, points, sevenDayAverage }: ScoreTrend): ReactNode {
+function TrendChart({ kind, range, points, sevenDayAverage }: ScoreTrend): ReactNode {
   if (points.length === 0) {
     return (
       <EmptyState
@@ -38,33 +38,32 @@ function Trend({ kind, range, points, sevenDayAverage }: ScoreTrend): ReactNode 
       />
     );
   }
+  return (
+    <LineChart
+      title={SCORE_TITLES[kind]}
+      unit="score"
+      range={range}
+      points={points}
+      sevenDayAverage={sevenDayAverage}
+      extent={[0, MAX_SCORE]}
+      color={colorOfScore(kind, mean(points.map((point) => point.value)))}
+      pointColor={(value) => colorOfScore(kind, value)}
+      formatValue={(value) => formatNumber(value)}
+    />
+  );
+}
+
+function TrendStats({ points }: Pick<ScoreTrend, 'points'>): ReactNode {
   const values = points.map((point) => point.value);
   return (
-    <>
-      <Card>
-        <LineChart
-          title={SCORE_TITLES[kind]}
-          unit="score"
-          range={range}
-          points={points}
-          sevenDayAverage={sevenDayAverage}
-          extent={[0, MAX_SCORE]}
-          color={colorOfScore(kind, mean(values))}
-          pointColor={(value) => colorOfScore(kind, value)}
-          formatValue={(value) => formatNumber(value)}
-        />
-      </Card>
-      <Card>
-        <Stats
-          stats={[
-            { label: 'Average', value: formatNumber(mean(values)) },
-            { label: 'Lowest', value: formatNumber(Math.min(...values)) },
-            { label: 'Highest', value: formatNumber(Math.max(...values)) },
-            { label: 'Days', value: formatNumber(values.length) },
-          ]}
-        />
-      </Card>
-    </>
+    <Stats
+      stats={[
+        { label: 'Average', value: formatNumber(mean(values)) },
+        { label: 'Lowest', value: formatNumber(Math.min(...values)) },
+        { label: 'Highest', value: formatNumber(Math.max(...values)) },
+        { label: 'Days', value: formatNumber(values.length) },
+      ]}
+    />
   );
 }
 
@@ -86,8 +85,15 @@ export function TrendsScreen(): ReactNode {
         value={kind}
         onChange={(chosen) => router.setParams({ kind: chosen })}
       />
-      <SegmentedControl label="Range" options={RANGES} value={days} onChange={setDays} />
-      <Loaded query={trend}>{(data) => <Trend {...data} />}</Loaded>
+      <Loaded query={trend}>
+        {(data) => (
+          <Card>
+            <TrendChart {...data} />
+            <SegmentedControl label="Range" options={RANGES} value={days} onChange={setDays} />
+            {data.points.length > 0 && <TrendStats points={data.points} />}
+          </Card>
+        )}
+      </Loaded>
     </Screen>
   );
 }

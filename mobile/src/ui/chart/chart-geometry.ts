@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { curveMonotoneX, line } from 'd3-shape';
+import { area, curveMonotoneX, line } from 'd3-shape';
 import { minBy, uniq } from 'es-toolkit';
 
 import {
@@ -69,6 +69,18 @@ export function linePath(points: DatedValue[], maxGapDays: number, scales: Chart
   ).curve(curveMonotoneX);
   return unbrokenRuns(points, maxGapDays)
     .map((run) => trace(run))
+    .join('');
+}
+
+/** The ground under `linePath`, with the same gaps. */
+export function areaPath(points: DatedValue[], maxGapDays: number, scales: ChartScales): string {
+  const shade = area<DatedValue>()
+    .x((point) => scales.x(point.date))
+    .y0(PLOT_HEIGHT - PLOT_INSET)
+    .y1((point) => scales.y(point.value))
+    .curve(curveMonotoneX);
+  return unbrokenRuns(points, maxGapDays)
+    .map((run) => shade(run))
     .join('');
 }
 

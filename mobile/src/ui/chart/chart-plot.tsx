@@ -7,7 +7,8 @@ import { DAYS_PER_WEEK } from '../../domain/durations';
 import type { ColorRole } from '../tokens';
 import { useColors } from '../use-colors';
 import type { ChartData } from './chart-data';
-import { dotsPath, linePath, PLOT_HEIGHT, type ChartScales } from './chart-geometry';
+import { areaPath, dotsPath, linePath, PLOT_HEIGHT, type ChartScales } from './chart-geometry';
+import { ChartShade } from './chart-shade';
 
 const CROWDED_POINT_COUNT = 45;
 const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
@@ -25,10 +26,14 @@ export function ChartPlot({ data, scales, width, selected }: ChartPlotProps): Re
   const stroke = colors[data.color];
   const colorOf = (point: DatedValue): ColorRole => data.pointColor?.(point.value) ?? data.color;
   const dotSize = points.length > CROWDED_POINT_COUNT ? 2.5 : 5.5;
+  const shadePath = sevenDayAverage
+    ? areaPath(sevenDayAverage, DAYS_PER_WEEK, scales)
+    : areaPath(points, maxGapDays, scales);
   const selectedX = scales.x(selected.date);
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
+      <ChartShade path={shadePath} color={stroke} />
       {scales.valueTicks.map((tick) => (
         <Line
           key={tick}
