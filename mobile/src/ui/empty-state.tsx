@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { IconDisc } from './icon-disc';
 import { Column } from './layout';
 import { Text } from './text';
-import { RADIUS, SPACE } from './tokens';
-import { useColors } from './use-colors';
+import { SPACE } from './tokens';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -18,22 +18,20 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <Column align="center" justify="center" style={styles.state}>
-      <Column style={[styles.disc, { backgroundColor: useColors().field }]}>
-        <Icon name={icon} size={30} color="textMuted" />
-      </Column>
+      <IconDisc icon={icon} size={64} />
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
-      <Text color="textMuted" align="center">
+      <Text color="textMuted" align="center" style={styles.message}>
         {message}
       </Text>
-      <Column style={styles.actions}>{children}</Column>
+      {children !== undefined && <Column style={styles.actions}>{children}</Column>}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, padding: SPACE.huge },
-  disc: { padding: SPACE.large, borderRadius: RADIUS.pill, marginBottom: SPACE.tiny },
-  actions: { marginTop: SPACE.small },
+  state: { flexGrow: 1, paddingHorizontal: SPACE.large, paddingVertical: SPACE.huge },
+  message: { maxWidth: 300 },
+  actions: { minWidth: 200, marginTop: SPACE.small },
 });

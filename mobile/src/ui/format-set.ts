@@ -47,6 +47,13 @@ export function formatSet(set: SetValues, logging: LoggingKind, unit: WeightUnit
   return parts.filter(Boolean).join(' · ') || '–';
 }
 
+/** As in "100 kg × 5", for wherever no column heading names the unit. */
+export function formatSetWithUnit(set: SetValues, logging: LoggingKind, unit: WeightUnit): string {
+  const { weightKg, reps } = set;
+  if (!weightKg || !reps) return formatSet(set, logging, unit);
+  return `${WEIGHT_SIGNS[logging] ?? ''}${formatWeight(weightKg, unit)} × ${reps}`;
+}
+
 export function formatRecord(kind: RecordKind, value: number, unit: WeightUnit): string {
   if (kind === 'mostReps') return formatCount(value, 'rep');
   if (kind === 'longestSeconds') return formatStopwatch(value);

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
+import { Spinner } from './spinner';
 import { Text } from './text';
 import { SPACE } from './tokens';
 import { Touchable } from './touchable';
@@ -52,7 +53,7 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {isBusy ? <ActivityIndicator /> : (trailing ?? chevron)}
+      {isBusy ? <Spinner /> : (trailing ?? chevron)}
     </Row>
   );
   return onPress ? (

@@ -1,16 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
+import { Spinner } from './spinner';
 import { SPACE } from './tokens';
-import { useColors } from './use-colors';
 
 export function LoadingState(): ReactNode {
   return (
-    <ActivityIndicator
-      accessible
-      accessibilityLabel="Loading"
-      color={useColors().textMuted}
-      style={{ flexGrow: 1, padding: SPACE.huge }}
-    />
+    <Spinner accessible accessibilityLabel="Loading" style={{ flexGrow: 1, padding: SPACE.huge }} />
   );
 }

@@ -35,5 +35,5 @@ export function Sheet({ title, children, onClose }: SheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { padding: SPACE.small, paddingLeft: SPACE.large + SPACE.tiny },
+  header: { padding: SPACE.small, paddingLeft: SPACE.large },
 });

@@ -21,7 +21,7 @@ test('Check 7: the chart shows the 7-day average, the weekly rate and the goal l
 
   expect(screen.getByTestId('average-line')).toBeOnTheScreen();
   expect(screen.getByText('7-day average 82.4 kg')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Per week, 30 days: −0.7 kg')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Per week, over 30 days: −0.7 kg')).toBeOnTheScreen();
   expect(screen.getByTestId('goal-line')).toBeOnTheScreen();
   expect(screen.getByText('Goal 78 kg')).toBeOnTheScreen();
 });

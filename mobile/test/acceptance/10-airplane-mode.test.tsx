@@ -12,7 +12,7 @@ test('Check 10: a workout finished in airplane mode is queued, and sent after re
 
   await finishBenchWorkout();
   await tap(/Waiting to be sent/);
-  expect(screen.getByText('100 × 5')).toBeVisible();
+  expect(screen.getByText('100 kg × 5')).toBeVisible();
   expect(sharedWorkoutIds(services)).toHaveLength(0);
 
   act(() => services.network.reconnect());

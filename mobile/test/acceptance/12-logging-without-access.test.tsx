@@ -16,5 +16,6 @@ test('Check 12: with health access denied, workout logging still works', async (
   await tap('Done');
 
   expect(screen.getByRole('link', { name: 'Afternoon workout' })).toBeVisible();
-  expect(screen.getByText('1 min · 500 kg')).toBeVisible();
+  expect(screen.getByLabelText('Duration: 1 min')).toBeVisible();
+  expect(screen.getByLabelText('Volume: 500 kg')).toBeVisible();
 });

@@ -34,6 +34,13 @@ test('a night without the wearable shows no score, not the one before', async ()
   expect(sleepRing()).toHaveAccessibleName('Sleep score, no data');
 });
 
+test('an empty health store is explained once, not again for each score', async () => {
+  await openApp(await syncedApp([]));
+
+  expect(screen.getByText(/Data is missing/)).toBeOnTheScreen();
+  expect(screen.queryByText('No data')).toBeNull();
+});
+
 test('a night that has not synced yet raises no alarm, and help is a tap away', async () => {
   await openApp(await syncedApp(night(YESTERDAY)));
   expect(screen.queryByText(/Data is missing/)).toBeNull();

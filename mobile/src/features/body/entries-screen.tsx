@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 
 import { BODY_METRICS, type BodyEntry } from '../../domain/body/body-metric';
 import { readNewestBodyEntries } from '../../storage/log/body/entries';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { Separator } from '../../ui/separator';
@@ -19,6 +20,18 @@ import { EntrySheet } from './entry-sheet';
 
 const ENTRIES_PER_PAGE = 100;
 const linkedMetricSchema = z.enum(BODY_METRICS).catch('weight');
+
+function NoEntries(): ReactNode {
+  return (
+    <EmptyState
+      icon="scale-outline"
+      title="No entries yet"
+      message="Measurements that you type in are listed here."
+    >
+      <Button label="Go to Body" onPress={() => router.dismissTo('/body')} />
+    </EmptyState>
+  );
+}
 
 export function EntriesScreen(): ReactNode {
   const metric = linkedMetricSchema.parse(useLocalSearchParams().metric);
@@ -36,28 +49,25 @@ export function EntriesScreen(): ReactNode {
     <>
       <Header title={`${METRIC_TITLES[metric]} entries`} />
       <Loaded query={query}>
-        {(entries) => (
-          <FlashList
-            data={entries}
-            keyExtractor={(entry) => entry.date}
-            renderItem={({ item }) => <EntryRow entry={item} today={today} onEdit={setEdited} />}
-            ItemSeparatorComponent={Separator}
-            ListEmptyComponent={
-              <EmptyState
-                icon="scale-outline"
-                title="No entries"
-                message="Add one from the Body tab."
-              />
-            }
-            onEndReached={() => {
-              if (entries.length === wantedCount) setWantedCount(wantedCount + ENTRIES_PER_PAGE);
-            }}
-            contentContainerStyle={{
-              paddingHorizontal: SPACE.large,
-              paddingBottom: insets.bottom + SPACE.huge,
-            }}
-          />
-        )}
+        {(entries) =>
+          entries.length === 0 ? (
+            <NoEntries />
+          ) : (
+            <FlashList
+              data={entries}
+              keyExtractor={(entry) => entry.date}
+              renderItem={({ item }) => <EntryRow entry={item} today={today} onEdit={setEdited} />}
+              ItemSeparatorComponent={Separator}
+              onEndReached={() => {
+                if (entries.length === wantedCount) setWantedCount(wantedCount + ENTRIES_PER_PAGE);
+              }}
+              contentContainerStyle={{
+                paddingHorizontal: SPACE.large,
+                paddingBottom: insets.bottom + SPACE.huge,
+              }}
+            />
+          )
+        }
       </Loaded>
       {edited && <EntrySheet metric={metric} original={edited} onClose={() => setEdited(null)} />}
     </>

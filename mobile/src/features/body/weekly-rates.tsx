@@ -8,7 +8,7 @@ import { formatBodyChange } from './body-labels';
 import { rangeLabel } from './body-ranges';
 
 function rateStat(rate: number, overDays: number, unit: BodyUnit): Stat {
-  return { label: `Per week, ${rangeLabel(overDays)}`, value: formatBodyChange(rate, unit) };
+  return { label: `Per week, over ${rangeLabel(overDays)}`, value: formatBodyChange(rate, unit) };
 }
 
 export function WeeklyRates({ trend, unit }: { trend: BodyTrend; unit: BodyUnit }): ReactNode {

@@ -22,8 +22,8 @@ export function SignedOut({ onSignIn }: { onSignIn(): void }): ReactNode {
       <ListGroup>
         <ListRow
           icon="toggle-outline"
-          title="Sharing starts off"
-          subtitle="Workouts and daily scores each have their own switch."
+          title="You choose what to share"
+          subtitle="Workouts and daily scores each have a switch, off until you turn it on."
         />
         <ListRow
           icon="exit-outline"

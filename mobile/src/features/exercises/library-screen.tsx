@@ -14,7 +14,7 @@ export function LibraryScreen(): ReactNode {
   const [nameToCreate, setNameToCreate] = useState<string | null>(null);
   return (
     <>
-      <Header title="Exercises" />
+      <Header title="Exercise library" />
       <ExerciseList onPress={openDetail} onCreate={setNameToCreate} />
       {nameToCreate !== null && (
         <ExerciseEditor

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
 import { formatPercent } from '../../ui/format-number';
 import { Header } from '../../ui/header';
-import { Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { PreviewStep } from './preview-step';
 import { StartStep } from './start-step';
 import { UnitStep } from './unit-step';
@@ -15,17 +13,9 @@ import { useImportFlow } from './use-import-flow';
 function WorkInProgress({ title, fraction }: { title: string; fraction: number }): ReactNode {
   return (
     <Screen>
-      <Card>
-        <Row justify="space-between">
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text variant="strong" color="textMuted">
-            {formatPercent(fraction)}
-          </Text>
-        </Row>
+      <EmptyState icon="document-text-outline" title={title} message={formatPercent(fraction)}>
         <ProgressBar label={title} fraction={fraction} />
-      </Card>
+      </EmptyState>
     </Screen>
   );
 }

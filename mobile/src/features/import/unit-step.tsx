@@ -16,12 +16,16 @@ export function UnitStep({ onChoose, onCancel }: UnitStepProps): ReactNode {
     <Screen>
       <Card>
         <Text role="heading" variant="heading">
-          Which units did you log in?
+          Which units did you use?
         </Text>
         <Text color="textMuted">
           This file doesn’t say. Choose what the other app was set to when you exported it.
         </Text>
-        <Button label="Kilograms and km" variant="secondary" onPress={() => onChoose('kg')} />
+        <Button
+          label="Kilograms and kilometres"
+          variant="secondary"
+          onPress={() => onChoose('kg')}
+        />
         <Button label="Pounds and miles" variant="secondary" onPress={() => onChoose('lb')} />
       </Card>
       <Button label="Cancel" variant="plain" onPress={onCancel} />

@@ -18,7 +18,7 @@ function ProgressCards({ progress, today }: { progress: Progress; today: LocalDa
   if (!firstWeek) {
     return (
       <EmptyState
-        icon="stats-chart"
+        icon="stats-chart-outline"
         title="No progress yet"
         message="Finish a workout to see your sets per muscle, start a streak and earn your first milestone."
       >

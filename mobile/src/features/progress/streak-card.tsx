@@ -84,7 +84,7 @@ export function StreakCard({ progress, thisMonday }: StreakCardProps): ReactNode
       <Stats
         stats={[
           { label: 'Longest streak', value: formatCount(streak.longestWeeks, 'week') },
-          { label: 'Workouts in all', value: formatNumber(workoutCount) },
+          { label: 'Total workouts', value: formatNumber(workoutCount) },
         ]}
       />
     </Card>

@@ -18,7 +18,7 @@ const SMALLEST_RECOVERY_SCALE_POINTS = 10;
 const FOOTNOTES: Record<ScoreKind, string> = {
   sleep: 'The three add up to your score.',
   recovery: 'Recovery starts at 50, and each input moves it by how far it is from your usual.',
-  strain: 'The two add up to your score. The more load you have, the fewer points more of it adds.',
+  strain: 'The two add up to your score. The higher it gets, the more load each point takes.',
 };
 
 type ReadyScore = Extract<DailyScore, { status: 'ready' }>;

@@ -25,7 +25,7 @@ import { SleepDetails } from './sleep-details';
 import { StrainDetails } from './strain-details';
 import { UnscoredReadings } from './unscored-readings';
 
-const RING_SIZE = 104;
+const RING_SIZE = 128;
 
 function Headline({ score }: { score: DailyScore }): ReactNode {
   const today = useToday();

@@ -25,10 +25,10 @@ export function HealthAccessHelp(): ReactNode {
         Your wearable may not have synced yet, or Baseline may not be allowed to read it. Logging
         workouts still works.
       </Text>
+      <Button label="Check access in Settings" variant="secondary" onPress={open.run} />
       <Text variant="caption" color="textMuted">
         {accessSteps}
       </Text>
-      <Button label="Check access in Settings" variant="secondary" onPress={open.run} />
     </Card>
   );
 }

@@ -38,7 +38,7 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ ...STACK_OPTIONS, headerShown: false }}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(main)" />
         </Stack.Protected>
@@ -48,7 +48,6 @@ export function RootLayout(): ReactNode {
         <Stack.Screen
           name="privacy"
           options={({ navigation }) => ({
-            ...STACK_OPTIONS,
             headerShown: true,
             headerLeft: navigation.canGoBack() ? undefined : () => <CloseButton />,
           })}

@@ -4,16 +4,16 @@ import type { WeightUnit } from '../../domain/units';
 import { withoutWarmUps } from '../../domain/workouts/workout';
 import type { ItemWithExercise } from '../../storage/log/library/templates';
 import { formatCount } from '../../ui/format-number';
-import { formatRestTime, formatSet } from '../../ui/format-set';
+import { formatRestTime, formatSetWithUnit } from '../../ui/format-set';
 
-/** As in "2 warm-ups · 3 sets of 100 × 5". */
+/** As in "2 warm-ups · 3 sets of 100 kg × 5". */
 function describeSets(item: ItemWithExercise, unit: WeightUnit): string {
   const sets = withoutWarmUps(item.sets);
   const warmUpCount = item.sets.length - sets.length;
   const targets = uniq(
     sets
       .filter((set) => set.weightKg || set.reps || set.seconds || set.distanceM)
-      .map((set) => formatSet(set, item.exercise.logging, unit)),
+      .map((set) => formatSetWithUnit(set, item.exercise.logging, unit)),
   );
   return compact([
     warmUpCount > 0 && formatCount(warmUpCount, 'warm-up'),

@@ -54,6 +54,10 @@ export function DayOverview({
   isReloading,
 }: DayOverviewProps): ReactNode {
   const inOrder = SCORE_KINDS.map((kind) => scores[kind]);
+  // Until anything has been read, the sync status says once why the scores are missing.
+  const explained = inOrder.filter(
+    (score) => progress.hasSeenSamples || score.status !== 'missing_data',
+  );
   const lacksLastNight = scores.sleep.date === today && scores.sleep.status === 'missing_data';
   return (
     <>
@@ -65,7 +69,7 @@ export function DayOverview({
         </Row>
       </Card>
       <SyncStatus {...progress} lacksLastNight={lacksLastNight} isReloading={isReloading} />
-      {inOrder.map((score) => (
+      {explained.map((score) => (
         <Fragment key={score.kind}>
           <ScoreCard score={score} today={today} onPress={() => openDetail(score)} />
           {score.kind === 'recovery' && recoveryAwaitsGoogle && <ReconnectLink />}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import type { SyncProgress } from '../../storage/cache/sync-states';
 import { Button } from '../../ui/button';
@@ -8,6 +7,7 @@ import { formatDate } from '../../ui/format-time';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress-bar';
+import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { HealthAccessHelp } from '../scores/health-access-help';
 import { messageFor } from '../shell/error-message';
@@ -61,7 +61,7 @@ export function SyncStatus({
     return (
       <Card>
         <Row gap="medium">
-          <ActivityIndicator />
+          <Spinner />
           <Text variant="label">Reading {storeName}</Text>
         </Row>
       </Card>

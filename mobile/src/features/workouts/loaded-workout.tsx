@@ -9,7 +9,7 @@ import { useStored } from '../shell/use-stored';
 
 function WorkoutGone(): ReactNode {
   return (
-    <EmptyState icon="barbell-outline" title="This workout is gone" message="It has been deleted.">
+    <EmptyState icon="barbell-outline" title="Workout not found" message="It has been deleted.">
       <Button label="Go to Workouts" onPress={() => router.dismissTo('/workouts')} />
     </EmptyState>
   );

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,13 +10,24 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { formatCount, formatWeight } from '../../ui/format-number';
 import { formatDuration, formatRelativeDate } from '../../ui/format-time';
+import { Icon, type IconName } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
+import type { Stat } from '../../ui/stats';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useSettings } from '../shell/use-settings';
 
 const EXERCISES_SHOWN = 3;
+
+function Total({ icon, label, value }: Stat & { icon: IconName }): ReactNode {
+  return (
+    <Row accessible aria-label={`${label}: ${value}`} gap="tiny">
+      <Icon name={icon} size={16} color="strain" />
+      <Text variant="strong">{value}</Text>
+    </Row>
+  );
+}
 
 interface WorkoutCardProps {
   workout: NamedWorkout;
@@ -29,10 +39,6 @@ export function WorkoutCard({ workout, today, onRepeat }: WorkoutCardProps): Rea
   const { unit } = useSettings();
   const durationMin = durationMinOf(workout);
   const volumeKg = volumeKgOf(workout);
-  const totals = compact([
-    durationMin !== null && formatDuration(durationMin),
-    volumeKg > 0 && formatWeight(volumeKg, unit, 0),
-  ]);
   const hiddenCount = workout.exercises.length - EXERCISES_SHOWN;
   return (
     <Card>
@@ -57,8 +63,13 @@ export function WorkoutCard({ workout, today, onRepeat }: WorkoutCardProps): Rea
         </View>
       </Touchable>
       <Row>
-        <Column grow>
-          <Text variant="strong">{totals.join(' · ')}</Text>
+        <Column grow gap="hair">
+          {durationMin !== null && (
+            <Total icon="time-outline" label="Duration" value={formatDuration(durationMin)} />
+          )}
+          {volumeKg > 0 && (
+            <Total icon="barbell-outline" label="Volume" value={formatWeight(volumeKg, unit, 0)} />
+          )}
         </Column>
         <Button
           label="Repeat last"

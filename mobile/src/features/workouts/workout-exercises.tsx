@@ -7,7 +7,7 @@ import type { LoggedExercise } from '../../domain/workouts/workout';
 import type { NamedWorkout } from '../../storage/log/workouts/workout-reports';
 import { Card } from '../../ui/card';
 import { formatNumber } from '../../ui/format-number';
-import { formatSet } from '../../ui/format-set';
+import { formatSetWithUnit } from '../../ui/format-set';
 import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -26,7 +26,7 @@ export function DoneSets({ exercise: { sets, logging } }: { exercise: LoggedExer
             <SetMark kind={set.kind} mark={markOf(set, sets.slice(0, index))} />
           </Column>
           <Column grow>
-            <Text>{formatSet(set, logging, unit)}</Text>
+            <Text>{formatSetWithUnit(set, logging, unit)}</Text>
           </Column>
           {set.rpe !== null && (
             <Text variant="caption" color="textMuted">

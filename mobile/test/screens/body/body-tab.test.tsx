@@ -74,8 +74,8 @@ test('closing the form asks before typed text is lost', async () => {
 test('a longer range shows the rate of the last 30 days beside its own', async () => {
   await openBody(daysUpToToday(90, (day) => 85 - Math.abs(60 - day) * 0.1));
   await tap('90 days', 'radio');
-  expect(screen.getByLabelText(/^Per week, 90 days: \+/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Per week, 30 days: −0.7 kg')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Per week, over 90 days: \+/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Per week, over 30 days: −0.7 kg')).toBeOnTheScreen();
 });
 
 test('an empty range names the latest value', async () => {

@@ -19,7 +19,7 @@ test('a plan’s details show its notes and targets', async () => {
   await openWithPlan(aPlan({ notes: 'Go easy.' }));
   await tap('Details');
   expect(screen.getByText('Go easy.')).toBeVisible();
-  expect(screen.getByText('2 sets of 5 · 80 kg · RPE 8')).toBeVisible();
+  expect(screen.getByText('2 sets of 5 reps · 80 kg · RPE 8')).toBeVisible();
 });
 
 test('Start opens a workout prefilled with the plan’s weight, reps and RPE', async () => {
@@ -58,7 +58,7 @@ test('the user can see what each switch sends, on their own data', async () => {
   await train(services);
   await openApp(services, '/coach');
   await tap('What each switch sends');
-  expect(screen.getByText('100 × 5')).toBeVisible();
+  expect(screen.getByText('100 kg × 5')).toBeVisible();
   expect(screen.getByLabelText('Strain: 3')).toBeVisible();
 });
 

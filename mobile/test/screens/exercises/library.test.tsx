@@ -108,7 +108,7 @@ describe('with two weeks of bench press', () => {
     await tap('History', 'radio');
 
     const sets = screen.getAllByText(/×/).map(({ props }) => props.children);
-    expect(sets).toEqual(['105 × 5', '100 × 3', '90 × 3']);
+    expect(sets).toEqual(['105 kg × 5', '100 kg × 3', '90 kg × 3']);
   });
 
   test('Progress shows the streak and how far the next milestone is', async () => {

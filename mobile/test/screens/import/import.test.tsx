@@ -19,7 +19,7 @@ async function chooseFile(text) {
 
 test('an imported set is the ghost text of a new workout', async () => {
   await chooseFile(fixture('strong'));
-  await tap('Kilograms and km');
+  await tap('Kilograms and kilometres');
   await tap('Import 2 workouts');
   await tap('See workouts');
   await tap(/^Start empty/);

@@ -92,7 +92,7 @@ test('a workout left for over 12 hours can be finished on opening the app', asyn
   const services = await openWithOneSetTicked('/', { hoursLater: 13 });
   await tap('Finish workout');
   expect(await history(services)).toHaveLength(1);
-  expect(screen.getByText('105 × 5')).toBeVisible();
+  expect(screen.getByText('105 kg × 5')).toBeVisible();
 });
 
 test('a workout left for over 12 hours can be discarded on opening the app', async () => {

@@ -26,10 +26,10 @@ test('a corrected set shows in the workout and in the list', async () => {
   await chooseForStoredWorkout('Edit');
   await typeIntoBench(1, 'weight', '90');
   await tap('Save');
-  expect(screen.getByText('90 × 5')).toBeVisible();
+  expect(screen.getByText('90 kg × 5')).toBeVisible();
 
   await goBack();
-  expect(screen.getByText('1h · 450 kg')).toBeVisible();
+  expect(screen.getByLabelText('Volume: 450 kg')).toBeVisible();
 });
 
 test('a workout can be back-dated', async () => {

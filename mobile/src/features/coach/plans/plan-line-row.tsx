@@ -11,14 +11,14 @@ import { ListRow } from '../../../ui/list-row';
 import { ExerciseStill } from '../../exercises/exercise-still';
 import { useSettings } from '../../shell/use-settings';
 
-/** As in "3 sets of 5 · 80 kg · RPE 8". */
+/** As in "3 sets of 5 reps · 80 kg · RPE 8". */
 function describeTargets(
   { sets, reps, weightKg, seconds, rpe }: PlanItem,
   unit: WeightUnit,
 ): string {
   const setCount = formatCount(sets, 'set');
   return compact([
-    reps ? `${setCount} of ${reps}` : setCount,
+    reps ? `${setCount} of ${formatCount(reps, 'rep')}` : setCount,
     seconds && formatStopwatch(seconds),
     weightKg && formatWeight(weightKg, unit),
     rpe && `RPE\u00a0${formatNumber(rpe, 1)}`,

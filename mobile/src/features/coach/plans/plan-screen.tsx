@@ -71,9 +71,11 @@ export function PlanScreen(): ReactNode {
           ) : (
             <EmptyState
               icon="calendar-clear-outline"
-              title="This plan is gone"
+              title="Plan not found"
               message="A coach’s plans are removed when your link with them ends."
-            />
+            >
+              <Button label="Go to Coach" onPress={() => router.dismissTo('/coach')} />
+            </EmptyState>
           )
         }
       </Loaded>

@@ -35,19 +35,22 @@ export function PlansScreen(): ReactNode {
     <>
       <Header title="All plans" />
       <Loaded query={query}>
-        {(plans) => (
-          <FlashList
-            data={plans}
-            keyExtractor={(plan) => plan.id}
-            renderItem={({ item }) => <PlanRow plan={item} today={today} />}
-            ItemSeparatorComponent={Separator}
-            ListEmptyComponent={NoPlans}
-            onEndReached={() => {
-              if (plans.length === wantedCount) setWantedCount(wantedCount + PLANS_PER_PAGE);
-            }}
-            contentContainerStyle={{ paddingHorizontal: SPACE.large, paddingBottom }}
-          />
-        )}
+        {(plans) =>
+          plans.length === 0 ? (
+            <NoPlans />
+          ) : (
+            <FlashList
+              data={plans}
+              keyExtractor={(plan) => plan.id}
+              renderItem={({ item }) => <PlanRow plan={item} today={today} />}
+              ItemSeparatorComponent={Separator}
+              onEndReached={() => {
+                if (plans.length === wantedCount) setWantedCount(wantedCount + PLANS_PER_PAGE);
+              }}
+              contentContainerStyle={{ paddingHorizontal: SPACE.large, paddingBottom }}
+            />
+          )
+        }
       </Loaded>
     </>
   );

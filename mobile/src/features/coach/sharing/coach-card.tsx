@@ -5,20 +5,20 @@ import { dismissEndedLink, leaveCoach } from '../../../actions/coaching/coaches'
 import type { Services } from '../../../actions/services';
 import { SHARED_KINDS, SWITCH_FIELDS, type Coach } from '../../../domain/coaching/sharing';
 import { localDateAt, type Zone } from '../../../domain/zoned-time';
+import { Badge } from '../../../ui/badge';
 import { formatDate } from '../../../ui/format-time';
-import { Icon } from '../../../ui/icon';
+import { IconDisc } from '../../../ui/icon-disc';
 import { Column, Row } from '../../../ui/layout';
 import { ListGroup } from '../../../ui/list-group';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
-import { RADIUS, SPACE } from '../../../ui/tokens';
-import { useColors } from '../../../ui/use-colors';
+import { SPACE } from '../../../ui/tokens';
 import { useServices } from '../../shell/services-context';
 import { useAction } from '../../shell/use-action';
 import { ShareSwitch } from './share-switch';
 
 function describeLink({ status, joinedAt }: Coach, zone: Zone): string {
-  if (status === 'ended') return 'This link has ended. To join again, ask for a new code.';
+  if (status === 'ended') return 'Sharing has stopped. To join again, ask for a new invite code.';
   if (status === 'left') {
     return 'You have left. What you shared is erased as soon as the service can be reached.';
   }
@@ -40,13 +40,14 @@ function CoachHeading({ coach }: { coach: Coach }): ReactNode {
   const { clock } = useServices();
   return (
     <Row gap="medium" style={styles.heading}>
-      <Column style={[styles.disc, { backgroundColor: useColors().field }]}>
-        <Icon name="person" color="textMuted" />
-      </Column>
+      <IconDisc icon="person" size={44} />
       <Column grow gap="hair">
-        <Text role="heading" variant="strong">
-          {coach.coachDisplayName}
-        </Text>
+        <Row wrap>
+          <Text role="heading" variant="strong">
+            {coach.coachDisplayName}
+          </Text>
+          {coach.status === 'ended' && <Badge tone="warning" label="Ended" />}
+        </Row>
         <Text variant="caption" color="textMuted">
           {describeLink(coach, clock.zone())}
         </Text>
@@ -73,10 +74,15 @@ export function CoachCard({ coach }: { coach: Coach }): ReactNode {
           />
         ))}
       {status === 'active' && (
-        <ListRow title="Leave" isDestructive onPress={() => leave.run(coach)} />
+        <ListRow icon="exit-outline" title="Leave" isDestructive onPress={() => leave.run(coach)} />
       )}
       {status === 'ended' && (
-        <ListRow title="Remove" isDestructive onPress={() => dismiss.run(coachId)} />
+        <ListRow
+          icon="trash-outline"
+          title="Remove"
+          isDestructive
+          onPress={() => dismiss.run(coachId)}
+        />
       )}
     </ListGroup>
   );
@@ -84,5 +90,4 @@ export function CoachCard({ coach }: { coach: Coach }): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: SPACE.large },
-  disc: { padding: SPACE.medium, borderRadius: RADIUS.pill },
 });

@@ -21,8 +21,7 @@ function SendNow(): ReactNode {
   return (
     <Column gap="medium" style={styles.block}>
       <Text color="textMuted">
-        These leave by themselves once the service can be reached. Turning a switch off drops its
-        items.
+        These are sent as soon as the service can be reached. Turning a switch off drops its items.
       </Text>
       <Button icon="paper-plane" label="Send now" isBusy={send.isRunning} onPress={send.run} />
     </Column>

@@ -7,7 +7,7 @@ import type { LoggingKind } from '../../../domain/exercises/exercise';
 import type { WeightUnit } from '../../../domain/units';
 import { minuteOfDayAt } from '../../../domain/zoned-time';
 import { formatNumber } from '../../../ui/format-number';
-import { formatSet, SET_KIND_NAMES } from '../../../ui/format-set';
+import { formatSetWithUnit, SET_KIND_NAMES } from '../../../ui/format-set';
 import { formatClockTime, formatDate } from '../../../ui/format-time';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
@@ -16,7 +16,7 @@ import { useServices } from '../../shell/services-context';
 import { useSettings } from '../../shell/use-settings';
 
 function describeSet(set: SharedSet, logging: LoggingKind, unit: WeightUnit): string {
-  const values = formatSet(set, logging, unit);
+  const values = formatSetWithUnit(set, logging, unit);
   const remarks = compact([
     set.kind !== 'working' && SET_KIND_NAMES[set.kind].toLowerCase(),
     set.rpe !== null && `RPE ${formatNumber(set.rpe, 1)}`,

@@ -52,7 +52,7 @@ export function SharingScreen(): ReactNode {
   });
   return (
     <Screen>
-      <Header title="What is sent" />
+      <Header title="What each switch sends" />
       <Loaded query={query}>
         {({ session, summary }) => (
           <>

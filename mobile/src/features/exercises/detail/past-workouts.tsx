@@ -4,31 +4,34 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { LocalDate } from '../../../domain/calendar';
 import {
   readPastExercises,
   type PastExercise,
 } from '../../../storage/log/workouts/exercise-history';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
-import { formatDate } from '../../../ui/format-time';
+import { formatRelativeDate } from '../../../ui/format-time';
 import { Column, Row } from '../../../ui/layout';
+import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/tokens';
 import { Loaded } from '../../shell/loaded';
 import { useServices } from '../../shell/services-context';
 import { following } from '../../shell/use-stored';
+import { useToday } from '../../shell/use-today';
 import { DoneSets } from '../../workouts/workout-exercises';
 
 const PAGE_SIZE = 20;
 
-function PastWorkoutCard({ past }: { past: PastExercise }): ReactNode {
+function PastWorkoutCard({ past, today }: { past: PastExercise; today: LocalDate }): ReactNode {
   return (
-    <Column style={{ paddingTop: SPACE.small }}>
+    <Column style={{ paddingTop: SPACE.medium }}>
       <Card onPress={() => router.push(`/workout/${past.workoutId}`)}>
         <Row wrap justify="space-between">
           <Text variant="strong">{past.title}</Text>
           <Text variant="caption" color="textMuted">
-            {formatDate(past.date, 'full')}
+            {formatRelativeDate(past.date, today)}
           </Text>
         </Row>
         {past.notes !== '' && <Text color="textMuted">{past.notes}</Text>}
@@ -38,8 +41,21 @@ function PastWorkoutCard({ past }: { past: PastExercise }): ReactNode {
   );
 }
 
+function NoHistory(): ReactNode {
+  return (
+    <Screen>
+      <EmptyState
+        icon="time-outline"
+        title="No history yet"
+        message="Add this exercise to a workout, and its sets will show here."
+      />
+    </Screen>
+  );
+}
+
 export function PastWorkouts({ exerciseId }: { exerciseId: string }): ReactNode {
   const { log } = useServices();
+  const today = useToday();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.huge;
   const query = useInfiniteQuery({
     queryKey: ['pastExercises', exerciseId],
@@ -51,22 +67,20 @@ export function PastWorkouts({ exerciseId }: { exerciseId: string }): ReactNode 
   });
   return (
     <Loaded query={query}>
-      {({ pages }) => (
-        <FlashList
-          data={pages.flat()}
-          keyExtractor={({ workoutId, position }) => `${workoutId} ${position}`}
-          renderItem={({ item }) => <PastWorkoutCard past={item} />}
-          onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
-          contentContainerStyle={{ paddingHorizontal: SPACE.large, paddingBottom }}
-          ListEmptyComponent={
-            <EmptyState
-              icon="time-outline"
-              title="No history"
-              message="Add this exercise to a workout, and its sets will show here."
-            />
-          }
-        />
-      )}
+      {({ pages }) =>
+        pages.flat().length === 0 ? (
+          <NoHistory />
+        ) : (
+          <FlashList
+            data={pages.flat()}
+            extraData={today}
+            keyExtractor={({ workoutId, position }) => `${workoutId} ${position}`}
+            renderItem={({ item }) => <PastWorkoutCard past={item} today={today} />}
+            onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
+            contentContainerStyle={{ paddingHorizontal: SPACE.large, paddingBottom }}
+          />
+        )
+      }
     </Loaded>
   );
 }

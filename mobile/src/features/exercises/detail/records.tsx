@@ -39,7 +39,7 @@ export function Records({ detail }: { detail: ExerciseDetail }): ReactNode {
       exercise.logging === 'distance'
         ? 'Distance exercises keep no records. Your sets are under History.'
         : 'Finish a workout with this exercise to set your first ones.';
-    return <EmptyState icon="trophy-outline" title="No records" message={message} />;
+    return <EmptyState icon="trophy-outline" title="No records yet" message={message} />;
   }
 
   const standing = RECORD_KINDS.flatMap(

@@ -52,7 +52,7 @@ export function TrendCard({ trend: { kind, points } }: { trend: ExerciseTrend })
         maxGapDays={MAX_GAP_DAYS}
         formatValue={(value) => `${formatNumber(value, 1)} ${unit}`}
       />
-      <SegmentedControl label="Span" options={SPANS} value={spanDays} onChange={setSpanDays} />
+      <SegmentedControl label="Range" options={SPANS} value={spanDays} onChange={setSpanDays} />
     </Card>
   );
 }

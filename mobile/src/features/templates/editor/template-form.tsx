@@ -66,9 +66,11 @@ export function TemplateForm({ template }: { template?: TemplateWithExercises })
         />
       ))}
       <AddExerciseButton onPick={add} />
-      <Text variant="caption" color="textMuted" align="center">
-        Leave a field empty to use what you did last time.
-      </Text>
+      {exercises.length > 0 && (
+        <Text variant="caption" color="textMuted" align="center">
+          Leave a field empty to use what you did last time.
+        </Text>
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import type { DraftExercise } from '../../../domain/workouts/draft';
@@ -14,6 +15,10 @@ import { Text } from '../../../ui/text';
 import type { Editor } from './editor';
 
 const USUAL_RESTS_SECONDS = [0, 60, 90, 120, 180];
+
+function restLabel(restSeconds: number): string {
+  return upperFirst(formatRestTime(restSeconds));
+}
 
 interface RestTimeSheetProps {
   exercise: DraftExercise;
@@ -32,12 +37,12 @@ function RestTimeSheet({ exercise, onChange, onClose }: RestTimeSheetProps): Rea
             value={exercise.restSeconds}
             step={REST_STEP_SECONDS}
             limits={REST_LIMITS_SECONDS}
-            format={formatRestTime}
+            format={restLabel}
             onChange={onChange}
           />
           <SegmentedControl
             label="Usual rest times"
-            options={USUAL_RESTS_SECONDS.map((value) => ({ value, label: formatRestTime(value) }))}
+            options={USUAL_RESTS_SECONDS.map((value) => ({ value, label: restLabel(value) }))}
             value={exercise.restSeconds}
             onChange={onChange}
           />
