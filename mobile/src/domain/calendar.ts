@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 
 import { DAYS_PER_WEEK, MS_PER_DAY } from './durations';
 
@@ -16,9 +16,10 @@ export function toDayNumber(date: LocalDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }
 
-export function fromDayNumber(dayNumber: number): LocalDate {
-  return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 'YYYY-MM-DD'.length);
-}
+/** Remembered, because scoring asks for the same few thousand dates again and again. */
+export const fromDayNumber: (dayNumber: number) => LocalDate = memoize((dayNumber: number) =>
+  new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 'YYYY-MM-DD'.length),
+);
 
 export function addDays(date: LocalDate, days: number): LocalDate {
   return fromDayNumber(toDayNumber(date) + days);

@@ -1,4 +1,3 @@
-// Zone look-ups are slow on Hermes. Call these at a night's or a day's edges, never per reading.
 import { memoize } from 'es-toolkit';
 
 import { fromDayNumber, toDayNumber, type LocalDate } from './calendar';
