@@ -5,7 +5,9 @@ import type { ReactNode } from 'react';
 
 import { openOnce } from '../src/actions/services';
 import { Root } from '../src/root';
+import { PickerViewContext } from '../src/ui/date-time-picker';
 import { SystemColors } from '../src/ui/system-colors';
+import { drawBrowserPicker } from './preview/browser-picker';
 import { openPreviewServices } from './preview/preview-services';
 import { DialogOverlay } from './stand-ins/dialog-overlay';
 import { createStandInDialogs } from './stand-ins/dialogs';
@@ -15,12 +17,12 @@ const getServices = openOnce(() => openPreviewServices(dialogs));
 
 function AppWithStandIns(): ReactNode {
   return (
-    <>
+    <PickerViewContext value={drawBrowserPicker}>
       <Root getServices={getServices} />
       <SystemColors>
         <DialogOverlay dialogs={dialogs} />
       </SystemColors>
-    </>
+    </PickerViewContext>
   );
 }
 

@@ -1,5 +1,5 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
+import NativePicker, { type IOSNativeProps } from '@react-native-community/datetimepicker';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import type { LocalDate } from '../domain/calendar';
@@ -52,19 +52,25 @@ function AndroidDialog(props: PickerProps): ReactNode {
   return dialog;
 }
 
+/** Draws the calendar or the wheel. An entry point that has neither hands in its own. */
+export const PickerViewContext = createContext((props: IOSNativeProps): ReactNode => (
+  <NativePicker {...props} />
+));
+
 /** The iPhone's picker is a bare view, without buttons. */
 function IosSheet(props: PickerProps): ReactNode {
+  const drawPicker = use(PickerViewContext);
   const [chosen, setChosen] = useState(() => new Date(props.startMs));
   return (
     <Sheet title={props.title} onClose={props.onClose}>
       <Screen>
-        <NativePicker
-          {...nativeOptions(props)}
-          value={chosen}
-          display={props.mode === 'date' ? 'inline' : 'spinner'}
-          onValueChange={(_event, instant) => setChosen(instant)}
-          style={{ alignSelf: 'center' }}
-        />
+        {drawPicker({
+          ...nativeOptions(props),
+          value: chosen,
+          display: props.mode === 'date' ? 'inline' : 'spinner',
+          onValueChange: (_event, instant) => setChosen(instant),
+          style: { alignSelf: 'center' },
+        })}
         <Button label="Done" onPress={() => accept(props, chosen)} />
       </Screen>
     </Sheet>
