@@ -92,3 +92,7 @@
       name: Sandbag Clean
       equipment: other
       setup: Crouch with a flat back and grip the handles of a sandbag at your toes.
+      steps:
+        - Drive up hard with your legs and hips, keeping the bag close.
+        - Roll it over your fists and catch it at your chest in a quarter squat.
+        - Stand tall, then lower the bag.

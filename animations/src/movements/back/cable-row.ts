@@ -71,7 +71,7 @@ export const movements: Movements = {
   'rope-seated-cable-row': [
     rowingSeat,
     levelRow,
-    adjustArms({ out: [0.06, 0.19] }),
+    adjustArms({ out: [0.06, 0.19], up: [-0.14, -0.2] }),
     rowPulley('rope'),
   ],
   'standing-cable-row': [bracedStance(), levelRow, cable('front', 1.08, 'v'), camera(120)],

@@ -12,9 +12,9 @@ import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { neutralHangingRow } from './row-actions';
 
 /** A bar stops at the frame under the bench, short of the chest. */
-const barUnderBench = (topReach: number, topForward: number): Recipe => [
+const barUnderBench = (topReach: number, forward: number[]): Recipe => [
   hangingRow,
-  adjustArms({ out: 0.31, forward: [0.02, topForward], reachUp: [-0.995, topReach] }),
+  adjustArms({ out: 0.31, forward, reachUp: [-0.995, topReach] }),
   lightBarbell,
 ];
 
@@ -22,8 +22,8 @@ const sealRow: Recipe = [chestOnBench(0), neutralHangingRow, gripWidth(0.56), du
 
 export const movements: Movements = {
   'chest-supported-dumbbell-row': [chestOnBench(), neutralHangingRow, dumbbells],
-  'chest-supported-barbell-row': [chestOnBench(), barUnderBench(-0.42, 0)],
-  'barbell-seal-row': [chestOnBench(0), barUnderBench(-0.36, -0.05)],
+  'chest-supported-barbell-row': [chestOnBench(), barUnderBench(-0.42, [0.06, 0.05])],
+  'barbell-seal-row': [chestOnBench(0), barUnderBench(-0.36, [0.02, -0.05])],
   'dumbbell-seal-row': sealRow,
   'helms-row': [
     bentOver(72, 24),

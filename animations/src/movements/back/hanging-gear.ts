@@ -28,9 +28,11 @@ export const assistBand = load('band from the bar', ({ body, start }) => {
   const knot = landmark(start, 'hands');
   const edges = [-0.06, 0.06].map((across) => moved(soleOf(body.legs.left), LEFT, across));
   const { head, chest, hips } = body.trunk;
-  const downTheFront = [head, chest, hips]
-    .map((joint) => onJoint(joint, point(0.04, 0, 0.14)))
-    .filter((spot) => spot.y < knot.y);
+  const downTheFront = [
+    onJoint(head, point(0.04, 0, 0.14)),
+    onJoint(chest, point(0.04, -0.1, 0.17)),
+    onJoint(hips, point(0.04, 0.08, 0.18)),
+  ].filter((spot) => spot.y < knot.y);
   return [
     ...edges.map((edge) => bandShapes(knot, ...downTheFront, edge, soleOf(body.legs.left))),
     sphere(knot, 0.035, 'band'),

@@ -85,7 +85,7 @@ export const movements: Movements = {
   'bent-arm-ez-bar-pullover': [
     onBench(),
     benchEndingAt(0.74),
-    arms({ raise: [42, 158], out: 0.17, elbow: [100, 80, 88], turn: 80 }),
+    arms({ raise: [16, 158], out: 0.17, elbow: [102, 80, 88], turn: 80 }),
     ezBar,
     form(keeps('elbow', 75, 105), bendsTo('shoulder', 145)),
     camera(66, 20),

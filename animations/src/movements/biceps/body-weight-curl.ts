@@ -80,7 +80,13 @@ export const movements: Movements = {
   'pelican-curl': [
     plankAt(50),
     adjustLegs({ toes: [34, 38, 52, 66] }),
-    arms({ raise: [-30, -62, -62, -52], plane: -22, elbow: [128, 114, 64, 12], turn: -80 }),
+    arms({
+      raise: [-30, -62, -62, -52],
+      plane: -10,
+      rotate: [48, 44, 40, 0],
+      elbow: [128, 114, 64, 12],
+      turn: -80,
+    }),
     restOn('feet', ['hands', 0.78]),
     rings,
     BODY_CURL,

@@ -12,11 +12,19 @@ import { atEnd, frozenAt } from '../../vocabulary/timing';
 /** The height of the handle when the bell stands on the floor. */
 export const HANDLE_HEIGHT_M = 0.25;
 
-const longArm = (raise: number, out = 0.09): Recipe =>
+const longArm = (raise: number, out: number): Recipe =>
   arms({ plumb: true, raise, out, elbow: 6, rotate: -40, turn: 45, wrist: 14 });
 
-export const backswing: Recipe = [hinge(68, 42), atEnd, longArm(-24)];
-export const hipsSnapped: Recipe = [hinge(68, 42), frozenAt(0.15), longArm(32, 0.11)];
+/** The backswing, then the snap of the hips. */
+const swingPhases = (handOutM: number): Recipe[] => [
+  [hinge(68, 42), atEnd, longArm(-24, handOutM)],
+  [hinge(68, 42), frozenAt(0.15), longArm(32, handOutM + 0.02)],
+];
+
+export const SINGLE_SWING = swingPhases(0.09);
+
+/** The hands are far enough apart for the bells to pass side by side. */
+export const DOUBLE_SWING = swingPhases(0.125);
 
 /** Hanging still between the legs, with the handle `heightM` up. */
 export const deadHang = (heightM: number, pitchDegrees: number): Recipe => [
@@ -24,8 +32,8 @@ export const deadHang = (heightM: number, pitchDegrees: number): Recipe => [
   longArm(0, 0.03),
 ];
 
-/** The elbow stays by the ribs, so that the bell climbs close to the body. */
-export const elbowTucked = arms({ raise: 14, plane: 25, elbow: 78, rotate: -22, turn: 30 });
+/** The elbow draws back past the ribs, so that the bell climbs close to the body. */
+export const elbowTucked = arms({ raise: -18, plane: -20, elbow: 92, rotate: -12, turn: 30 });
 
 /** The elbow leads, so that the hand can punch through at the top. */
 export const elbowLeading = arms({
@@ -52,4 +60,4 @@ export const oneBell: Recipe = [
   camera(106, 10),
 ];
 
-export const twoBells: Recipe = [stance(0.68, 20), kettlebells, camera(106, 10)];
+export const twoBells: Recipe = [stance(0.76, 22), kettlebells, camera(106, 10)];

@@ -9,7 +9,7 @@ import { stance } from '../../vocabulary/positions';
 import type { Movements, Recipe, Step } from '../../vocabulary/recipe';
 import { loadIn, right } from '../../vocabulary/sides';
 import { atEnd, atStart, bothSides, frozenAt, phases, reversed } from '../../vocabulary/timing';
-import { backswing, HANDLE_HEIGHT_M, hipsSnapped, oneBell, twoBells } from './bell-path';
+import { HANDLE_HEIGHT_M, oneBell, SINGLE_SWING, twoBells } from './bell-path';
 
 /** The hands pass above the knees, stay low until the hips have driven, then float to `topDegrees`. */
 const swingTo = (topDegrees = 88, backswingDegrees = -32): Recipe => [
@@ -37,7 +37,7 @@ const elbowBack = arms({ raise: 88, plane: 88, elbow: 112, rotate: -2, wrist: 14
 export const movements: Movements = {
   'kettlebell-swing': [swingTo(88, -42), sharedKettlebell],
   'single-arm-kettlebell-swing': [swingTo(), palmDown([0.04, 0.12]), oneBell, camera(115)],
-  'double-kettlebell-swing': [swingTo(), palmDown([0.09, 0.1, 0.18]), twoBells, camera(125, 18)],
+  'double-kettlebell-swing': [swingTo(), palmDown([0.125, 0.13, 0.18]), twoBells, camera(125, 18)],
   'dumbbell-swing': [swingTo(), cuppedDumbbell],
   'alternating-kettlebell-swing': handOver,
   'american-kettlebell-swing': [
@@ -46,7 +46,7 @@ export const movements: Movements = {
     sharedKettlebell,
   ],
   'kettlebell-high-pull': [
-    phases(backswing, hipsSnapped, elbowBack),
+    phases(...SINGLE_SWING, elbowBack),
     oneBell,
     form(bendsTo('hip', 60), straightensTo('hip'), getsAbove('leftElbow', 'leftShoulder', -0.05)),
     camera(125),
