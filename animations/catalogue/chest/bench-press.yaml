@@ -30,6 +30,9 @@
       name: Swiss Bar Bench Press
       aliases: [Football Bar Bench Press, Multi-Grip Bench Press]
       setup: Lie on a flat bench and hold a Swiss bar with your palms facing each other.
+      steps:
+        - Lower the bar to your lower chest with your elbows tucked.
+        - Press it back up until your arms are straight.
     banded-barbell-bench-press:
       name: Banded Barbell Bench Press
       aliases: [Bench Press Against Bands]
@@ -100,7 +103,7 @@
       name: Reverse-Grip Incline Barbell Bench Press
       setup: Lie on an incline bench and take an underhand grip with your thumbs around the bar.
       steps:
-        - Lower the bar to your mid-chest with your elbows tucked.
+        - Lower the bar to your lower chest with your elbows tucked.
         - Press it up over your shoulders until your arms are straight.
 
 - primary: [chest]

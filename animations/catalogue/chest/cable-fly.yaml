@@ -75,7 +75,7 @@
     band-crossover:
       name: Band Crossover
       aliases: [High Band Fly]
-      setup: Anchor a band high behind you and hold its ends out at shoulder height.
+      setup: Anchor a band high on each side of you and hold their ends out at shoulder height.
       steps:
         - Sweep your hands down and in until they cross in front of your waist.
         - Let your arms open back up.

@@ -20,6 +20,9 @@
       name: Deficit Pike Push-Up
       aliases: [Parallette Pike Push-Up]
       setup: Hold two parallettes with your feet on a low box and your hips high.
+      steps:
+        - Bend your elbows until your head sinks below your hands.
+        - Press back up until your arms are straight.
     handstand-push-up:
       name: Handstand Push-Up
       aliases: [Wall Handstand Push-Up, Strict Handstand Push-Up, HSPU]

@@ -30,7 +30,7 @@
     seated-dumbbell-reverse-fly:
       name: Seated Dumbbell Reverse Fly
       aliases: [Seated Rear Delt Raise, Seated Bent-Over Lateral Raise]
-      setup: Sit with your chest near your knees and the dumbbells hanging behind your calves.
+      setup: Sit with your chest near your knees and the dumbbells hanging beside your calves.
     chest-supported-dumbbell-reverse-fly:
       name: Chest-Supported Dumbbell Reverse Fly
       aliases: [Incline Dumbbell Reverse Fly, Incline Rear Delt Fly]

@@ -14,7 +14,7 @@
     seated-dip-machine:
       name: Seated Dip Machine
       aliases: [Machine Dip, Seated Triceps Press]
-      setup: Sit with your thighs under the pads and take the handles beside your ribs.
+      setup: Sit with your thighs under the pads and take the handles at your sides.
       logging: weight_reps
       bodyWeightShare: 0
       equipment: machine

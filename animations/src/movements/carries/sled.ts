@@ -1,7 +1,8 @@
 import { OUTWARD, SIDES } from '../../body/body';
+import { gripOf } from '../../body/hand';
 import { onJoint } from '../../body/trunk';
 import { bandShapes } from '../../gear/bands';
-import { prop } from '../../gear/gear';
+import { load, prop } from '../../gear/gear';
 import { pushedSled, towedSled } from '../../gear/sleds';
 import { point } from '../../space';
 import { bendsTo, form, keeps, moves, staysStill, straightensTo } from '../../vocabulary/form';
@@ -19,6 +20,7 @@ import {
   spine,
 } from '../../vocabulary/joints';
 import { walk } from '../../vocabulary/leg-actions';
+import { follow } from '../../vocabulary/recipe';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
 import { cycle, oneWay, phases, wave } from '../../vocabulary/timing';
@@ -130,13 +132,21 @@ const haulWithEachHand: Recipe[] = [
   [left(liftingOver), right(hauling)],
 ];
 
+/** The rope runs from the sled to whichever hand is ahead, and on to the other. */
+const sledOnOneRope = load('sled on one rope', (view) => {
+  const [sled] = follow(towedSled('front', 'hands', 0.8)).gear;
+  const [leftGrip, rightGrip] = [gripOf(view.body.arms.left), gripOf(view.body.arms.right)];
+  const handAhead = leftGrip.z > rightGrip.z ? 'left' : 'right';
+  return [...sled.draw({ ...view, workingArms: [handAhead] }), bandShapes(leftGrip, rightGrip)];
+});
+
 const handOverHand: Recipe = [
   feet({ out: 0.26, toeOut: 18, knee: 68 }),
   lean({ pitch: 36 }),
   neck({ bend: -14 }),
   phases(...haulWithEachHand, ...haulWithEachHand.slice(0, -1)),
   oneWay,
-  towedSled('front', 'hands', 0.8),
+  sledOnOneRope,
   form(moves('leftHand', 0.35), bendsTo('elbow', 90), staysStill('hips')),
   camera(132, 18),
 ];

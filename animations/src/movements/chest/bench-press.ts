@@ -1,3 +1,4 @@
+import { kneeRollerFrame } from '../../gear/angled-benches';
 import { barBands, barChains, rackPins } from '../../gear/bar-rigging';
 import { barbell, smithMachine } from '../../gear/bars';
 import { camberedBar, swissBar } from '../../gear/specialty-bars';
@@ -22,6 +23,8 @@ const reverseGripPress = (inclineDegrees: number): Recipe => [
   barbell,
 ];
 const inRack = camera(28, 24);
+
+const declinePress: Recipe = [benchPress(-18), kneeRollerFrame];
 
 export const movements: Movements = {
   'barbell-bench-press': benchPress(0),
@@ -54,6 +57,6 @@ export const movements: Movements = {
     adjustArms({ out: 0.3, forward: [0.22, 0.03] }),
     pressedFrom(-0.04),
   ],
-  'decline-barbell-bench-press': benchPress(-18),
-  'decline-smith-machine-bench-press': [benchPress(-18), smithMachine, camera(52, 34)],
+  'decline-barbell-bench-press': declinePress,
+  'decline-smith-machine-bench-press': [declinePress, smithMachine, camera(52, 34)],
 };

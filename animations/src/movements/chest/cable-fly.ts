@@ -1,4 +1,6 @@
 import type { Height } from '../../gear/anchors';
+import { kneeRollerFrame } from '../../gear/angled-benches';
+import { band } from '../../gear/bands';
 import { cable } from '../../gear/cables';
 import { point } from '../../space';
 import { chestFly } from '../../vocabulary/arm-actions';
@@ -36,7 +38,12 @@ export const movements: Movements = {
   ],
   'flat-bench-cable-fly': benchCableFly(0),
   'incline-cable-fly': [benchCableFly(30), adjustArms({ raise: [86, 110] }), camera(18, 20)],
-  'decline-cable-fly': [benchCableFly(-18), adjustArms({ raise: [86, 70] }), camera(155, 30)],
+  'decline-cable-fly': [
+    benchCableFly(-18),
+    kneeRollerFrame,
+    adjustArms({ raise: [86, 70] }),
+    camera(155, 30),
+  ],
   'bent-over-cable-fly': [
     bentOver(68),
     chestFly,
@@ -58,7 +65,7 @@ export const movements: Movements = {
     downwardFly,
     left(adjustArms({ raise: [92, 72, 63], plane: [98, -16] })),
     right(adjustArms({ raise: [92, 64, 52], plane: [98, -16] })),
-    bandFromBehind(1.95),
-    camera(32),
+    band('sides', 1.95),
+    camera(14),
   ],
 };

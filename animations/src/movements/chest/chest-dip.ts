@@ -9,6 +9,7 @@ import {
   lean,
   legs,
   neck,
+  pin,
   spine,
 } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
@@ -50,6 +51,7 @@ export const movements: Movements = {
       flare: [20, 80],
     }),
     onRings,
+    pin('hands', { up: 1.05 }),
     camera(25, 4),
   ],
   'gironda-dip': [

@@ -1,3 +1,4 @@
+import { kneeRollerFrame } from '../../gear/angled-benches';
 import { dumbbells } from '../../gear/hand-weights';
 import { chestFly } from '../../vocabulary/arm-actions';
 import { bridgedOnBall, onBench } from '../../vocabulary/bench-positions';
@@ -41,7 +42,12 @@ const aroundTheWorld: Recipe = [
 export const movements: Movements = {
   'dumbbell-fly': dumbbellFly(0),
   'incline-dumbbell-fly': [dumbbellFly(30), adjustArms({ raise: [86, 114] })],
-  'decline-dumbbell-fly': [dumbbellFly(-18), adjustArms({ raise: [86, 70] }), camera(58, 34)],
+  'decline-dumbbell-fly': [
+    dumbbellFly(-18),
+    kneeRollerFrame,
+    adjustArms({ raise: [86, 70] }),
+    camera(58, 34),
+  ],
   'stability-ball-dumbbell-fly': [
     bridgedOnBall,
     chestFly,

@@ -1,3 +1,4 @@
+import { kneeRollerFrame } from '../../gear/angled-benches';
 import { dumbbells, kettlebells } from '../../gear/hand-weights';
 import { bridgedOnBall, onBench } from '../../vocabulary/bench-positions';
 import { otherHandOnHip } from '../../vocabulary/free-hand';
@@ -27,7 +28,7 @@ const alternatingFromTop: Recipe = [reversed, alternating];
 export const movements: Movements = {
   'dumbbell-bench-press': dumbbellPress(0),
   'incline-dumbbell-bench-press': dumbbellPress(35),
-  'decline-dumbbell-bench-press': [dumbbellPress(-18), camera(62, 32)],
+  'decline-dumbbell-bench-press': [dumbbellPress(-18), kneeRollerFrame, camera(62, 32)],
   'low-incline-dumbbell-bench-press': dumbbellPress(15),
   'neutral-grip-dumbbell-bench-press': [tuckedDumbbellPress(0), neutralGrip],
   'neutral-grip-incline-dumbbell-press': [tuckedDumbbellPress(35), neutralGrip],

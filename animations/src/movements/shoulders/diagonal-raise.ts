@@ -7,8 +7,9 @@ import { dumbbells } from '../../gear/hand-weights';
 import { point } from '../../space';
 import { bendsTo, form, getsAbove, keeps } from '../../vocabulary/form';
 import { otherHandOnHip } from '../../vocabulary/free-hand';
-import { arms, camera } from '../../vocabulary/joints';
+import { adjustArms, arms, camera } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
+import { left } from '../../vocabulary/sides';
 
 const swordDraw: Recipe = [
   arms({
@@ -22,6 +23,9 @@ const swordDraw: Recipe = [
   form(keeps('elbow', 0, 35), getsAbove('leftHand', 'head', 0.2)),
 ];
 
+/** Keeps a band from the foot in front of the thighs. */
+const finishingAhead = left(adjustArms({ raise: [30, 72, 134], plane: [-48, 10, 56] }));
+
 const bandUnderRightFoot = load('band under far foot', ({ body }) =>
   bandShapes(
     landmark(body, 'leftHand'),
@@ -31,7 +35,7 @@ const bandUnderRightFoot = load('band under far foot', ({ body }) =>
 );
 
 export const movements: Movements = {
-  'band-sword-draw': [swordDraw, bandUnderRightFoot, camera(48, 16)],
+  'band-sword-draw': [swordDraw, finishingAhead, bandUnderRightFoot, camera(48, 16)],
   'cable-sword-draw': [swordDraw, cable('right', 'low'), camera(30)],
   'dumbbell-empty-can-raise': [
     arms({ raise: [20, 80], plane: 50, rotate: -45, turn: [45, 70], elbow: 6 }),

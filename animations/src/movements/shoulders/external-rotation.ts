@@ -19,6 +19,7 @@ import { otherHandOnHip } from '../../vocabulary/free-hand';
 import { adjustArms, arms, camera, feet, lean, spine } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { left, loadIn, right } from '../../vocabulary/sides';
+import { headCushion } from './postures';
 
 const ABOUT_A_STILL_ELBOW = form(
   keeps('elbow', 80, 100),
@@ -68,6 +69,7 @@ export const movements: Movements = {
   'band-external-rotation': [standingRotation, band('right', 'level')],
   'side-lying-dumbbell-external-rotation': [
     sideLying,
+    headCushion(0),
     rotationAtSide(-35, 65),
     dumbbells,
     camera(300, 38),

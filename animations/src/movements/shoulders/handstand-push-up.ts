@@ -73,7 +73,7 @@ export const movements: Movements = {
     pikePushUp,
     restOn(['feet', 0.3], ['hands', PARALLETTE_HEIGHT_M]),
     adjustArms({ forward: 0.06 }),
-    tip([0, 21]),
+    tip([0, 28]),
     boxUnder('feet'),
     onParallettes,
   ],

@@ -1,4 +1,5 @@
 import { band } from '../../gear/bands';
+import { BENCH_TOP_M } from '../../gear/benches';
 import { cable } from '../../gear/cables';
 import { dumbbells } from '../../gear/hand-weights';
 import { onSideOnBench } from '../../vocabulary/bench-positions';
@@ -8,6 +9,7 @@ import { arms, camera } from '../../vocabulary/joints';
 import type { Movements, Recipe } from '../../vocabulary/recipe';
 import { loadIn, right } from '../../vocabulary/sides';
 import { rotationAtSide } from './external-rotation';
+import { headCushion } from './postures';
 
 const standingRotation: Recipe = [rotationAtSide(50, -50), otherHandOnHip, camera(140, 22)];
 
@@ -23,6 +25,7 @@ export const movements: Movements = {
   'band-internal-rotation': [standingRotation, band('left', 'level')],
   'side-lying-dumbbell-internal-rotation': [
     onSideOnBench,
+    headCushion(BENCH_TOP_M),
     lowerArmRotation,
     dumbbells,
     camera(320, 16),

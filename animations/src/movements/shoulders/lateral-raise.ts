@@ -25,7 +25,7 @@ const bentArms: Recipe = [adjustArms({ elbow: 90 }), UP_TO_LEVEL];
 
 const luRaise: Recipe = [
   sideRaise,
-  arms({ raise: [13, 90, 172], plane: 82, rotate: [0, 45, 100], turn: [0, -20, -60], elbow: 10 }),
+  arms({ raise: [13, 96, 185], plane: 82, rotate: [0, 45, 100], turn: [0, -20, -60], elbow: 10 }),
   pinchedPlates,
   form(keeps('elbow', 0, 30), getsAbove('hands', 'head', 0.4)),
 ];
@@ -54,7 +54,7 @@ const onSideOnIncline: Recipe = [
   left(legs({ hip: 8, knee: 10, spread: -7 })),
   right(
     legs({ hip: 45, knee: 75, spread: -8 }),
-    arms({ raise: 75, plane: -25, elbow: 110, rotate: -40, hand: 'relaxed' }),
+    arms({ raise: 48, plane: -15, elbow: 90, rotate: -80, hand: 'relaxed' }),
   ),
   station('incline bench', ({ start }) => {
     const slope = about(LEFT, INCLINE_PITCH_DEGREES);

@@ -98,8 +98,10 @@ export const movements: Movements = {
   'barbell-z-press': [zSit(), frontPress, barbell, camera(30, 18)],
   'swiss-bar-overhead-press': [parallelGripPress([0.22, 0.23, 0]), swissBar(), camera(30, 28)],
   'log-press': [
-    parallelGripPress([0.24, 0.25, 0]),
-    spine({ bend: [-10, -8, 0] }),
+    parallelGripPress([0.16, 0.2, 0]),
+    adjustArms({ reachUp: [0.09, 0.995], elbowToward: { out: 0.3, up: -0.4, forward: 1 } }),
+    spine({ bend: [-16, -12, 0] }),
+    neck({ bend: [-18, -14, 3] }),
     log,
     camera(45, 0),
   ],

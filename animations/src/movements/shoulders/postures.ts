@@ -1,4 +1,9 @@
+import { landmark } from '../../body/landmarks';
+import { lowest } from '../../figure/regions';
 import { straps } from '../../gear/bands';
+import { PAD_GIVE_M } from '../../gear/benches';
+import { prop } from '../../gear/gear';
+import { box } from '../../gear/shapes';
 import { footPlates } from '../../gear/supports';
 import { seated } from '../../vocabulary/bench-positions';
 import { sittingOnFloor } from '../../vocabulary/floor-positions';
@@ -8,6 +13,16 @@ import { loadIn, right } from '../../vocabulary/sides';
 
 /** Tall on the floor with straight legs, each `spread` degrees out. */
 export const zSit = (spread = 12): Recipe => [sittingOnFloor, adjustLegs({ hip: 90, spread })];
+
+/** Fills the gap between a side-lying head and the surface `surfaceM` up. */
+export const headCushion = (surfaceM: number): Recipe =>
+  prop('head cushion', ({ start }) => {
+    const heightM = lowest(start, 'head') + PAD_GIVE_M - surfaceM;
+    const centre = landmark(start, 'head')
+      .clone()
+      .setY(surfaceM + heightM / 2);
+    return [box(centre, [0.26, heightM, 0.2], 'pad')];
+  });
 
 /** Facing suspension straps on the heels, rising from a backward lean to `topPitch`. */
 export const leaningOnStraps = (topPitch: number): Recipe => [

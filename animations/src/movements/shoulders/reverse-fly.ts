@@ -20,7 +20,8 @@ import { left, loadIn, right } from '../../vocabulary/sides';
 import { cycle } from '../../vocabulary/timing';
 import { leaningOnStraps } from './postures';
 
-const dumbbellFly: Recipe = [reverseFly, dumbbells];
+const palmsFacing = adjustArms({ turn: -80 });
+const dumbbellFly: Recipe = [reverseFly, palmsFacing, dumbbells];
 /** At shoulder height all the way, for an upright body. */
 const levelReverseFly: Recipe = [
   reverseFly,
@@ -28,7 +29,6 @@ const levelReverseFly: Recipe = [
   camera(150, 16),
 ];
 const fromAcrossChest = left(adjustArms({ plane: [-28, 90], rotate: [-105, 0] }));
-const thumbsUp = adjustArms({ turn: -80 });
 
 /** The lifter faces the column, and each handle swings from a hub above its shoulder. */
 const reversePecDeck = load('machine reverse pec deck', (view) => {
@@ -50,7 +50,7 @@ const reversePecDeck = load('machine reverse pec deck', (view) => {
 const machineFly: Recipe = [
   seated,
   levelReverseFly,
-  thumbsUp,
+  palmsFacing,
   reversePecDeck,
   chestPad(),
   camera(140, 12),
@@ -91,7 +91,11 @@ export const movements: Movements = {
       protract: [8, -14],
     }),
   ],
-  'chest-supported-dumbbell-reverse-fly': [chestOnBench(), dumbbellFly],
+  'chest-supported-dumbbell-reverse-fly': [
+    chestOnBench(),
+    dumbbellFly,
+    adjustArms({ raise: [58, 86], plane: [14, 96] }),
+  ],
   'lying-dumbbell-rear-delt-raise': [
     chestOnBench(0),
     dumbbellFly,
@@ -112,7 +116,7 @@ export const movements: Movements = {
   ],
   'lying-cable-reverse-fly': [onBench(0), levelReverseFly, cable('crossed', 1.8), camera(160, 10)],
   'band-reverse-fly': [levelReverseFly, band('front', 1.35)],
-  'suspension-reverse-fly': [levelReverseFly, thumbsUp, leaningOnStraps(-4)],
+  'suspension-reverse-fly': [levelReverseFly, palmsFacing, leaningOnStraps(-4)],
   'dumbbell-rear-delt-swing': [
     chestOnBench(),
     arms({ plumb: true, raise: [6, 40], plane: 90, elbow: 10, rotate: -45, turn: 30 }),
@@ -137,7 +141,7 @@ export const movements: Movements = {
   ],
   'single-arm-dumbbell-reverse-fly': [
     rightHandOnBench,
-    left(reverseFly),
+    left(reverseFly, palmsFacing),
     dumbbells,
     loadIn('left'),
   ],

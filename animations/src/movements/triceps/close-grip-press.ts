@@ -1,3 +1,4 @@
+import { kneeRollerFrame } from '../../gear/angled-benches';
 import { rackPins } from '../../gear/bar-rigging';
 import { barbell, lightBarbell, smithMachine } from '../../gear/bars';
 import { dumbbells } from '../../gear/hand-weights';
@@ -40,6 +41,7 @@ export const movements: Movements = {
   ],
   'close-grip-decline-bench-press': [
     closeGripPress(-18),
+    kneeRollerFrame,
     adjustArms({ forward: [0.16, 0.03] }),
     camera(54, 32),
   ],

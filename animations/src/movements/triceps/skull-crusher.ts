@@ -1,3 +1,4 @@
+import { kneeRollerFrame } from '../../gear/angled-benches';
 import { band } from '../../gear/bands';
 import { lightBarbell } from '../../gear/bars';
 import { cable } from '../../gear/cables';
@@ -63,11 +64,13 @@ const PULLOVER_EXTENSION = form(
   bendsTo('shoulder', 125),
 );
 
+const declineSkullCrusher: Recipe = [skullCrusher(-18), kneeRollerFrame];
+
 export const movements: Movements = {
   'barbell-skull-crusher': [skullCrusher(0), lightBarbell],
   'ez-bar-skull-crusher': [skullCrusher(0), ezBar],
   'incline-ez-bar-skull-crusher': [skullCrusher(30), ezBar],
-  'decline-ez-bar-skull-crusher': [skullCrusher(-18), ezBar, camera(62, 24)],
+  'decline-ez-bar-skull-crusher': [declineSkullCrusher, ezBar, camera(62, 24)],
   'cable-skull-crusher': [
     skullCrusher(0),
     cable('behind', 0.35, 'bar', point(0, 0, -0.15)),
@@ -88,7 +91,7 @@ export const movements: Movements = {
   'ez-bar-pullover-and-press': [pulloverAndPress, ezBar],
   'dumbbell-skull-crusher': [skullCrusher(0), dumbbellsBesideHead],
   'incline-dumbbell-skull-crusher': [skullCrusher(30), dumbbellsBesideHead],
-  'decline-dumbbell-skull-crusher': [skullCrusher(-18), dumbbellsBesideHead, camera(70, 20)],
+  'decline-dumbbell-skull-crusher': [declineSkullCrusher, dumbbellsBesideHead, camera(70, 20)],
   'dumbbell-floor-skull-crusher': [
     onFloorKneesUp,
     lyingExtension(4, 122),
