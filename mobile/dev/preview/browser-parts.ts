@@ -6,21 +6,25 @@ import type { Databases } from '../../src/ports/databases';
 import type { Files } from '../../src/ports/files';
 import type { Secrets } from '../../src/ports/secrets';
 
-/** Each start keeps its own data, as if it were another phone. */
-export function createBrowserDatabases(startName: string): Databases {
-  return {
-    openLog: () => openSqlite(`${startName}-log.db`),
-    openCache: () => openSqlite(`${startName}-cache.db`),
-    deleteCache: () => deleteDatabaseAsync(`${startName}-cache.db`),
-  };
-}
+const LOG_FILE = 'log.db';
+const CACHE_FILE = 'cache.db';
 
-export function createBrowserSecrets(startName: string): Secrets {
-  return {
-    read: async (name) => localStorage.getItem(`${startName}-${name}`),
-    write: async (name, value) => localStorage.setItem(`${startName}-${name}`, value),
-    remove: async (name) => localStorage.removeItem(`${startName}-${name}`),
-  };
+export const browserDatabases: Databases = {
+  openLog: () => openSqlite(LOG_FILE),
+  openCache: () => openSqlite(CACHE_FILE),
+  deleteCache: () => deleteDatabaseAsync(CACHE_FILE),
+};
+
+export const browserSecrets: Secrets = {
+  read: async (name) => localStorage.getItem(name),
+  write: async (name, value) => localStorage.setItem(name, value),
+  remove: async (name) => localStorage.removeItem(name),
+};
+
+export async function eraseBrowserData(): Promise<void> {
+  await deleteDatabaseAsync(LOG_FILE);
+  await deleteDatabaseAsync(CACHE_FILE);
+  localStorage.clear();
 }
 
 export const browserFiles: Files = {

@@ -16,27 +16,32 @@ import { createStandInDevice } from '../stand-ins/device';
 import { createStandInGoogle, withStandInGoogle } from '../stand-ins/google/google';
 import { createStandInHealthStore } from '../stand-ins/health-store';
 import { seedTraining } from '../training/seed-training';
-import { browserFiles, createBrowserDatabases, createBrowserSecrets } from './browser-parts';
+import { browserDatabases, browserFiles, browserSecrets, eraseBrowserData } from './browser-parts';
 import { STARTS, type Start } from './starts';
 
 const SEED = 1;
 const BIRTH_YEAR = 1992;
 
-/** The address loses its query as the user moves about, so the tab remembers it for a reload. */
-function readStartName(): string {
-  const name =
-    new URLSearchParams(location.search).get('start') ?? sessionStorage.getItem('start') ?? 'year';
-  sessionStorage.setItem('start', name);
-  return name;
+/** The address loses its query as the user moves about, so the browser remembers it for a reload. */
+async function enterStart(): Promise<Start> {
+  const lastName = localStorage.getItem('start');
+  const name = new URLSearchParams(location.search).get('start') ?? lastName ?? 'year';
+  const start = STARTS[name];
+  if (!start) throw new UserError(`The start must be one of: ${Object.keys(STARTS).join(', ')}.`);
+
+  // In a browser expo-sqlite has room for six files, too few for each start to keep its own.
+  if (name !== lastName) await eraseBrowserData();
+  localStorage.setItem('start', name);
+  return start;
 }
 
-function createPreviewDevice(startName: string, start: Start, dialogs: Dialogs): Device {
+function createPreviewDevice(start: Start, dialogs: Dialogs): Device {
   const person = { seed: SEED, days: start.healthDays, clock: phoneClock };
   const google = createStandInGoogle({ clock: phoneClock, days: trackerDays(person) });
   return createStandInDevice({
     clock: phoneClock,
     coachServerUrl: process.env.EXPO_PUBLIC_COACH_SERVER_URL ?? null,
-    databases: createBrowserDatabases(startName),
+    databases: browserDatabases,
     dialogs,
     exerciseMedia: bundledExerciseMedia,
     files: browserFiles,
@@ -49,16 +54,13 @@ function createPreviewDevice(startName: string, start: Start, dialogs: Dialogs):
     }),
     network: withStandInGoogle(phoneNetwork, google),
     newId: randomUUID,
-    secrets: createBrowserSecrets(startName),
+    secrets: browserSecrets,
   });
 }
 
 export async function openPreviewServices(dialogs: Dialogs): Promise<Services> {
-  const startName = readStartName();
-  const start = STARTS[startName];
-  if (!start) throw new UserError(`The start must be one of: ${Object.keys(STARTS).join(', ')}.`);
-
-  const services = await openServices(createPreviewDevice(startName, start, dialogs));
+  const start = await enterStart();
+  const services = await openServices(createPreviewDevice(start, dialogs));
   if (start.trainingDays && services.settings.getState().disclaimerAcceptedAtMs === null) {
     await finishOnboarding(services, { ...DEFAULT_SETTINGS, birthYear: BIRTH_YEAR });
     await seedTraining(services, { days: start.trainingDays }, SEED);
