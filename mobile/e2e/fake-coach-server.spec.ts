@@ -5,7 +5,7 @@ import { startDevServer } from '../../server/dev/dev-server';
 import { createInbox } from '../../server/dev/mailers';
 import { sampleSession, sampleSummary } from '../../server/dev/samples';
 import { createThrowawayDatabase } from '../../server/dev/throwaway-database';
-import { createFakeCoachServer, SAM, SIGN_IN_CODE } from '../test/support/fake-coach-server';
+import { createFakeCoachServer, COACH, SIGN_IN_CODE } from '../test/support/fake-coach-server';
 
 const EMAIL = 'athlete@example.com';
 const FIELDS_THAT_DIFFER = [
@@ -81,7 +81,7 @@ function repliesOfFakeServer() {
     if (path === '/auth/verify' && response.ok) server.sendPlan(EMAIL, demoPlan());
     return response;
   };
-  return repliesOf({ ...SAM, fetch: server.fetch, mailedCode: () => SIGN_IN_CODE });
+  return repliesOf({ ...COACH, fetch: server.fetch, mailedCode: () => SIGN_IN_CODE });
 }
 
 async function repliesOfRealServer(databaseUrl) {

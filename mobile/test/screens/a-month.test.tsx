@@ -16,7 +16,7 @@ import {
   setSessionsSwitch,
 } from '../support/coach-screens';
 import { sharedWorkoutIds } from '../support/coaching';
-import { createFakeCoachServer, SAM, SERVER_URL } from '../support/fake-coach-server';
+import { createFakeCoachServer, COACH, SERVER_URL } from '../support/fake-coach-server';
 import { reading, sleepSample } from '../support/health';
 import { fixture } from '../support/import';
 import { goThroughOnboarding } from '../support/onboarding';
@@ -177,7 +177,7 @@ test('a new coach gets only the workout finished since sharing began', async () 
   await openTab('Coach');
   await askForCode();
   await enterCode();
-  await enterInvite(SAM.inviteCode);
+  await enterInvite(COACH.inviteCode);
   await setSessionsSwitch(true);
   await finishBenchWorkout();
 

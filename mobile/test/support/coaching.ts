@@ -5,7 +5,7 @@ import { readCoaching } from '../../src/actions/coaching/read-coaching';
 import { COACHING_TURN } from '../../src/actions/coaching/session';
 import { todayOn } from '../../src/actions/today';
 import { deleteWorkout } from '../../src/actions/workouts/revise-workout';
-import { createFakeCoachServer, SAM, SERVER_URL, SIGN_IN_CODE } from './fake-coach-server';
+import { createFakeCoachServer, COACH, SERVER_URL, SIGN_IN_CODE } from './fake-coach-server';
 import { correct, logWorkout } from './logging';
 import { onboardedApp } from './services';
 import { aSet } from './workouts';
@@ -34,15 +34,15 @@ export function flushEnded(services) {
   return services.inTurn(COACHING_TURN, async () => {});
 }
 
-export async function turn(services, kind, isOn, { coachId } = SAM) {
+export async function turn(services, kind, isOn, { coachId } = COACH) {
   await setSharing(services, { coachId, kind, isOn });
   await flushEnded(services);
 }
 
-/** Joined with Sam, with those switches on and the server's list of calls empty. */
+/** Joined with a coach, with those switches on and the server's list of calls empty. */
 export async function coachedApp(sharedKinds = [], givenParts = {}) {
   const services = await signedInApp(givenParts);
-  await joinCoach(services, SAM.inviteCode);
+  await joinCoach(services, COACH.inviteCode);
   await flushEnded(services);
   for (const kind of sharedKinds) await turn(services, kind, true);
   services.server.calls = [];
@@ -71,12 +71,12 @@ export function reconnect(services) {
   return flushAtOnce(services);
 }
 
-export function linkOnServer({ server }, { coachId } = SAM, email = EMAIL) {
+export function linkOnServer({ server }, { coachId } = COACH, email = EMAIL) {
   return server.accounts.get(email).links[coachId];
 }
 
 /** The payloads of that kind that the coach has now, by key. */
-export function coachHas(services, kind, coach = SAM) {
+export function coachHas(services, kind, coach = COACH) {
   const items = Object.values(linkOnServer(services, coach)?.items ?? {});
   return Object.fromEntries(
     items
@@ -85,7 +85,7 @@ export function coachHas(services, kind, coach = SAM) {
   );
 }
 
-export function sharedWorkoutIds(services, coach = SAM) {
+export function sharedWorkoutIds(services, coach = COACH) {
   return Object.keys(coachHas(services, 'session', coach));
 }
 

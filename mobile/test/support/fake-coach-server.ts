@@ -8,8 +8,16 @@ import { omit } from 'es-toolkit';
 
 export const SERVER_URL = 'https://coaching.test';
 export const SIGN_IN_CODE = '12345678';
-export const SAM = { coachId: randomUUID(), coachDisplayName: 'Sam', inviteCode: 'SAM12345' };
-export const KIM = { coachId: randomUUID(), coachDisplayName: 'Kim', inviteCode: 'KIM12345' };
+export const COACH = {
+  coachId: randomUUID(),
+  coachDisplayName: 'Test Coach',
+  inviteCode: 'TEST1234',
+};
+export const OTHER_COACH = {
+  coachId: randomUUID(),
+  coachDisplayName: 'Other Coach',
+  inviteCode: 'OTHER123',
+};
 
 const PLANS_PER_PAGE = 2;
 
@@ -26,7 +34,7 @@ function describeLink(link) {
 }
 
 function join(account, body) {
-  const coach = [SAM, KIM].find(
+  const coach = [COACH, OTHER_COACH].find(
     ({ inviteCode }) => inviteCode === joinRequestSchema.parse(body).code,
   );
   if (!coach) return refusal('invite_invalid');
@@ -130,7 +138,7 @@ export function createFakeCoachServer() {
     /** A test sets this to `(call, answer) => Response`, to delay, lose or replace a reply. */
     intercept: null,
     expireTokens: () => emailsByToken.clear(),
-    sendPlan(email, draft, { coachId } = SAM) {
+    sendPlan(email, draft, { coachId } = COACH) {
       const plan = {
         ...planDraftSchema.parse(draft),
         id: randomUUID(),

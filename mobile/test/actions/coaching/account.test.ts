@@ -16,7 +16,7 @@ import {
   train,
   turn,
 } from '../../support/coaching';
-import { SAM } from '../../support/fake-coach-server';
+import { COACH } from '../../support/fake-coach-server';
 import { restartApp } from '../../support/services';
 
 /** Online again, with one workout due to be sent. */
@@ -53,7 +53,7 @@ test('an expired sign-in keeps the queue, which is sent after signing in again',
 test('nothing queued under one account is sent under another', async () => {
   const { services } = await appWithQueuedWorkout();
   await signInAs(services, 'other@example.com');
-  await joinCoach(services, SAM.inviteCode);
+  await joinCoach(services, COACH.inviteCode);
   await turn(services, 'session', true);
   await refresh(services);
   expect(sentItems(services)).toEqual([]);

@@ -18,7 +18,7 @@ import {
   train,
   turn,
 } from '../../support/coaching';
-import { KIM } from '../../support/fake-coach-server';
+import { OTHER_COACH } from '../../support/fake-coach-server';
 import { createFaultyDatabases } from '../../support/faulty-databases';
 import { scoresOn } from '../../support/health';
 import { history, tickSets } from '../../support/logging';
@@ -42,11 +42,11 @@ async function* afterEachFailedWrite(prepare, work) {
 /** Due to be sent are a Leave, a switch change, a removal, two workouts and a summary. */
 async function appWithFullOutbox(givenParts) {
   const services = await coachedApp(['session'], givenParts);
-  await joinCoach(services, KIM.inviteCode);
+  await joinCoach(services, OTHER_COACH.inviteCode);
   const mistake = await train(services);
   services.network.goOffline();
   await deleteWorkout(services, mistake);
-  await leaveCoach(services, KIM.coachId);
+  await leaveCoach(services, OTHER_COACH.coachId);
   await train(services);
   await train(services);
   await turn(services, 'summary', true);
@@ -78,7 +78,7 @@ test('whichever write of a flush fails, a restart loses and doubles nothing', as
   for await (const services of afterEachFailedWrite(appWithFullOutbox, refresh)) {
     await refresh(services);
     await expectNothingLostOrDoubled(services);
-    expect(linkOnServer(services, KIM)).toBeUndefined();
+    expect(linkOnServer(services, OTHER_COACH)).toBeUndefined();
     expect(await coachTab(services)).toMatchObject({ planCount: 1, outbox: { waiting: 0 } });
   }
 });

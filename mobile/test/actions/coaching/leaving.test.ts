@@ -11,14 +11,14 @@ import {
   sentItems,
   train,
 } from '../../support/coaching';
-import { SAM } from '../../support/fake-coach-server';
+import { COACH } from '../../support/fake-coach-server';
 import { restartApp } from '../../support/services';
 
 const ENDED = { status: 'ended', shareSessions: false, shareSummaries: false };
 
 async function leaveOffline(services) {
   services.network.goOffline();
-  await leaveCoach(services, SAM.coachId);
+  await leaveCoach(services, COACH.coachId);
   await flushEnded(services);
 }
 
@@ -50,7 +50,7 @@ test('leaving removes that coach’s plans', async () => {
 test('a list of links that was already on its way does not undo a Leave', async () => {
   const services = await coachedApp();
   services.server.intercept = async ({ path }, answer) => {
-    if (path === '/links') await leaveCoach(services, SAM.coachId);
+    if (path === '/links') await leaveCoach(services, COACH.coachId);
     return answer();
   };
   await refresh(services);
@@ -63,7 +63,7 @@ test('joining again first sends the Leave, so the old items go and the new link 
   await train(services);
   await leaveOffline(services);
   services.network.reconnect();
-  await joinCoach(services, SAM.inviteCode);
+  await joinCoach(services, COACH.inviteCode);
   await refresh(services);
   expect(linkOnServer(services).items).toEqual({});
   expect((await coachTab(services)).coaches).toMatchObject([

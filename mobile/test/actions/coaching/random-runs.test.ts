@@ -7,7 +7,7 @@ import {
   sharedWorkoutIds,
   signedInApp,
 } from '../../support/coaching';
-import { KIM, SAM } from '../../support/fake-coach-server';
+import { OTHER_COACH, COACH } from '../../support/fake-coach-server';
 import { allScoreValues } from '../../support/health';
 import { history } from '../../support/logging';
 import { OUTAGES, startSharingRun } from '../../support/sharing-run';
@@ -27,17 +27,17 @@ const RARE_STEPS = [
 
 const anyStep = fc.record({
   name: fc.oneof(fc.constantFrom(...COMMON_STEPS), fc.constantFrom(...RARE_STEPS)),
-  coach: fc.constantFrom(SAM, KIM),
+  coach: fc.constantFrom(COACH, OTHER_COACH),
   kind: fc.constantFrom('session', 'summary'),
   outageName: fc.constantFrom(...Object.keys(OUTAGES)),
   index: fc.nat(2),
 });
 
 const OPENING = [
-  { name: 'join', coach: SAM },
-  { name: 'join', coach: KIM },
-  { name: 'flip', coach: SAM, kind: 'session' },
-  { name: 'flip', coach: KIM, kind: 'summary' },
+  { name: 'join', coach: COACH },
+  { name: 'join', coach: OTHER_COACH },
+  { name: 'flip', coach: COACH, kind: 'session' },
+  { name: 'flip', coach: OTHER_COACH, kind: 'summary' },
 ];
 
 function afterAnyRun(check) {

@@ -12,7 +12,7 @@ import {
   train,
   turn,
 } from '../../support/coaching';
-import { KIM, refusal } from '../../support/fake-coach-server';
+import { OTHER_COACH, refusal } from '../../support/fake-coach-server';
 import { correct } from '../../support/logging';
 import { TODAY } from '../../support/services';
 import { aWorkout, storeWorkouts } from '../../support/workouts';
@@ -42,10 +42,10 @@ test('a shared workout is its title, times and sets, without notes or body weigh
 
 test('a workout goes only to the coach whose switch is on', async () => {
   const services = await coachedApp();
-  await joinCoach(services, KIM.inviteCode);
-  await turn(services, 'session', true, KIM);
+  await joinCoach(services, OTHER_COACH.inviteCode);
+  await turn(services, 'session', true, OTHER_COACH);
   await train(services);
-  expect(sentItems(services).map((item) => item.coachId)).toEqual([KIM.coachId]);
+  expect(sentItems(services).map((item) => item.coachId)).toEqual([OTHER_COACH.coachId]);
 });
 
 test('a workout from before the switch went on is not sent, even when edited or deleted', async () => {

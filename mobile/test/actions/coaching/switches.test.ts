@@ -12,10 +12,10 @@ import {
   train,
   turn,
 } from '../../support/coaching';
-import { KIM, SAM } from '../../support/fake-coach-server';
+import { OTHER_COACH, COACH } from '../../support/fake-coach-server';
 
 const BOTH_OFF = { shareSessions: false, shareSummaries: false };
-const SESSIONS_OFF = { coachId: SAM.coachId, kind: 'session', isOn: false };
+const SESSIONS_OFF = { coachId: COACH.coachId, kind: 'session', isOn: false };
 
 test('both switches start off', async () => {
   const services = await coachedApp();
@@ -62,11 +62,11 @@ test('an Off made offline reaches the server at the next refresh, even during a 
 
 test('a Leave and a switch change are sent before an item that was queued earlier', async () => {
   const services = await coachedApp(['session']);
-  await joinCoach(services, KIM.inviteCode);
+  await joinCoach(services, OTHER_COACH.inviteCode);
   services.network.goOffline();
   await train(services);
   await turn(services, 'summary', false);
-  await leaveCoach(services, KIM.coachId);
+  await leaveCoach(services, OTHER_COACH.coachId);
   await flushEnded(services);
   services.server.calls = [];
   await reconnect(services);
@@ -85,7 +85,7 @@ test('a new phone lists the link with its switches off, and makes that true on t
   const newPhone = await signedInApp({ server });
   await refresh(newPhone);
   expect((await coachTab(newPhone)).coaches).toMatchObject([
-    { coachDisplayName: 'Sam', ...BOTH_OFF },
+    { coachDisplayName: 'Test Coach', ...BOTH_OFF },
   ]);
   expect(linkOnServer(newPhone)).toMatchObject(BOTH_OFF);
 });

@@ -72,8 +72,8 @@ test('an unreachable server makes sign-in unavailable', async () => {
 
 test('an invite code in lower case joins its coach', async () => {
   await openApp(await signedInApp(), '/coach');
-  await enterInvite('sam12345');
-  expect(screen.getByRole('heading', { name: 'Sam' })).toBeVisible();
+  await enterInvite('test1234');
+  expect(screen.getByRole('heading', { name: 'Test Coach' })).toBeVisible();
 });
 
 test('an expired sign-in asks for a new one, and then sends what was waiting', async () => {
@@ -94,7 +94,7 @@ test('signing out warns of a Leave that has not been sent', async () => {
   await tap('Leave');
   await tap('Leave');
   await tap('Sign out');
-  expect(screen.getByText(/request to leave Sam has not been sent/)).toBeVisible();
+  expect(screen.getByText(/request to leave Test Coach has not been sent/)).toBeVisible();
 });
 
 test('deleting the account asks first, and ends signed out', async () => {
