@@ -1,52 +1,10 @@
 import { z } from 'zod';
+import { EQUIPMENT, LOGGING_KINDS, MUSCLES } from '../../../mobile/src/domain/exercises/exercise';
+import type { Exercise as AppExercise } from '../../../mobile/src/domain/exercises/exercise';
 
-const muscle = z.enum([
-  'chest',
-  'serratus',
-  'front_delts',
-  'side_delts',
-  'rear_delts',
-  'rotator_cuff',
-  'biceps',
-  'triceps',
-  'forearms',
-  'neck',
-  'traps',
-  'upper_back',
-  'lats',
-  'lower_back',
-  'abs',
-  'obliques',
-  'hip_flexors',
-  'glutes',
-  'abductors',
-  'adductors',
-  'quads',
-  'hamstrings',
-  'calves',
-  'shins',
-]);
-const equipment = z.enum([
-  'barbell',
-  'ez_bar',
-  'trap_bar',
-  'dumbbell',
-  'kettlebell',
-  'plate',
-  'cable',
-  'machine',
-  'smith_machine',
-  'landmine',
-  'band',
-  'suspension',
-  'medicine_ball',
-  'stability_ball',
-  'sled',
-  'body_weight',
-  'cardio_machine',
-  'other',
-]);
-const logging = z.enum(['weight_reps', 'body_weight', 'assisted', 'time', 'distance']);
+const muscle = z.enum(MUSCLES);
+const equipment = z.enum(EQUIPMENT);
+const logging = z.enum(LOGGING_KINDS);
 const text = z.string().trim().min(1);
 
 const sharedFacts = z.strictObject({
@@ -88,18 +46,7 @@ export type Row = z.infer<typeof rowSchema>;
 export type Muscle = z.infer<typeof muscle>;
 export type Equipment = z.infer<typeof equipment>;
 
-export interface Exercise {
-  id: string;
-  name: string;
-  aliases: string[];
-  primaryMuscles: Muscle[];
-  secondaryMuscles: Muscle[];
-  equipment: Equipment;
-  logging: z.infer<typeof logging>;
-  bodyWeightShare: number;
-  steps: string[];
-  commonRank: number | null;
-}
+export type Exercise = Omit<AppExercise, 'animationKey' | 'isCustom'>;
 
 export interface CatalogueEntry {
   /** Such as `chest/bench-press`. */
