@@ -5,7 +5,7 @@ import { startDevServer } from '../../server/dev/dev-server';
 import { createInbox } from '../../server/dev/mailers';
 import { createThrowawayDatabase } from '../../server/dev/throwaway-database';
 import { API_PORT } from './support/ports';
-import { button, openTab, tap } from './support/preview';
+import { button, openPreview, openTab, tap } from './support/preview';
 
 const EMAIL = 'athlete@example.com';
 
@@ -43,7 +43,7 @@ async function tapAndConfirm(page, name) {
 }
 
 test('a coach sees what an athlete shares, until the athlete leaves', async ({ page }) => {
-  await page.goto('/?start=filled');
+  await openPreview(page, 'filled');
   await openTab(page, 'Coach');
 
   await test.step('sign in and join', async () => {

@@ -4,7 +4,6 @@ import { sum } from 'es-toolkit';
 import { button, onboard } from './support/preview';
 
 test('onboarding leads to a Sleep score whose breakdown adds up to it', async ({ page }) => {
-  await page.clock.setSystemTime('2027-01-07T12:00:00Z');
   await onboard(page, 'year');
 
   const ring = button(page, /^Sleep score, \d+ of 100$/);
