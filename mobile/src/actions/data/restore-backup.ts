@@ -3,8 +3,7 @@ import { emptyCache } from '../../storage/cache/empty-cache';
 import { replaceBelongings, restoreZoneChanges } from '../../storage/log/belongings';
 import { BEFORE_ALL_DATES, requestRescore } from '../../storage/rescore-requests';
 import { TOPICS } from '../changes';
-import { HEALTH_SYNC_TURN } from '../health/sync-turn';
-import { SCORING_TURN } from '../scores/rescore';
+import { withoutSyncOrScoring } from '../health/sync-turn';
 import type { Services } from '../services';
 import { replaceWorkouts } from './replace-workouts';
 
@@ -27,6 +26,6 @@ export async function restoreBackup(
   }
 
   // No sync or scoring may start from the old log and end in the new one.
-  await inTurn(HEALTH_SYNC_TURN, () => inTurn(SCORING_TURN, replaceAll));
+  await withoutSyncOrScoring(inTurn, replaceAll);
   changes.announce(...TOPICS);
 }

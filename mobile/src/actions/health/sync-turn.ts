@@ -1,9 +1,11 @@
 import type { ZoneHistory } from '../../domain/health/zone-history';
 import { HealthStoreBusyError } from '../../ports/health-store';
 import { noteZone } from '../../storage/log/settings/zone-changes';
+import { SCORING_TURN } from '../scores/rescore';
 import type { Services } from '../services';
+import type { InTurn } from '../turns';
 
-export const HEALTH_SYNC_TURN = 'healthSync';
+const HEALTH_SYNC_TURN = 'healthSync';
 
 /** A sync is postponed until onboarding is over, and while the phone is locked or out of quota. */
 export type SyncOutcome = 'done' | 'postponed';
@@ -22,4 +24,9 @@ export function inSyncTurn<Result>(
       throw error;
     }
   });
+}
+
+/** Takes both turns, always in this order: two callers in opposite orders would wait for ever. */
+export function withoutSyncOrScoring(inTurn: InTurn, work: () => Promise<void>): Promise<void> {
+  return inTurn(HEALTH_SYNC_TURN, () => inTurn(SCORING_TURN, work));
 }
