@@ -1,6 +1,7 @@
 export const SECONDS_PER_MINUTE = 60;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const SECONDS_PER_DAY = MINUTES_PER_DAY * SECONDS_PER_MINUTE;
 export const DAYS_PER_WEEK = 7;
 
 export const MS_PER_SECOND = 1000;

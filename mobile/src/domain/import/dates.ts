@@ -1,11 +1,9 @@
 import { fromDayNumber, toDayNumber, type LocalDate } from '../calendar';
-import { MINUTES_PER_DAY, MS_PER_DAY, SECONDS_PER_MINUTE } from '../durations';
+import { MS_PER_DAY, SECONDS_PER_DAY } from '../durations';
 import { UserError } from '../user-error';
 import { MONTH_COUNT, monthNamed } from './month-names';
 import { quote, RowProblem } from './row-problem';
 import { parseClock } from './times';
-
-export const SECONDS_PER_DAY = MINUTES_PER_DAY * SECONDS_PER_MINUTE;
 
 /** What the user's clock showed. The files name no zone. */
 export interface WallTime {

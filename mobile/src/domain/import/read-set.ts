@@ -1,12 +1,11 @@
 import { toKg, type WeightUnit } from '../units';
 import { LONG_DISTANCE_UNITS } from '../workouts/distance';
+import { MAX_RPE } from '../workouts/lifting';
 import type { LoggedSet, SetKind } from '../workouts/workout';
 import type { CellReader } from './cell-reader';
 import { METRES_BY_KEYWORD, toKeyword, WEIGHT_UNIT_KEYWORDS } from './keywords';
 import type { Row } from './parse-rows';
 import { quote, RowProblem } from './row-problem';
-
-const MAX_RPE = 10;
 
 function lookUpUnit<Unit>(units: Map<string, Unit>, text: string): Unit | undefined {
   if (text === '') return undefined;

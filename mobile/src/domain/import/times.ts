@@ -1,18 +1,18 @@
 import { sumBy } from 'es-toolkit';
 
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../durations';
+import { MINUTES_PER_HOUR, SECONDS_PER_DAY, SECONDS_PER_MINUTE } from '../durations';
+import { toHourOfDay } from '../twelve-hour-clock';
 import { quote, RowProblem } from './row-problem';
 
 const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s?(?:([ap])\.?\s?m\.?)?$/;
 const TWO_PART_TIME = /^\d+:\d+$/;
-const HOURS_PER_HALF_DAY = 12;
 
 const AMOUNTS_WITH_UNITS = /^(\d+\s?[^\d\s.,]+\.?\s?)+$/;
 const AMOUNT_WITH_UNIT = /(\d+)\s?([^\d\s.,]+)/g;
 
 /** Strong writes the units in the phone's language. */
 const SECONDS_PER_UNIT: [RegExp, number][] = [
-  [/^[dj]/, MINUTES_PER_DAY * SECONDS_PER_MINUTE],
+  [/^[dj]/, SECONDS_PER_DAY],
   [/^([htuoч時]|std|godz|小时|시간)/, MINUTES_PER_HOUR * SECONDS_PER_MINUTE],
   [/^[mм分분]/, SECONDS_PER_MINUTE],
   [/^(s$|se|[с秒초])/, 1],
@@ -27,8 +27,7 @@ export function parseClock(text: string): number {
   const [, hours, minutes, seconds = 0, half] = CLOCK.exec(text.toLowerCase()) ?? [];
   if (!hours) throw notATime(text);
 
-  const halfStart = half === 'p' ? HOURS_PER_HALF_DAY : 0;
-  const hour = half ? halfStart + (Number(hours) % HOURS_PER_HALF_DAY) : Number(hours);
+  const hour = half ? toHourOfDay(Number(hours), { isPm: half === 'p' }) : Number(hours);
   return (hour * MINUTES_PER_HOUR + Number(minutes)) * SECONDS_PER_MINUTE + Number(seconds);
 }
 

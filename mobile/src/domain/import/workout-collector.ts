@@ -1,10 +1,11 @@
 import { memoize } from 'es-toolkit';
 
 import { daysBetween, type LocalDate } from '../calendar';
+import { SECONDS_PER_DAY } from '../durations';
 import { UNTITLED } from '../workouts/finish';
 import { DEFAULT_REST_SECONDS } from '../workouts/workout';
 import type { CellReader } from './cell-reader';
-import { SECONDS_PER_DAY, type WallTime } from './dates';
+import type { WallTime } from './dates';
 import type { FileExercise, FileWorkout } from './file-workout';
 import type { Row } from './parse-rows';
 import { readRowKind } from './read-row-kind';

@@ -4,7 +4,7 @@ import { withoutWarmUps, type LoggedExercise, type SetValues, type Workout } fro
 
 const ASSUMED_BODY_WEIGHT_KG = 75;
 const ASSUMED_RPE = 8;
-const MAX_RPE = 10;
+export const MAX_RPE = 10;
 const KG_PER_LOAD_POINT = 100;
 const EPLEY_DIVISOR = 30;
 const MAX_REPS_FOR_ESTIMATE = 12;
