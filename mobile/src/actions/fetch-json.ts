@@ -21,7 +21,7 @@ export async function fetchJson(
   url: string,
   request: RequestInit,
 ): Promise<JsonReply> {
-  // Hermes has no AbortSignal.timeout.
+  // Unlike AbortSignal.timeout, this timer can be stopped as soon as the reply is in.
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
   try {
